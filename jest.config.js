@@ -1,0 +1,32 @@
+const ESM_ONLY_PACKAGES = ['d3-random'];
+
+function createNodeProject(name) {
+  return {
+    displayName: name,
+    roots: [`<rootDir>/${name}`],
+    testMatch: ['**/*.test.ts'],
+    transform: {
+      '\\.(ts|js|mjs)$': [
+        'babel-jest',
+        {
+          presets: [
+            ['@babel/preset-env', { targets: { node: 'current' } }],
+            '@babel/preset-typescript',
+          ],
+        },
+      ],
+    },
+    transformIgnorePatterns: [`node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
+    setupFiles: ['<rootDir>/core/test/seedPropertyTests.ts'],
+  };
+}
+
+module.exports = {
+  projects: [
+    createNodeProject('core'),
+    createNodeProject('server'),
+    createNodeProject('scripts'),
+    '<rootDir>/app',
+  ],
+  testTimeout: 60_000,
+};
