@@ -1,0 +1,52 @@
+import { getMessageByteCount, HEADER_BYTE_COUNT } from './sensorMessage';
+
+export const FRAGMENT_TIMEOUT_MS = 500;
+const MIN_FRAGMENT_BYTE_COUNT = 20;
+
+interface PartialMessage {
+  bytes: Uint8Array;
+  receivedByteCount: number;
+  fragmentByteCount: number;
+  lastFragmentAtMs: number;
+}
+
+/** Joins consecutive BLE notifications into sensor messages, and discards damaged ones. */
+export class MessageAssembler {
+  private partial: PartialMessage | null = null;
+
+  /** Returns the message that `fragment` completes, or null. */
+  addFragment(fragment: Uint8Array, receivedAtMs: number): Uint8Array | null {
+    const partial = this.takePartialMessage(receivedAtMs) ?? startMessage(fragment, receivedAtMs);
+    if (!partial) return null;
+
+    const receivedByteCount = partial.receivedByteCount + fragment.length;
+    const isOverrun =
+      receivedByteCount > partial.bytes.length || fragment.length > partial.fragmentByteCount;
+    if (isOverrun) return null;
+
+    partial.bytes.set(fragment, partial.receivedByteCount);
+    if (receivedByteCount === partial.bytes.length) return partial.bytes;
+
+    // Only the last fragment may be short. Without this rule one lost fragment joins two shots.
+    if (fragment.length === partial.fragmentByteCount) {
+      this.partial = { ...partial, receivedByteCount, lastFragmentAtMs: receivedAtMs };
+    }
+    return null;
+  }
+
+  private takePartialMessage(nowMs: number): PartialMessage | null {
+    const { partial } = this;
+    this.partial = null;
+    return partial && nowMs - partial.lastFragmentAtMs < FRAGMENT_TIMEOUT_MS ? partial : null;
+  }
+}
+
+function startMessage(firstFragment: Uint8Array, receivedAtMs: number): PartialMessage | null {
+  if (firstFragment.length <= HEADER_BYTE_COUNT) return null;
+  return {
+    bytes: new Uint8Array(getMessageByteCount(firstFragment)),
+    receivedByteCount: 0,
+    fragmentByteCount: Math.max(firstFragment.length, MIN_FRAGMENT_BYTE_COUNT),
+    lastFragmentAtMs: receivedAtMs,
+  };
+}
