@@ -1,0 +1,28 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Cricket Bat Sensor</title>
+    <link rel="icon" href="data:," />
+    <link rel="stylesheet" href="./fonts.css" />
+    <style>
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #06110d;
+      }
+      #root {
+        display: flex;
+        height: 100vh;
+      }
+      * {
+        scrollbar-width: none;
+      }
+    </style>
+  </head>
+  <body>
+    <div id="root"></div>
+    <script type="module" src="./loadApp.ts"></script>
+  </body>
+</html>

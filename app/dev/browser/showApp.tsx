@@ -1,0 +1,31 @@
+// The browser's dev entry point. `?phone=NAME` opens another phone with storage of its own.
+import { createRoot } from 'react-dom/client';
+import { createHttpTransport } from '../../src/adapters/httpTransport';
+import { App } from '../../src/App';
+import type { Services } from '../../src/services/Services';
+import { createFakeBackend } from '../backend/createFakeBackend';
+import { FakeBluetooth } from '../sensor/FakeBluetooth';
+import { createSensorControls } from '../sensor/sensorControls';
+import type { ControlGroup } from '../SimulatorPanel';
+import { createBrowserStorage } from './browserStorage';
+
+declare global {
+  interface Window {
+    /** Lets the simulator panel and browser tests operate the stand-ins. */
+    simulator: { services: Services; controlGroups: ControlGroup[] };
+  }
+}
+
+const isBackendFake = import.meta.env.MODE === 'fake';
+const phoneName = new URLSearchParams(location.search).get('phone') ?? 'phone';
+const bluetooth = new FakeBluetooth();
+
+const services: Services = {
+  ...createBrowserStorage(isBackendFake ? `fake-${phoneName}` : phoneName),
+  apiTransport: isBackendFake ? createFakeBackend() : createHttpTransport(`${location.origin}/api`),
+  bluetooth,
+};
+
+createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
+window.simulator = { services, controlGroups: createSensorControls(bluetooth) };
+window.parent.dispatchEvent(new Event('simulatorReady'));

@@ -1,0 +1,64 @@
+import { BehaviorSubject } from 'rxjs';
+import type {
+  Advertisement,
+  Bluetooth,
+  BluetoothConnection,
+  BluetoothState,
+  SettingsPage,
+} from '../../src/services/Bluetooth';
+import { FakeSensor } from './FakeSensor';
+
+const ADVERTISING_INTERVAL_MS = 200;
+
+/** A Bluetooth radio with three sensors nearby. */
+export class FakeBluetooth implements Bluetooth {
+  readonly sensors = [
+    new FakeSensor('4F2A', -48, 82),
+    new FakeSensor('91C7', -71, 56),
+    new FakeSensor('0B3E', -88, 12),
+  ];
+  /** The sensor that was connected last. */
+  activeSensor = this.sensors[0];
+  isPermissionGranted = true;
+  readonly state = new BehaviorSubject<BluetoothState>('on');
+
+  setState(state: BluetoothState): void {
+    this.state.next(state);
+    if (state !== 'on') this.activeSensor.dropConnection();
+  }
+
+  setSensorsInRange(isInRange: boolean): void {
+    for (const sensor of this.sensors) sensor.setInRange(isInRange);
+  }
+
+  async requestPermission(): Promise<boolean> {
+    return this.isPermissionGranted;
+  }
+
+  subscribeToState(onState: (state: BluetoothState) => void): () => void {
+    const subscription = this.state.subscribe(onState);
+    return () => subscription.unsubscribe();
+  }
+
+  startScan(onAdvertisement: (advertisement: Advertisement) => void): () => void {
+    const interval = setInterval(() => {
+      for (const sensor of this.sensors)
+        if (sensor.isInRange) onAdvertisement(sensor.getAdvertisement());
+    }, ADVERTISING_INTERVAL_MS);
+    return () => clearInterval(interval);
+  }
+
+  async openConnection(deviceId: string, onDisconnect: () => void): Promise<BluetoothConnection> {
+    const sensor = this.sensors.find((candidate) => candidate.deviceId === deviceId);
+    if (this.state.value !== 'on' || !sensor?.isInRange)
+      throw new Error(`device ${deviceId} is unreachable`);
+    this.activeSensor = sensor;
+    return sensor.acceptConnection(onDisconnect);
+  }
+
+  /** Acts as a user who corrects the setting on that page. */
+  async openSettings(page: SettingsPage): Promise<void> {
+    if (page === 'bluetooth') this.setState('on');
+    if (page === 'app') this.isPermissionGranted = true;
+  }
+}

@@ -1,0 +1,120 @@
+import { MIN_PASSWORD_LENGTH, signUpSchema, type SignUpInput } from '@cricket/core/contracts/auth';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useDevice } from '../../lifecycle/Device';
+import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/ErrorText';
+import { FormTextField } from '../../ui/FormTextField';
+import { getErrorMessage } from '../../ui/getErrorMessage';
+import { StackHeader } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import {
+  BATTING_HAND_OPTIONS,
+  EMAIL_FIELD_PROPS,
+  NEXT_FIELD_PROPS,
+  ROLE_OPTIONS,
+} from './fieldOptions';
+
+const DEFAULT_VALUES: SignUpInput = {
+  displayName: '',
+  email: '',
+  password: '',
+  role: 'player',
+  battingHand: 'right',
+};
+
+export function SignUpScreen(): ReactNode {
+  const { auth } = useDevice();
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(signUpSchema),
+    defaultValues: DEFAULT_VALUES,
+  });
+  const signUp = useMutation({ mutationFn: (input: SignUpInput) => auth.signUp(input) });
+
+  return (
+    <Screen
+      header={<StackHeader title="Create an account" />}
+      footer={
+        <>
+          <ErrorText message={getErrorMessage(signUp.error)} />
+          <Button
+            title="Create account"
+            isBusy={signUp.isPending}
+            onPress={handleSubmit((input) => signUp.mutate(input))}
+          />
+        </>
+      }
+    >
+      <Column gap={SPACING.lg}>
+        <Column gap={SPACING.xs} style={{ paddingTop: SPACING.sm }}>
+          <Text variant="title" color="accent">
+            Take guard
+          </Text>
+          <Text color="textSecondary">One account keeps every shot you play.</Text>
+        </Column>
+        <FormTextField
+          control={control}
+          name="displayName"
+          label="Name"
+          autoComplete="name"
+          autoCapitalize="words"
+          {...NEXT_FIELD_PROPS}
+          onSubmitEditing={() => setFocus('email')}
+        />
+        <FormTextField
+          control={control}
+          name="email"
+          {...EMAIL_FIELD_PROPS}
+          {...NEXT_FIELD_PROPS}
+          onSubmitEditing={() => setFocus('password')}
+        />
+        <FormTextField
+          control={control}
+          name="password"
+          label="Password"
+          placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
+          isPassword
+          autoComplete="new-password"
+          enterKeyHint="done"
+        />
+        <Column gap={SPACING.xs}>
+          <Controller
+            control={control}
+            name="role"
+            render={({ field }) => (
+              <SegmentedControl
+                label="I am a"
+                isLabelVisible
+                options={ROLE_OPTIONS}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          <Text variant="caption" color="textSecondary">
+            A coach guides players, and can record their own batting too.
+          </Text>
+        </Column>
+        <Controller
+          control={control}
+          name="battingHand"
+          render={({ field }) => (
+            <SegmentedControl
+              label="Batting hand"
+              isLabelVisible
+              options={BATTING_HAND_OPTIONS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { BattingHand, Role } from '@cricket/core/contracts/user';
+import type { SegmentOption } from '../../ui/SegmentedControl';
+import type { TextFieldProps } from '../../ui/TextField';
+
+export const EMAIL_FIELD_PROPS = {
+  label: 'E-mail',
+  inputMode: 'email',
+  autoComplete: 'email',
+  autoCapitalize: 'none',
+  autoCorrect: false,
+} satisfies TextFieldProps;
+
+/** For a field whose return key moves to the next field. */
+export const NEXT_FIELD_PROPS = {
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+} satisfies Partial<TextFieldProps>;
+
+export const ROLE_OPTIONS: SegmentOption<Role>[] = [
+  { value: 'player', title: 'Player' },
+  { value: 'coach', title: 'Coach' },
+];
+
+export const BATTING_HAND_OPTIONS: SegmentOption<BattingHand>[] = [
+  { value: 'right', title: 'Right-handed' },
+  { value: 'left', title: 'Left-handed' },
+];

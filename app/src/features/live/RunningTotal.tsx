@@ -1,0 +1,30 @@
+import type { Session } from '@cricket/core/contracts/session';
+import { SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
+import type { ReactNode } from 'react';
+import { Numeral } from '../../ui/Numeral';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useUser } from '../profile/useUser';
+import { describeTotal, formatAverage, formatScore } from '../sessions/sessionText';
+
+/** The score so far, or the average bat speed when the score game is off. */
+export function RunningTotal({ session: { summary, scoringOn } }: { session: Session }): ReactNode {
+  const { speedUnit } = useUser();
+  return (
+    <Column>
+      <Text variant="overline" color="textSecondary">
+        {scoringOn ? 'Runs / outs' : `Average, ${SPEED_UNIT_LABELS[speedUnit]}`}
+      </Text>
+      {scoringOn ? (
+        <Numeral
+          size="lead"
+          fitLength={3.8}
+          value={formatScore(summary)}
+          aria-label={describeTotal(summary)}
+        />
+      ) : (
+        <Numeral size="lead" value={formatAverage(summary, 'maxBatSpeed', speedUnit)} />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,90 @@
+import { sessionOptionsSchema, type SessionOptions } from '@cricket/core/contracts/session';
+import { DEFAULT_SESSION_OPTIONS } from '@cricket/core/sessions/sessionOptions';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import Play from 'lucide-react-native/icons/play';
+import Trophy from 'lucide-react-native/icons/trophy';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import type { ScreenProps } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/ErrorText';
+import { FormTextField } from '../../ui/FormTextField';
+import { getErrorMessage } from '../../ui/getErrorMessage';
+import { StackHeader } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { Column } from '../../ui/Stack';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { SPACING } from '../../ui/theme';
+import { FieldPicker } from '../field/FieldPicker';
+import { SensorStatusPill } from '../pairing/SensorStatusPill';
+import { useUser } from '../profile/useUser';
+import { useRecorder } from '../recording/RecordingProvider';
+import { DEFAULT_SESSION_TITLE } from '../sessions/sessionText';
+
+export function NewSessionScreen({ navigation }: ScreenProps<'NewSession'>): ReactNode {
+  const user = useUser();
+  const recorder = useRecorder();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(sessionOptionsSchema),
+    defaultValues: DEFAULT_SESSION_OPTIONS,
+  });
+  const { field: scoringOn } = useController({ control, name: 'scoringOn' });
+  const { field: fieldSetupId } = useController({ control, name: 'fieldSetupId' });
+  const start = useMutation({
+    mutationFn: (options: SessionOptions) => recorder.startSession(user, options),
+    onSuccess: (sessionId) => navigation.replace('LiveSession', { sessionId }),
+  });
+
+  return (
+    <Screen
+      header={
+        <StackHeader title="New session" isModal>
+          <SensorStatusPill />
+        </StackHeader>
+      }
+      footer={
+        <>
+          <ErrorText
+            message={getErrorMessage(start.error, 'The session couldn’t be started. Try again.')}
+          />
+          <Button
+            title="Start session"
+            icon={Play}
+            isIconFilled
+            isBusy={start.isPending}
+            onPress={handleSubmit((options) => start.mutate(options))}
+          />
+        </>
+      }
+    >
+      <Column gap={SPACING.md}>
+        <FormTextField
+          control={control}
+          name="name"
+          label="Session name"
+          isLabelHidden
+          placeholder={DEFAULT_SESSION_TITLE}
+          suffix="Name, optional"
+          enterKeyHint="done"
+        />
+        {scoringOn.value && (
+          <FieldPicker
+            fieldSetupId={fieldSetupId.value}
+            battingHand={user.battingHand}
+            onChange={fieldSetupId.onChange}
+          />
+        )}
+        <Column>
+          <SwitchRow
+            icon={Trophy}
+            title="Score game"
+            subtitle="Runs and outs against this field"
+            isOn={scoringOn.value}
+            onChange={scoringOn.onChange}
+          />
+        </Column>
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import BatteryLow from 'lucide-react-native/icons/battery-low';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { observePairedSensor } from '../../database/sensors';
+import { useDatabaseQuery } from '../../database/useDatabaseQuery';
+import { StatusPill } from '../../ui/StatusPill';
+import { useSensorLink } from '../recording/RecordingProvider';
+import { isBatteryLow } from './battery';
+
+export function SensorStatusPill(): ReactNode {
+  const { data: sensor } = useDatabaseQuery(observePairedSensor);
+  const { status } = useStore(useSensorLink().store);
+
+  if (sensor === undefined) return null;
+  if (sensor === null)
+    return <StatusPill icon={BluetoothOff} color="textSecondary" text="No sensor" />;
+  if (status === 'disconnected')
+    return <StatusPill icon={BluetoothOff} color="textSecondary" text="Not connected" />;
+  if (status === 'reconnecting')
+    return <StatusPill icon={BluetoothSearching} color="warningText" text="Connecting" />;
+  if (isBatteryLow(sensor.lastBattery))
+    return (
+      <StatusPill
+        icon={BatteryLow}
+        color="warningText"
+        text={`Low battery · ${sensor.lastBattery}%`}
+      />
+    );
+  return (
+    <StatusPill
+      icon={Bluetooth}
+      color="textPrimary"
+      iconColor="accent"
+      text={`Connected · ${sensor.lastBattery}%`}
+    />
+  );
+}

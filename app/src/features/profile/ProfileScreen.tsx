@@ -1,0 +1,59 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { Avatar } from '../../ui/Avatar';
+import { TabHeader } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { AccountSettings } from '../auth/AccountSettings';
+import { SensorSettings } from '../pairing/SensorSettings';
+import { SensorStatusPill } from '../pairing/SensorStatusPill';
+import { EditNameSheet } from './EditNameSheet';
+import { Preferences } from './Preferences';
+import { useUser } from './useUser';
+
+export function ProfileScreen(): ReactNode {
+  return (
+    <Screen
+      header={
+        <TabHeader title="Profile">
+          <SensorStatusPill />
+        </TabHeader>
+      }
+    >
+      <Identity />
+      <SectionHeader title="Preferences" />
+      <Preferences />
+      <SectionHeader title="Bat sensor" />
+      <SensorSettings />
+      <SectionHeader title="Account" />
+      <AccountSettings />
+    </Screen>
+  );
+}
+
+function Identity(): ReactNode {
+  const { displayName, role, email } = useUser();
+  const [isEditing, setIsEditing] = useState(false);
+  return (
+    <Row gap={SPACING.lg} style={{ paddingTop: SPACING.sm }}>
+      <Avatar name={displayName} size={72} />
+      <Column flex={1}>
+        <Text variant="overline" color="secondary">
+          {role}
+        </Text>
+        <Text variant="headline" numberOfLines={2}>
+          {displayName}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {email}
+        </Text>
+      </Column>
+      <IconButton icon={Pencil} label="Edit name" onPress={() => setIsEditing(true)} />
+      {isEditing && <EditNameSheet onClose={() => setIsEditing(false)} />}
+    </Row>
+  );
+}

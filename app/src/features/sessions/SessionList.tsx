@@ -1,0 +1,76 @@
+import { getWeekStart, type LocalDate } from '@cricket/core/calendar/localDate';
+import type { Session } from '@cricket/core/contracts/session';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { formatCount, formatWeek } from '../../ui/format';
+import { List } from '../../ui/List';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { useToday } from '../../ui/useToday';
+import { SessionRow } from './SessionRow';
+
+interface WeekItem {
+  type: 'week';
+  id: LocalDate;
+  /** Null while some of the week's sessions may be on the next page. */
+  sessionCount: number | null;
+}
+
+type ListItem = WeekItem | { type: 'session'; id: string; session: Session };
+
+function toListItems(sessions: Session[], hasNextPage: boolean): ListItem[] {
+  const sessionsByWeek = new Map<LocalDate, Session[]>();
+  for (const session of sessions) {
+    const weekStart = getWeekStart(session.localDate);
+    sessionsByWeek.set(weekStart, [...(sessionsByWeek.get(weekStart) ?? []), session]);
+  }
+  return [...sessionsByWeek].flatMap(([weekStart, weekSessions], index): ListItem[] => [
+    {
+      type: 'week',
+      id: weekStart,
+      sessionCount: hasNextPage && index === sessionsByWeek.size - 1 ? null : weekSessions.length,
+    },
+    ...weekSessions.map((session): ListItem => ({ type: 'session', id: session.id, session })),
+  ]);
+}
+
+interface SessionListProps {
+  /** Newest first. */
+  sessions: Session[];
+  header: ReactElement;
+  hasNextPage: boolean;
+  onLoadNextPage: () => void;
+  onOpenSession: (session: Session) => void;
+}
+
+export function SessionList({
+  sessions,
+  header,
+  hasNextPage,
+  onLoadNextPage,
+  onOpenSession,
+}: SessionListProps): ReactNode {
+  const today = useToday();
+  const items = useMemo(() => toListItems(sessions, hasNextPage), [sessions, hasNextPage]);
+  return (
+    <List
+      data={items}
+      keyExtractor={({ id }) => id}
+      getItemType={({ type }) => type}
+      ListHeaderComponent={header}
+      onEndReached={hasNextPage ? onLoadNextPage : undefined}
+      renderItem={({ item }) =>
+        item.type === 'week' ? (
+          <SectionHeader
+            title={formatWeek(item.id, today)}
+            detail={item.sessionCount ? formatCount(item.sessionCount, 'session') : undefined}
+          />
+        ) : (
+          <SessionRow
+            session={item.session}
+            today={today}
+            onPress={() => onOpenSession(item.session)}
+          />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,74 @@
+import type { LocalDate } from '@cricket/core/calendar/localDate';
+import type { Session } from '@cricket/core/contracts/session';
+import { SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
+import Gauge from 'lucide-react-native/icons/gauge';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { formatCount, formatDay } from '../../ui/format';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { Numeral } from '../../ui/Numeral';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { RADII, useTheme } from '../../ui/theme';
+import { SmallWagonWheel } from '../field/SmallWagonWheel';
+import { useUser } from '../profile/useUser';
+import { describeTotal, formatAverage, formatScore, getSessionTitle } from './sessionText';
+
+interface SessionRowProps {
+  session: Session;
+  today: LocalDate;
+  onPress: () => void;
+}
+
+export function SessionRow({ session, today, onPress }: SessionRowProps): ReactNode {
+  const { speedUnit } = useUser();
+  const { summary, scoringOn } = session;
+  const title = getSessionTitle(session);
+  const subtitle = `${formatDay(session.localDate, today)} · ${formatCount(summary.shotCount, 'shot')}`;
+  const averageSpeed = formatAverage(summary, 'maxBatSpeed', speedUnit);
+  const unit = SPEED_UNIT_LABELS[speedUnit];
+  return (
+    <ListRow
+      title={title}
+      subtitle={subtitle}
+      label={[
+        title,
+        subtitle,
+        scoringOn && describeTotal(summary),
+        `average ${averageSpeed} ${unit}`,
+      ]
+        .filter(Boolean)
+        .join(', ')}
+      leading={scoringOn ? <SmallWagonWheel session={session} /> : <SpeedDisc />}
+      trailing={
+        <Column align="flex-end">
+          <Numeral
+            size="row"
+            fitLength={5}
+            value={scoringOn ? formatScore(summary) : averageSpeed}
+          />
+          <Text variant="caption" color="textSecondary">
+            {scoringOn ? `avg ${averageSpeed} ${unit}` : `avg ${unit}`}
+          </Text>
+        </Column>
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+function SpeedDisc(): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Column
+      align="center"
+      justify="center"
+      style={[styles.disc, { backgroundColor: colors.surfaceRaised }]}
+    >
+      <Icon source={Gauge} size={32} color="accent" />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ disc: { width: 72, height: 72, borderRadius: RADII.full } });

@@ -1,0 +1,61 @@
+import type { Session } from '@cricket/core/contracts/session';
+import { getStrikeRate } from '@cricket/core/sessions/summarizeSession';
+import { SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
+import type { ReactNode } from 'react';
+import { Numeral } from '../../ui/Numeral';
+import { Column, Row } from '../../ui/Stack';
+import { Statistic } from '../../ui/Statistic';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { useUser } from '../profile/useUser';
+import { describeTotal, formatAverage, formatBest, formatScore } from './sessionText';
+
+/** Leads with the score, or with bat speed when the score game is off. */
+export function SessionTotals({
+  session: { summary, scoringOn },
+}: {
+  session: Session;
+}): ReactNode {
+  const { speedUnit } = useUser();
+  if (!scoringOn) {
+    return (
+      <Row isWrapping justify="space-between" align="flex-end" gap={SPACING.md}>
+        <Column>
+          <Text variant="overline" color="textSecondary">
+            Average bat speed
+          </Text>
+          <Numeral
+            size="lead"
+            value={formatAverage(summary, 'maxBatSpeed', speedUnit)}
+            unit={SPEED_UNIT_LABELS[speedUnit]}
+          />
+        </Column>
+        <Row gap={SPACING.xl}>
+          <Statistic label="Shots" value={summary.shotCount} />
+          <Statistic
+            label="Fastest"
+            color="accent"
+            value={formatBest(summary, 'maxBatSpeed', speedUnit)}
+            unit={SPEED_UNIT_LABELS[speedUnit]}
+          />
+        </Row>
+      </Row>
+    );
+  }
+  return (
+    <Row isWrapping justify="space-between">
+      <Numeral
+        size="summary"
+        fitLength={4}
+        value={formatScore(summary)}
+        aria-label={describeTotal(summary)}
+      />
+      <Row isWrapping gap={SPACING.md}>
+        <Statistic label="Shots" value={summary.shotCount} />
+        <Statistic label="Fours" value={summary.fours} />
+        <Statistic label="Sixes" value={summary.sixes} />
+        <Statistic label="Strike rate" value={Math.round(getStrikeRate(summary))} />
+      </Row>
+    </Row>
+  );
+}

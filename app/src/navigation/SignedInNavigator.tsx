@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { LiveSessionScreen } from '../features/live/LiveSessionScreen';
+import { NewSessionScreen } from '../features/newSession/NewSessionScreen';
+import { PairSensorScreen } from '../features/pairing/PairSensorScreen';
+import { useRecorder } from '../features/recording/RecordingProvider';
+import { SessionSummaryScreen } from '../features/sessions/SessionSummaryScreen';
+import { ShotDetailScreen } from '../features/shotDetail/ShotDetailScreen';
+import { HomeTabs } from './HomeTabs';
+import { Stack, StackNavigator } from './StackNavigator';
+
+export function SignedInNavigator(): ReactNode {
+  // Read once: a session that was live when the app was killed opens again at launch.
+  const { liveSessionId } = useRecorder().store.getState();
+  const resumedRoutes = liveSessionId
+    ? [{ name: 'LiveSession', params: { sessionId: liveSessionId } }]
+    : [];
+  return (
+    <StackNavigator initialState={{ routes: [{ name: 'Home' }, ...resumedRoutes] }}>
+      <Stack.Screen name="Home" component={HomeTabs} />
+      <Stack.Screen name="PairSensor" component={PairSensorScreen} />
+      <Stack.Screen
+        name="NewSession"
+        component={NewSessionScreen}
+        options={{ animation: 'slide_from_bottom' }}
+      />
+      <Stack.Screen
+        name="LiveSession"
+        component={LiveSessionScreen}
+        options={{ gestureEnabled: false }}
+      />
+      <Stack.Screen name="SessionSummary" component={SessionSummaryScreen} />
+      <Stack.Screen name="ShotDetail" component={ShotDetailScreen} />
+    </StackNavigator>
+  );
+}

@@ -1,0 +1,36 @@
+import type { CharacteristicName } from '@cricket/core/sensor/uuids';
+
+/** `unknown` is transient, and does not mean off. */
+export type BluetoothState = 'unknown' | 'on' | 'off' | 'unauthorized' | 'unsupported';
+export type ScanFailure = 'unauthorized' | 'locationOff' | 'scanFailed';
+export type SettingsPage = 'app' | 'bluetooth' | 'location';
+
+export interface Advertisement {
+  /** Identifies the sensor on this phone only. */
+  deviceId: string;
+  name: string;
+  rssiDbm: number;
+  /** Null when the sensor does not advertise it. */
+  batteryPercent: number | null;
+}
+
+export interface BluetoothConnection {
+  readCharacteristic(name: CharacteristicName): Promise<Uint8Array>;
+  /** Delivers notifications until the connection ends. */
+  monitorCharacteristic(name: CharacteristicName, onValue: (bytes: Uint8Array) => void): void;
+  /** Does not call the connection's `onDisconnect`. */
+  closeConnection(): Promise<void>;
+}
+
+export interface Bluetooth {
+  requestPermission(): Promise<boolean>;
+  /** Reports the current state, then each change. Returns the function that unsubscribes. */
+  subscribeToState(onState: (state: BluetoothState) => void): () => void;
+  /** Returns the function that stops the scan. */
+  startScan(
+    onAdvertisement: (advertisement: Advertisement) => void,
+    onFailure: (failure: ScanFailure) => void,
+  ): () => void;
+  openConnection(deviceId: string, onDisconnect: () => void): Promise<BluetoothConnection>;
+  openSettings(page: SettingsPage): Promise<void>;
+}

@@ -1,0 +1,10 @@
+import type { AppSchema, DatabaseAdapter } from '@nozbe/watermelondb';
+import type { SchemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+
+export interface DatabaseAdapterOptions {
+  dbName: string;
+  schema: AppSchema;
+  migrations: SchemaMigrations;
+}
+
+export type DatabaseAdapterFactory = (options: DatabaseAdapterOptions) => DatabaseAdapter;

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Column } from './Stack';
+import { Text } from './Text';
+import { RADII, useTheme } from './theme';
+
+function getInitials(name: string): string {
+  const initials = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0]);
+  return initials.length > 1 ? `${initials[0]}${initials[initials.length - 1]}` : initials.join('');
+}
+
+export function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Column
+      aria-hidden
+      align="center"
+      justify="center"
+      style={{
+        width: size,
+        height: size,
+        borderRadius: RADII.full,
+        backgroundColor: colors.surfaceRaised,
+      }}
+    >
+      <Text
+        variant="button"
+        color="secondary"
+        allowFontScaling={false}
+        style={{ fontSize: 0.42 * size, lineHeight: 0.6 * size }}
+      >
+        {getInitials(name)}
+      </Text>
+    </Column>
+  );
+}

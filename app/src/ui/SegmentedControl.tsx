@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { RADII, SPACING, useTheme } from './theme';
+import { Touchable } from './Touchable';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  title: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  /** Shows `label` above the control, as in a form. */
+  isLabelVisible?: boolean;
+  options: readonly SegmentOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  isLabelVisible,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Column gap={SPACING.xs}>
+      {isLabelVisible && (
+        <Text variant="captionStrong" color="textSecondary">
+          {label}
+        </Text>
+      )}
+      <Row
+        role="radiogroup"
+        aria-label={label}
+        align="stretch"
+        style={{ backgroundColor: colors.surface, borderRadius: RADII.control }}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              label={option.title}
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.segment}
+            >
+              <View
+                style={[
+                  styles.thumb,
+                  { backgroundColor: isSelected ? colors.textPrimary : colors.surface },
+                ]}
+              >
+                <Text
+                  variant="bodyStrong"
+                  color={isSelected ? 'background' : 'textSecondary'}
+                  align="center"
+                >
+                  {option.title}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: { flex: 1, padding: SPACING.xs },
+  thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: RADII.thumbnail },
+});

@@ -1,0 +1,84 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { GUTTER, RADII, SPACING, useTheme } from './theme';
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** False for content that scrolls by itself. The sheet then takes its full height. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open while mounted. */
+export function Sheet({ title, onClose, isScrollable = true, children }: SheetProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, { backgroundColor: colors.scrim }]}
+      >
+        <Pressable
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          style={[
+            styles.sheet,
+            !isScrollable && styles.fill,
+            {
+              backgroundColor: colors.background,
+              borderColor: colors.divider,
+              paddingBottom: insets.bottom,
+            },
+          ]}
+        >
+          <Row justify="space-between" style={styles.header}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" onPress={onClose} />
+          </Row>
+          {isScrollable ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end' },
+  sheet: {
+    maxHeight: '85%',
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+  fill: { flex: 1 },
+  header: { paddingLeft: GUTTER, paddingRight: SPACING.xs, paddingTop: SPACING.sm },
+  content: { paddingHorizontal: GUTTER, paddingBottom: SPACING.lg, gap: SPACING.md },
+});

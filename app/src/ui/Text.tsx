@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { useTheme, type ColorName } from './theme';
+
+/** Each name is both the file name (Android) and the PostScript name (iOS). */
+export const FONTS = {
+  medium: 'Barlow-Medium',
+  semiBold: 'Barlow-SemiBold',
+  condensedSemiBold: 'BarlowCondensed-SemiBold',
+  condensedBold: 'BarlowCondensed-Bold',
+};
+
+export const MAX_FONT_SCALE = 2;
+
+const variants = StyleSheet.create({
+  title: {
+    fontFamily: FONTS.condensedBold,
+    fontSize: 34,
+    lineHeight: 36,
+    textTransform: 'uppercase',
+  },
+  headline: { fontFamily: FONTS.condensedBold, fontSize: 32, lineHeight: 35 },
+  heading: {
+    fontFamily: FONTS.condensedBold,
+    fontSize: 22,
+    lineHeight: 26,
+    textTransform: 'uppercase',
+  },
+  button: {
+    fontFamily: FONTS.condensedBold,
+    fontSize: 20,
+    lineHeight: 24,
+    letterSpacing: 0.5,
+    textTransform: 'uppercase',
+  },
+  overline: {
+    fontFamily: FONTS.condensedSemiBold,
+    fontSize: 14,
+    lineHeight: 16,
+    letterSpacing: 1.1,
+    textTransform: 'uppercase',
+  },
+  rowTitle: { fontFamily: FONTS.semiBold, fontSize: 17, lineHeight: 22 },
+  body: { fontFamily: FONTS.medium, fontSize: 15, lineHeight: 20 },
+  bodyStrong: { fontFamily: FONTS.semiBold, fontSize: 15, lineHeight: 20 },
+  caption: { fontFamily: FONTS.medium, fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontFamily: FONTS.semiBold, fontSize: 13, lineHeight: 18 },
+  label: { fontFamily: FONTS.medium, fontSize: 12, lineHeight: 16 },
+  labelStrong: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
+});
+
+export interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+}
+
+export function Text({
+  variant = 'body',
+  color = 'textPrimary',
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[variants[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      {...props}
+    />
+  );
+}

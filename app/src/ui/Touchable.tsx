@@ -1,0 +1,55 @@
+import { useState, type ReactNode } from 'react';
+import {
+  Animated,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { MIN_TARGET_SIZE } from './theme';
+
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+const PRESS = { scale: 0.97, opacity: 0.75, durationMs: 100 };
+const DISABLED_OPACITY = 0.45;
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPressIn' | 'onPressOut'
+> {
+  /** What a screen reader says. */
+  label: string;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: a role, a label, a 48 pt target and press feedback. */
+export function Touchable({ label, role = 'button', style, ...props }: TouchableProps): ReactNode {
+  const [scale] = useState(() => new Animated.Value(1));
+  const [pressOpacity] = useState(() =>
+    scale.interpolate({ inputRange: [PRESS.scale, 1], outputRange: [PRESS.opacity, 1] }),
+  );
+
+  function animateScale(toValue: number): void {
+    Animated.timing(scale, { toValue, duration: PRESS.durationMs, useNativeDriver: true }).start();
+  }
+
+  return (
+    <AnimatedPressable
+      role={role}
+      aria-label={label}
+      onPressIn={() => animateScale(PRESS.scale)}
+      onPressOut={() => animateScale(1)}
+      style={[
+        styles.target,
+        style,
+        { opacity: props.disabled ? DISABLED_OPACITY : pressOpacity, transform: [{ scale }] },
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minWidth: MIN_TARGET_SIZE, minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+});
