@@ -1,0 +1,45 @@
+import { SHOT_STROKE_NAMES } from '@cricket/core/dev/simulator/strokes';
+import { test } from '../support/fixtures';
+import { captureScreen, followSystemTheme } from '../support/screenshots';
+
+test.beforeEach(async ({ phone }) => {
+  await phone.signUp();
+  await followSystemTheme(phone);
+});
+
+test('a session with the score game', async ({ phone }) => {
+  await captureScreen(phone, 'sessions-empty');
+  await phone.pairSensor();
+  await phone.selectOption('Test slips');
+  await captureScreen(phone, 'new-session-slips');
+  await phone.selectOption('Balanced');
+  await captureScreen(phone, 'new-session');
+  await phone.startSession();
+  await captureScreen(phone, 'live-empty');
+  await phone.playStrokes(...SHOT_STROKE_NAMES, ...SHOT_STROKE_NAMES, 'loftedDrive', 'coverDrive');
+  await phone.waitForShot(18);
+  await captureScreen(phone, 'live');
+  await phone.pressButton('All shots');
+  await captureScreen(phone, 'live-all-shots');
+  await phone.pressButton('Close');
+  await phone.stopSession();
+  await captureScreen(phone, 'summary');
+  await phone.pressButton('Delete session');
+  await captureScreen(phone, 'summary-delete');
+  await phone.pressButton('Cancel');
+  await phone.pressButton('Back');
+  await captureScreen(phone, 'sessions');
+  await phone.openTab('Profile');
+  await captureScreen(phone, 'profile');
+});
+
+test('a session without the score game', async ({ phone }) => {
+  await phone.pairSensor();
+  await phone.toggleSwitch('Score game');
+  await phone.startSession();
+  await phone.playStrokes(...SHOT_STROKE_NAMES);
+  await phone.waitForShot(8);
+  await captureScreen(phone, 'live-unscored');
+  await phone.stopSession();
+  await captureScreen(phone, 'summary-unscored');
+});
