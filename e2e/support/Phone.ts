@@ -59,6 +59,10 @@ export class Phone {
     return services.evaluate(operate, argument);
   }
 
+  setOnline(isOnline) {
+    return this.operateServices(({ network }, state) => network.setState(state), { isOnline });
+  }
+
   /** Returns the e-mail address of the new account. */
   async signUp({ name = 'Arjun Rao', role = 'Player', hand = 'Right-handed' } = {}) {
     const email = `${randomUUID().slice(0, 8)}@example.com`;
@@ -89,6 +93,7 @@ export class Phone {
   async pairSensor() {
     await this.pressButton('Pair your bat');
     await this.pressButton('Pair Bat Sensor 4F2A');
+    await this.pressButton('Skip');
     await expect(this.getByRole('heading', 'New session')).toBeVisible();
   }
 

@@ -4,6 +4,7 @@ import { createHttpTransport } from '../../src/adapters/httpTransport';
 import { App } from '../../src/App';
 import type { Services } from '../../src/services/Services';
 import { createFakeBackend } from '../backend/createFakeBackend';
+import { createFakeNetwork, createNetworkControls, routeThroughNetwork } from '../fakeNetwork';
 import { FakeBluetooth } from '../sensor/FakeBluetooth';
 import { createSensorControls } from '../sensor/sensorControls';
 import type { ControlGroup } from '../SimulatorPanel';
@@ -19,13 +20,19 @@ declare global {
 const isBackendFake = import.meta.env.MODE === 'fake';
 const phoneName = new URLSearchParams(location.search).get('phone') ?? 'phone';
 const bluetooth = new FakeBluetooth();
+const network = createFakeNetwork();
+const backend = isBackendFake ? createFakeBackend() : createHttpTransport(`${location.origin}/api`);
 
 const services: Services = {
   ...createBrowserStorage(isBackendFake ? `fake-${phoneName}` : phoneName),
-  apiTransport: isBackendFake ? createFakeBackend() : createHttpTransport(`${location.origin}/api`),
+  apiTransport: routeThroughNetwork(backend, network),
+  network,
   bluetooth,
 };
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
-window.simulator = { services, controlGroups: createSensorControls(bluetooth) };
+window.simulator = {
+  services,
+  controlGroups: [...createSensorControls(bluetooth), createNetworkControls(network)],
+};
 window.parent.dispatchEvent(new Event('simulatorReady'));

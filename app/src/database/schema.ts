@@ -1,14 +1,16 @@
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
-import { sensorsTable } from './sensors';
+import { SENSOR_TABLES } from './sensors';
 import { sessionsTable, shotMotionsTable, shotsTable } from './sessionTables';
+import { SYNC_TABLES } from './syncTables';
 import { usersTable } from './users';
 
 export const ACCOUNT_TABLES = [
   usersTable,
-  sensorsTable,
   sessionsTable,
   shotsTable,
   shotMotionsTable,
+  ...SENSOR_TABLES,
+  ...SYNC_TABLES,
 ];
 
 export const ACCOUNT_MIGRATIONS = schemaMigrations({ migrations: [] });

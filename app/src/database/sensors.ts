@@ -26,6 +26,8 @@ export const sensorsTable = new Table<PairedSensor>('sensors', {
   calibration: { type: 'json' },
 });
 
+export const SENSOR_TABLES = [sensorsTable];
+
 export function observePairedSensor(database: Database): Observable<PairedSensor | null> {
   return sensorsTable.observeRows(database).pipe(map(([sensor]) => sensor ?? null));
 }

@@ -3,7 +3,8 @@ import { createSessionWithShots } from '@cricket/core/test/factories';
 import { createTestDatabase } from '../../test/memoryStorage';
 import { getShots } from './sessionReads';
 import { sessionsTable, shotMotionsTable, shotsTable } from './sessionTables';
-import { deleteSession, insertSession, insertShot } from './sessionWrites';
+import { deleteSession, insertSession } from './sessionWrites';
+import { insertShot } from './shotWrites';
 
 async function storeSession(database) {
   const { session, shots } = createSessionWithShots();

@@ -1,8 +1,7 @@
 import type { Session } from '@cricket/core/contracts/session';
-import type { ShotWithMotion } from '@cricket/core/contracts/shot';
-import { appendShotToSummary } from '@cricket/core/sessions/summarizeSession';
 import { Q, type Database } from '@nozbe/watermelondb';
 import { sessionsTable, shotMotionsTable, shotsTable } from './sessionTables';
+import { tombstonesTable } from './syncTables';
 import { commitChanges } from './Table';
 
 export function insertSession(database: Database, session: Session): Promise<void> {
@@ -22,28 +21,13 @@ export function endSession(database: Database, sessionId: string, endedAt: numbe
   });
 }
 
-/** Stores the shot and its session's new summary in one transaction. */
-export function insertShot(database: Database, { shot, motion }: ShotWithMotion): Promise<void> {
-  return database.write(async () => {
-    const session = await sessionsTable.findRow(database, shot.sessionId);
-    if (!session) return;
-    await commitChanges(
-      database,
-      shotsTable.prepareUpsert(database, [shot]),
-      shotMotionsTable.prepareUpsert(database, [{ ...motion, id: shot.id, sessionId: session.id }]),
-      sessionsTable.prepareUpsert(database, [
-        { ...session, summary: appendShotToSummary(session.summary, shot) },
-      ]),
-    );
-  });
-}
-
 export function deleteSession(database: Database, sessionId: string): Promise<void> {
   return database.write(() =>
     commitChanges(
       database,
       sessionsTable.prepareDelete(database, Q.where('id', sessionId)),
       shotsTable.prepareDelete(database, Q.where('sessionId', sessionId)),
+      tombstonesTable.prepareUpsert(database, [{ id: sessionId, tableName: 'sessions' }]),
       shotMotionsTable.prepareDelete(database, Q.where('sessionId', sessionId)),
     ),
   );

@@ -15,8 +15,10 @@ export type TabRoutes = {
 export type StackRoutes = {
   SignIn: undefined;
   SignUp: undefined;
+  ResetPassword: { email: string };
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   PairSensor: undefined;
+  Calibration: { isAfterPairing: boolean } | undefined;
   NewSession: undefined;
   LiveSession: { sessionId: string };
   SessionSummary: { sessionId: string };

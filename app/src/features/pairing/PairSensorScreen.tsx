@@ -25,7 +25,7 @@ export function PairSensorScreen({ navigation }: ScreenProps<'PairSensor'>): Rea
       <SensorScanner
         key={attemptCount}
         onRetry={() => setAttemptCount(attemptCount + 1)}
-        onPaired={() => navigation.replace('NewSession')}
+        onPaired={() => navigation.replace('Calibration', { isAfterPairing: true })}
       />
     </Screen>
   );

@@ -10,7 +10,8 @@ import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { getPairedSensor } from '../../database/sensors';
 import { getLiveSession } from '../../database/sessionReads';
-import { endSession, insertSession, insertShot } from '../../database/sessionWrites';
+import { endSession, insertSession } from '../../database/sessionWrites';
+import { insertShot } from '../../database/shotWrites';
 import type { ReceivedMessage } from './SensorLink';
 
 export type RecordingProblem = 'unreadableSwing' | 'storageFailed';

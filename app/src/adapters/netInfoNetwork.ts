@@ -1,0 +1,11 @@
+import { addEventListener, NetInfoStateType } from '@react-native-community/netinfo';
+import { createStore } from 'zustand/vanilla';
+import type { Network, NetworkState } from '../services/Network';
+
+export function createNetInfoNetwork(): Network {
+  const store = createStore<NetworkState>(() => ({ isOnline: true, isWifi: false }));
+  addEventListener(({ isConnected, type }) =>
+    store.setState({ isOnline: isConnected !== false, isWifi: type === NetInfoStateType.wifi }),
+  );
+  return store;
+}
