@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { CalibrationScreen } from '../features/calibration/CalibrationScreen';
 import { LiveSessionScreen } from '../features/live/LiveSessionScreen';
 import { NewSessionScreen } from '../features/newSession/NewSessionScreen';
 import { PairSensorScreen } from '../features/pairing/PairSensorScreen';
@@ -18,6 +19,7 @@ export function SignedInNavigator(): ReactNode {
     <StackNavigator initialState={{ routes: [{ name: 'Home' }, ...resumedRoutes] }}>
       <Stack.Screen name="Home" component={HomeTabs} />
       <Stack.Screen name="PairSensor" component={PairSensorScreen} />
+      <Stack.Screen name="Calibration" component={CalibrationScreen} />
       <Stack.Screen
         name="NewSession"
         component={NewSessionScreen}
