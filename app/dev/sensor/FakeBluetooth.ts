@@ -1,4 +1,4 @@
-import { BehaviorSubject } from 'rxjs';
+import { BehaviorSubject, merge } from 'rxjs';
 import type {
   Advertisement,
   Bluetooth,
@@ -17,6 +17,8 @@ export class FakeBluetooth implements Bluetooth {
     new FakeSensor('91C7', -71, 56),
     new FakeSensor('0B3E', -88, 12),
   ];
+  /** Emits every stroke played with any of the sensors. */
+  readonly swings = merge(...this.sensors.map(({ swings }) => swings));
   /** The sensor that was connected last. */
   activeSensor = this.sensors[0];
   isPermissionGranted = true;

@@ -2,11 +2,23 @@ import {
   encodeSensorMessage,
   splitIntoNotifications,
 } from '@cricket/core/dev/simulator/encodeSensorMessage';
-import { simulateSwing, type SwingOptions } from '@cricket/core/dev/simulator/simulateSwing';
+import {
+  simulateSwing,
+  type SimulatedSwing,
+  type SwingOptions,
+} from '@cricket/core/dev/simulator/simulateSwing';
 import type { StrokeName } from '@cricket/core/dev/simulator/strokes';
 import type { CharacteristicName } from '@cricket/core/sensor/uuids';
 import type { BattingHand } from '@cricket/core/contracts/user';
+import { Subject } from 'rxjs';
 import type { Advertisement, BluetoothConnection } from '../../src/services/Bluetooth';
+
+export interface PlayedSwing {
+  /** The true epoch time of impact. */
+  impactAt: number;
+  swing: SimulatedSwing;
+  battingHand: BattingHand;
+}
 
 type Monitors = Partial<Record<CharacteristicName, (bytes: Uint8Array) => void>>;
 
@@ -19,6 +31,8 @@ export class FakeSensor {
   isInRange = true;
   battingHand: BattingHand = 'right';
   notificationByteCount = 182;
+  readonly swings = new Subject<PlayedSwing>();
+  private lastImpactAt = 0;
   private seq = 0;
   private readonly bootedAt = Date.now();
   private client: { monitors: Monitors; onDisconnect: () => void } | null = null;
@@ -36,13 +50,13 @@ export class FakeSensor {
 
   playStroke(stroke: StrokeName, options: Partial<SwingOptions> = {}): void {
     const seq = ++this.seq;
-    const { samples } = simulateSwing({
-      stroke,
-      seed: seq,
-      battingHand: this.battingHand,
-      ...options,
-    });
-    this.sendBytes(encodeSensorMessage({ seq, timestampMs: Date.now() - this.bootedAt, samples }));
+    const { battingHand = this.battingHand } = options;
+    const swing = simulateSwing({ stroke, seed: seq, ...options, battingHand });
+    this.lastImpactAt = Math.max(Date.now(), this.lastImpactAt + 1);
+    this.swings.next({ impactAt: this.lastImpactAt, swing, battingHand });
+    this.sendBytes(
+      encodeSensorMessage({ seq, timestampMs: Date.now() - this.bootedAt, samples: swing.samples }),
+    );
   }
 
   sendBytes(bytes: Uint8Array): void {
