@@ -1,16 +1,10 @@
-import {
-  PARAMETERS,
-  type ParameterName,
-  type ShotParameters,
-} from '@cricket/core/swing/parameters';
-import { formatValue, formatValueWithUnit, getUnitLabel } from '@cricket/core/swing/units';
+import type { ParameterName, ShotParameters } from '@cricket/core/swing/parameters';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Numeral } from '../../ui/Numeral';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { MIN_TARGET_SIZE, SPACING, useTheme } from '../../ui/theme';
-import { useUser } from '../profile/useUser';
+import { SPACING, useTheme } from '../../ui/theme';
+import { ParameterCell } from '../parameters/ParameterCell';
 
 /** Above this system font scale, each phase takes a band of its own. */
 const MAX_TWO_PHASE_FONT_SCALE = 1.1;
@@ -45,15 +39,23 @@ const BANDS: Phase[][] = [
   ],
 ];
 
-export function ParameterGrid({ params }: { params: ShotParameters }): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const bands = fontScale > MAX_TWO_PHASE_FONT_SCALE ? BANDS.flat().map((phase) => [phase]) : BANDS;
+interface ParameterGridProps {
+  params: ShotParameters;
+  /** A second shot, shown under each value after `prefix`: "PB 146°". */
+  comparison?: { prefix: string; params: ShotParameters };
+  /** Whether the shot is on target, for each parameter that has a target. */
+  verdicts?: Partial<Record<ParameterName, boolean>>;
+}
+
+export function ParameterGrid(props: ParameterGridProps): ReactNode {
+  const hasLargeText = useWindowDimensions().fontScale > MAX_TWO_PHASE_FONT_SCALE;
+  const bands = hasLargeText ? BANDS.flat().map((phase) => [phase]) : BANDS;
   return (
     <Column gap={SPACING.sm}>
       {bands.map((phases) => (
-        <Row key={phases[0].title} align="flex-start" gap={SPACING.xs}>
+        <Row key={phases[0].title} align="flex-start">
           {phases.map((phase) => (
-            <PhaseGroup key={phase.title} phase={phase} params={params} />
+            <PhaseGroup key={phase.title} phase={phase} isWrapping={hasLargeText} {...props} />
           ))}
         </Row>
       ))}
@@ -61,36 +63,33 @@ export function ParameterGrid({ params }: { params: ShotParameters }): ReactNode
   );
 }
 
-function PhaseGroup({ phase, params }: { phase: Phase; params: ShotParameters }): ReactNode {
+function PhaseGroup({
+  phase,
+  isWrapping,
+  params,
+  comparison,
+  verdicts,
+}: ParameterGridProps & { phase: Phase; isWrapping: boolean }): ReactNode {
   const { colors } = useTheme();
-  const { speedUnit } = useUser();
   const cells = Object.entries(phase.shortLabels) as [ParameterName, string][];
   return (
     <Column style={{ flexGrow: cells.length, flexShrink: 1 }}>
       <Row gap={SPACING.sm}>
-        <Text variant="overline" color="secondary">
+        <Text variant="overline" color="secondary" numberOfLines={1}>
           {phase.title}
         </Text>
         <View style={[styles.rule, { backgroundColor: colors.divider }]} />
       </Row>
-      <Row isWrapping align="flex-start">
+      <Row isWrapping={isWrapping} align="flex-start">
         {cells.map(([name, shortLabel]) => (
-          <Column
+          <ParameterCell
             key={name}
-            accessible
-            aria-label={`${PARAMETERS[name].label}: ${formatValueWithUnit(name, params[name], speedUnit)}`}
-            justify="center"
-            style={styles.cell}
-          >
-            <Numeral
-              size="parameter"
-              value={formatValue(name, params[name], speedUnit)}
-              unit={getUnitLabel(name, speedUnit)}
-            />
-            <Text variant="label" color="textSecondary">
-              {shortLabel}
-            </Text>
-          </Column>
+            name={name}
+            shortLabel={shortLabel}
+            value={params[name]}
+            comparison={comparison && { prefix: comparison.prefix, value: comparison.params[name] }}
+            isOnTarget={verdicts?.[name]}
+          />
         ))}
       </Row>
     </Column>
@@ -98,6 +97,5 @@ function PhaseGroup({ phase, params }: { phase: Phase; params: ShotParameters })
 }
 
 const styles = StyleSheet.create({
-  rule: { flex: 1, height: 1, marginRight: SPACING.xs },
-  cell: { flexGrow: 1, minWidth: 44, minHeight: MIN_TARGET_SIZE },
+  rule: { flex: 1, height: 1, marginRight: SPACING.sm },
 });

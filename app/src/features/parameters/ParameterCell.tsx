@@ -1,0 +1,66 @@
+import { PARAMETERS, type ParameterName } from '@cricket/core/swing/parameters';
+import { formatValue, formatValueWithUnit, getUnitLabel } from '@cricket/core/swing/units';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Numeral } from '../../ui/Numeral';
+import { Column, Row } from '../../ui/Stack';
+import { FONTS, Text } from '../../ui/Text';
+import { MIN_TARGET_SIZE } from '../../ui/theme';
+import { useUser } from '../profile/useUser';
+import { VerdictMark } from './VerdictMark';
+
+interface ParameterCellProps {
+  name: ParameterName;
+  shortLabel: string;
+  value: number;
+  comparison?: { prefix: string; value: number };
+  /** Undefined for a parameter without a target. */
+  isOnTarget?: boolean;
+}
+
+export function ParameterCell({
+  name,
+  shortLabel,
+  value,
+  comparison,
+  isOnTarget,
+}: ParameterCellProps): ReactNode {
+  const { speedUnit } = useUser();
+  const hasTarget = isOnTarget !== undefined;
+  const labelParts = [
+    `${PARAMETERS[name].label}: ${formatValueWithUnit(name, value, speedUnit)}`,
+    hasTarget && (isOnTarget ? 'on target' : 'off target'),
+    comparison && `${comparison.prefix} ${formatValueWithUnit(name, comparison.value, speedUnit)}`,
+  ];
+  return (
+    <Column
+      accessible
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      justify="center"
+      style={styles.cell}
+    >
+      <Numeral
+        size="parameter"
+        fitLength={4}
+        value={formatValue(name, value, speedUnit)}
+        unit={getUnitLabel(name, speedUnit)}
+      />
+      <Row gap={3}>
+        <Text variant="label" color="textSecondary" numberOfLines={1}>
+          {shortLabel}
+        </Text>
+        {hasTarget && <VerdictMark isOnTarget={isOnTarget} />}
+      </Row>
+      {comparison && (
+        <Text color="comparison" numberOfLines={1} style={styles.comparison}>
+          {comparison.prefix} {formatValue(name, comparison.value, speedUnit)}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, minWidth: 44, minHeight: MIN_TARGET_SIZE },
+  comparison: { fontFamily: FONTS.condensedSemiBold, fontSize: 15, lineHeight: 18 },
+});
