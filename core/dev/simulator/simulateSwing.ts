@@ -36,6 +36,8 @@ export interface SwingOptions extends Partial<BatSetup> {
   hasContact?: boolean;
   /** Exact values that replace the seeded variation of the stroke. */
   shape?: Partial<StrokeShape>;
+  /** Defaults to the whole swing. */
+  sampleCount?: number;
 }
 
 export interface SimulatedSwing {
@@ -54,10 +56,12 @@ export function simulateSwing(options: SwingOptions): SimulatedSwing {
 
   const unmount = fromAxisAngle(Z_AXIS, toRadians(-calibration.mountAngleDeg));
   const sign = battingHand === 'left' ? -1 : 1;
-  const sampleCount = Math.min(
-    MAX_SAMPLE_COUNT,
-    Math.ceil((motion.finishTimeS + REST_AFTER_FINISH_S) / SAMPLE_INTERVAL_S),
-  );
+  const sampleCount =
+    options.sampleCount ??
+    Math.min(
+      MAX_SAMPLE_COUNT,
+      Math.ceil((motion.finishTimeS + REST_AFTER_FINISH_S) / SAMPLE_INTERVAL_S),
+    );
   const poses = Array.from({ length: 2 * sampleCount + 1 }, (_, index) =>
     motion.getPose((index - 1) * HALF_INTERVAL_S),
   );
