@@ -12,6 +12,7 @@ import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
 import { ServicesContext, useServices, type Services } from './services/Services';
 import { QueryFallback } from './ui/QueryView';
+import { RecoveryBoundary } from './ui/RecoveryBoundary';
 import { Screen } from './ui/Screen';
 import { ThemeContext, THEMES } from './ui/theme';
 
@@ -22,7 +23,9 @@ export function App({ services }: { services: Services }): ReactNode {
         <KeyboardProvider>
           <QueryClientProvider client={useOwnQueryClient()}>
             <ServicesContext value={services}>
-              <Launcher />
+              <RecoveryBoundary>
+                <Launcher />
+              </RecoveryBoundary>
             </ServicesContext>
           </QueryClientProvider>
         </KeyboardProvider>
@@ -59,7 +62,10 @@ function LaunchedApp({ device }: { device: Device }): ReactNode {
         <StatusBar barStyle={isLight ? 'dark-content' : 'light-content'} />
         {user ? (
           <AccountProvider key={user.id} signedInUser={user}>
-            <SignedInNavigator />
+            {/* Inside the account, so that recording and sync outlive an error in a screen. */}
+            <RecoveryBoundary>
+              <SignedInNavigator />
+            </RecoveryBoundary>
           </AccountProvider>
         ) : (
           <SignedOutNavigator />
