@@ -6,10 +6,16 @@ export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
 
+const MINUTE_MS = 60_000;
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+/** Counted from the latest refresh, so this is how long a phone can stay offline. */
+export const SIGN_IN_LIFETIME_MS = 365 * 24 * 60 * MINUTE_MS;
+
 export const AUTH_MESSAGES = {
   emailTaken: 'That e-mail already has an account. Sign in instead.',
   wrongCredentials: 'That e-mail and password don’t match.',
   signedOut: 'You’ve been signed out. Sign in again to carry on.',
+  accountDeleted: 'This account has been deleted.',
 };
 
 const emailSchema = z
@@ -39,10 +45,13 @@ export const signUpSchema = userSchema
     ),
   });
 
-export const credentialsSchema = z.object({ user: userSchema, accessToken: z.string() });
+const tokenPairSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+
+export const credentialsSchema = tokenPairSchema.extend({ user: userSchema });
 
 export type SignInInput = z.infer<typeof signInSchema>;
 export type SignUpInput = z.infer<typeof signUpSchema>;
+export type TokenPair = z.infer<typeof tokenPairSchema>;
 export type Credentials = z.infer<typeof credentialsSchema>;
 
 export const authEndpoints = {
@@ -62,12 +71,20 @@ export const authEndpoints = {
     body: signInSchema,
     response: credentialsSchema,
   },
+  refreshTokens: {
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Exchange a refresh token for a new token pair; `expired` if the account was deleted',
+    isPublic: true,
+    body: tokenPairSchema.pick({ refreshToken: true }),
+    response: tokenPairSchema,
+  },
   signOut: {
     method: 'POST',
     path: '/auth/sign-out',
-    summary: 'Revoke the token of this phone',
+    summary: 'Revoke the tokens of this phone',
     isPublic: true,
-    body: credentialsSchema.pick({ accessToken: true }),
+    body: tokenPairSchema.pick({ refreshToken: true }),
     response: emptyResponseSchema,
   },
 } satisfies EndpointMap;

@@ -58,9 +58,9 @@ test('sign-in answers an unknown address as it does a wrong password', async () 
 });
 
 test('sign-out revokes the token', async () => {
-  const { accessToken } = await signUpUser();
+  const { accessToken, refreshToken } = await signUpUser();
 
-  await callEndpoint(null, authEndpoints.signOut, { body: { accessToken } });
+  await callEndpoint(null, authEndpoints.signOut, { body: { refreshToken } });
 
   await expect(authenticateUser(testServer.dependencies, accessToken)).rejects.toMatchObject({
     code: 'unauthorized',

@@ -5,13 +5,13 @@ import type { Dependencies } from '../dependencies';
 import { registerEndpoints } from '../http/registerEndpoints';
 import { hashPassword, verifyPassword } from './passwords';
 import { findUserByEmail, insertUser, toUser, type UserRow } from './queries';
-import { issueAccessToken, revokeAccessToken } from './tokens';
+import { createSignIn, revokeSignIn, rotateTokens } from './tokens';
 
 export function registerAuthRoutes(server: FastifyInstance, dependencies: Dependencies): void {
   const { database, getTime } = dependencies;
 
   async function createCredentials(user: UserRow): Promise<Credentials> {
-    return { user: toUser(user), accessToken: await issueAccessToken(database, user.id) };
+    return { user: toUser(user), ...(await createSignIn(dependencies, user)) };
   }
 
   registerEndpoints(server, dependencies, authEndpoints, {
@@ -30,8 +30,10 @@ export function registerAuthRoutes(server: FastifyInstance, dependencies: Depend
       return createCredentials(user);
     },
 
+    refreshTokens: ({ body }) => rotateTokens(dependencies, body.refreshToken),
+
     async signOut({ body }) {
-      await revokeAccessToken(database, body.accessToken);
+      await revokeSignIn(database, body.refreshToken);
       return {};
     },
   });

@@ -1,5 +1,5 @@
 import { BATTING_HANDS, ROLES, SPEED_UNITS } from '@cricket/core/contracts/user';
-import { index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { epochTime } from '../database/columns';
 
 export const roleEnum = pgEnum('role', ROLES);
@@ -17,13 +17,37 @@ export const users = pgTable('users', {
   createdAt: epochTime().notNull(),
 });
 
-export const accessTokens = pgTable(
-  'access_tokens',
+/** One row for each signed-in phone. */
+export const signIns = pgTable(
+  'sign_ins',
   {
-    tokenHash: text().primaryKey(),
+    /** The hash of the key that starts every refresh token of this sign-in. */
+    id: text().primaryKey(),
     userId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
+    expiresAt: epochTime().notNull(),
   },
   (table) => [index().on(table.userId)],
 );
+
+export const tokenPairs = pgTable(
+  'token_pairs',
+  {
+    accessTokenHash: text().primaryKey(),
+    accessTokenExpiresAt: epochTime().notNull(),
+    refreshTokenHash: text().notNull().unique(),
+    signInId: text()
+      .notNull()
+      .references(() => signIns.id, { onDelete: 'cascade' }),
+    /** 0 at sign-in, then one more than that of the pair whose refresh token was exchanged. */
+    generation: integer().notNull(),
+  },
+  (table) => [index().on(table.signInId)],
+);
+
+/** The sign-ins of deleted accounts, so that their phones learn of the deletion. A row identifies no user. */
+export const signInTombstones = pgTable('sign_in_tombstones', {
+  id: text().primaryKey(),
+  expiresAt: epochTime().notNull(),
+});
