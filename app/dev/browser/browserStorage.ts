@@ -3,9 +3,10 @@ import type { Services } from '../../src/services/Services';
 
 const AUTOSAVE_INTERVAL_MS = 100;
 
-/** Storage that survives a reload. Each `phoneName` has its own. */
+/** Each `phoneName` has storage of its own. With `isPersistent` it survives a reload. */
 export function createBrowserStorage(
   phoneName: string,
+  { isPersistent }: { isPersistent: boolean },
 ): Pick<Services, 'createDatabaseAdapter' | 'secureStore'> {
   const secretKey = `${phoneName}-secret`;
   return {
@@ -15,7 +16,7 @@ export function createBrowserStorage(
         dbName: `${phoneName}-${options.dbName}`,
         useWebWorker: false,
         useIncrementalIndexedDB: true,
-        extraLokiOptions: { autosaveInterval: AUTOSAVE_INTERVAL_MS },
+        extraLokiOptions: { autosave: isPersistent, autosaveInterval: AUTOSAVE_INTERVAL_MS },
       }),
     secureStore: {
       readSecret: async () => localStorage.getItem(secretKey),

@@ -24,7 +24,10 @@ const network = createFakeNetwork();
 const backend = isBackendFake ? createFakeBackend() : createHttpTransport(`${location.origin}/api`);
 
 const services: Services = {
-  ...createBrowserStorage(isBackendFake ? `fake-${phoneName}` : phoneName),
+  // A reload resets the fake backend, so its phone starts as a fresh install too.
+  ...createBrowserStorage(isBackendFake ? `fake-${phoneName}` : phoneName, {
+    isPersistent: !isBackendFake,
+  }),
   apiTransport: routeThroughNetwork(backend, network),
   network,
   bluetooth,
