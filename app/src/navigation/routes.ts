@@ -17,7 +17,7 @@ export type StackRoutes = {
   SignUp: undefined;
   ResetPassword: { email: string };
   Home: NavigatorScreenParams<TabRoutes> | undefined;
-  PairSensor: undefined;
+  PairSensor: { isFromProfile: boolean } | undefined;
   Calibration: { isAfterPairing: boolean } | undefined;
   NewSession: undefined;
   LiveSession: { sessionId: string };

@@ -4,7 +4,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
 import Trophy from 'lucide-react-native/icons/trophy';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
@@ -19,12 +19,13 @@ import { SPACING } from '../../ui/theme';
 import { FieldPicker } from '../field/FieldPicker';
 import { SensorStatusPill } from '../pairing/SensorStatusPill';
 import { useUser } from '../profile/useUser';
-import { useRecorder } from '../recording/RecordingProvider';
+import { useRecorder, useSensorLink } from '../recording/RecordingProvider';
 import { DEFAULT_SESSION_TITLE } from '../sessions/sessionText';
 
 export function NewSessionScreen({ navigation }: ScreenProps<'NewSession'>): ReactNode {
   const user = useUser();
   const recorder = useRecorder();
+  const link = useSensorLink();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(sessionOptionsSchema),
     defaultValues: DEFAULT_SESSION_OPTIONS,
@@ -35,6 +36,8 @@ export function NewSessionScreen({ navigation }: ScreenProps<'NewSession'>): Rea
     mutationFn: (options: SessionOptions) => recorder.startSession(user, options),
     onSuccess: (sessionId) => navigation.replace('LiveSession', { sessionId }),
   });
+
+  useEffect(() => void link.reconnectSensor(), [link]);
 
   return (
     <Screen
