@@ -1,11 +1,14 @@
+import { createDemoSessions } from '@cricket/core/dev/demo/demoSessions';
 import { DEMO_PASSWORD, DEMO_USERS } from '@cricket/core/dev/demo/demoUsers';
 import { hashPassword } from '../src/auth/passwords';
 import { users } from '../src/auth/tables';
 import type { Dependencies } from '../src/dependencies';
+import { storeSession } from './storeSession';
 
 /** Leaves a database that already has users unchanged. */
-export async function loadDemoData({ database }: Dependencies): Promise<void> {
+export async function loadDemoData({ database, getTime }: Dependencies): Promise<void> {
   if ((await database.$count(users)) > 0) return;
   const passwordHash = await hashPassword(DEMO_PASSWORD);
   await database.insert(users).values(DEMO_USERS.map((user) => ({ ...user, passwordHash })));
+  for (const session of createDemoSessions(getTime())) await storeSession(database, session);
 }

@@ -1,6 +1,22 @@
+CREATE TYPE "public"."coach_link_state" AS ENUM('pending', 'active', 'revoked');--> statement-breakpoint
 CREATE TYPE "public"."batting_hand" AS ENUM('right', 'left');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('player', 'coach');--> statement-breakpoint
 CREATE TYPE "public"."speed_unit" AS ENUM('kmh', 'mph');--> statement-breakpoint
+CREATE TYPE "public"."session_state" AS ENUM('live', 'ended');--> statement-breakpoint
+CREATE TABLE "coach_links" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"coach_id" uuid NOT NULL,
+	"player_id" uuid,
+	"invite_code" text NOT NULL,
+	"state" "coach_link_state" NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "coach_links_invite_code_unique" UNIQUE("invite_code"),
+	CONSTRAINT "coach_links_distinct_users" CHECK ("coach_links"."coach_id" <> "coach_links"."player_id"),
+	CONSTRAINT "coach_links_invite_code_length" CHECK (length("coach_links"."invite_code") = 6),
+	CONSTRAINT "coach_links_active_has_player" CHECK ("coach_links"."state" <> 'active' OR "coach_links"."player_id" IS NOT NULL)
+);
+--> statement-breakpoint
 CREATE TABLE "sign_in_tombstones" (
 	"id" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
@@ -33,7 +49,85 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"player_id" uuid NOT NULL,
+	"sensor_id" text NOT NULL,
+	"name" text NOT NULL,
+	"field_setup_id" smallint NOT NULL,
+	"scoring_on" boolean NOT NULL,
+	"video_on" boolean NOT NULL,
+	"shared_live" boolean NOT NULL,
+	"chase" jsonb,
+	"drill" jsonb,
+	"state" "session_state" NOT NULL,
+	"started_at" timestamp with time zone NOT NULL,
+	"ended_at" timestamp with time zone,
+	"local_date" date NOT NULL,
+	"batting_hand" "batting_hand" NOT NULL,
+	"calibration" jsonb NOT NULL,
+	"summary" jsonb NOT NULL,
+	CONSTRAINT "sessions_field_setup_range" CHECK ("sessions"."field_setup_id" BETWEEN 1 AND 7),
+	CONSTRAINT "sessions_ended_has_time" CHECK (("sessions"."state" = 'live') = ("sessions"."ended_at" IS NULL))
+);
+--> statement-breakpoint
+CREATE TABLE "shot_motions" (
+	"shot_id" uuid PRIMARY KEY NOT NULL,
+	"path" json NOT NULL,
+	"events" jsonb NOT NULL,
+	"raw_message" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shots" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"timestamp" timestamp with time zone NOT NULL,
+	"params" jsonb NOT NULL,
+	"direction" smallint NOT NULL,
+	"runs" smallint NOT NULL,
+	"is_out" boolean NOT NULL,
+	"has_contact" boolean NOT NULL,
+	"impact_time_ms" double precision NOT NULL,
+	"video_id" uuid,
+	"video_offset_ms" integer,
+	CONSTRAINT "shots_seq_range" CHECK ("shots"."seq" BETWEEN 0 AND 65535),
+	CONSTRAINT "shots_direction_range" CHECK ("shots"."direction" BETWEEN 0 AND 359),
+	CONSTRAINT "shots_run_values" CHECK ("shots"."runs" IN (0, 1, 2, 4, 6))
+);
+--> statement-breakpoint
+CREATE TABLE "change_log" (
+	"player_id" uuid NOT NULL,
+	"table_name" text NOT NULL,
+	"row_id" uuid NOT NULL,
+	"version" bigint NOT NULL,
+	"priority" bigint NOT NULL,
+	"is_deleted" boolean NOT NULL,
+	"client_id" uuid,
+	CONSTRAINT "change_log_row_id_player_id_table_name_pk" PRIMARY KEY("row_id","player_id","table_name")
+);
+--> statement-breakpoint
+CREATE TABLE "player_versions" (
+	"player_id" uuid PRIMARY KEY NOT NULL,
+	"version" bigint NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shot_motions" ADD CONSTRAINT "shot_motions_shot_id_shots_id_fk" FOREIGN KEY ("shot_id") REFERENCES "public"."shots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shots" ADD CONSTRAINT "shots_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_log" ADD CONSTRAINT "change_log_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "player_versions" ADD CONSTRAINT "player_versions_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "coach_links_coach_id_state_index" ON "coach_links" USING btree ("coach_id","state");--> statement-breakpoint
+CREATE INDEX "coach_links_player_id_index" ON "coach_links" USING btree ("player_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "coach_links_one_active_per_player" ON "coach_links" USING btree ("player_id") WHERE "coach_links"."state" = 'active';--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "token_pairs_sign_in_id_index" ON "token_pairs" USING btree ("sign_in_id");
+CREATE INDEX "token_pairs_sign_in_id_index" ON "token_pairs" USING btree ("sign_in_id");--> statement-breakpoint
+CREATE INDEX "sessions_player_id_started_at_id_index" ON "sessions" USING btree ("player_id","started_at","id");--> statement-breakpoint
+CREATE INDEX "sessions_player_id_local_date_index" ON "sessions" USING btree ("player_id","local_date");--> statement-breakpoint
+CREATE INDEX "shots_session_id_timestamp_seq_index" ON "shots" USING btree ("session_id","timestamp","seq");--> statement-breakpoint
+CREATE INDEX "change_log_player_id_version_index" ON "change_log" USING btree ("player_id","version");--> statement-breakpoint
+CREATE INDEX "change_log_player_id_priority_row_id_index" ON "change_log" USING btree ("player_id","priority","row_id");

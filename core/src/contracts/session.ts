@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { MAX_NAME_LENGTH, MAX_SHOTS_PER_SESSION } from '../limits';
 import { FIELD_SETUPS } from '../scoring/fieldSetups';
 import { PARAMETER_NAMES } from '../swing/parameters';
+import type { EndpointMap } from './endpoint';
 import { createTextSchema, idSchema, localDateSchema, timeSchema } from './fields';
+import { shotMotionSchema, shotSchema } from './shot';
 import { sessionSummarySchema } from './summary';
 import { BATTING_HANDS } from './user';
 
@@ -59,3 +61,38 @@ export type Chase = z.infer<typeof chaseSchema>;
 export type Drill = z.infer<typeof drillSchema>;
 export type SessionOptions = z.infer<typeof sessionOptionsSchema>;
 export type Session = z.infer<typeof sessionSchema>;
+
+export const SESSION_PAGE_ROW_COUNT = 30;
+
+/** "startedAt_id" of the last session of the previous page. */
+const sessionCursorSchema = z.templateLiteral([z.string().regex(/^\d{1,13}$/), '_', z.uuid()]);
+
+export type SessionCursor = z.infer<typeof sessionCursorSchema>;
+
+export const sessionEndpoints = {
+  listSessions: {
+    method: 'GET',
+    path: '/players/:playerId/sessions',
+    summary: 'Get one page of a player’s sessions, newest first',
+    params: z.object({ playerId: idSchema }),
+    query: z.object({ cursor: sessionCursorSchema.optional() }),
+    response: z.object({
+      sessions: z.array(sessionSchema),
+      nextCursor: sessionCursorSchema.nullable(),
+    }),
+  },
+  getSession: {
+    method: 'GET',
+    path: '/sessions/:sessionId',
+    summary: 'Get a session with its shots in the order played',
+    params: z.object({ sessionId: idSchema }),
+    response: z.object({ session: sessionSchema, shots: z.array(shotSchema) }),
+  },
+  getShotMotion: {
+    method: 'GET',
+    path: '/shots/:shotId/motion',
+    summary: 'Get the bat path and the raw message of a shot',
+    params: z.object({ shotId: idSchema }),
+    response: shotMotionSchema,
+  },
+} satisfies EndpointMap;

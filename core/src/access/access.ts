@@ -1,0 +1,41 @@
+import { ApiError } from '../contracts/ApiError';
+import type { Session } from '../contracts/session';
+
+export const COACH_LINK_STATES = ['pending', 'active', 'revoked'] as const;
+
+export interface CoachLink {
+  id: string;
+  coachId: string;
+  /** Null until a player accepts the invite. */
+  playerId: string | null;
+  inviteCode: string;
+  state: (typeof COACH_LINK_STATES)[number];
+  createdAt: number;
+  /** Applies to the invite. An active link does not expire. */
+  expiresAt: number;
+}
+
+export type Access = { role: 'owner' } | { role: 'coach'; linkId: string };
+
+/** The answer both for a missing row and for a row that the caller may not see. */
+export function createNotFoundError(): ApiError {
+  return new ApiError('notFound', 'This has been deleted, or is no longer shared with you.');
+}
+
+/** Returns how `userId` may read the data of `playerId`, or throws `notFound`. */
+export function decideAccess(userId: string, playerId: string, links: CoachLink[]): Access {
+  if (userId === playerId) return { role: 'owner' };
+  const activeLink = links.find(
+    (link) => link.state === 'active' && link.coachId === userId && link.playerId === playerId,
+  );
+  if (activeLink) return { role: 'coach', linkId: activeLink.id };
+  throw createNotFoundError();
+}
+
+/** A session that is not shared live stays hidden from the coach until it ends. */
+export function canViewSession(
+  access: Access,
+  { state, sharedLive }: Pick<Session, 'state' | 'sharedLive'>,
+): boolean {
+  return access.role === 'owner' || state !== 'live' || sharedLive;
+}

@@ -1,0 +1,93 @@
+import { canViewSession, createNotFoundError, type Access } from '@cricket/core/access/access';
+import {
+  SESSION_PAGE_ROW_COUNT,
+  type Session,
+  type SessionCursor,
+} from '@cricket/core/contracts/session';
+import type { Shot, ShotWithMotion } from '@cricket/core/contracts/shot';
+import { MAX_RECENT_SCORE_COUNT, type SessionSummary } from '@cricket/core/contracts/summary';
+import { parseSessionCursor } from '@cricket/core/sessions/createSessionPage';
+import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { requireAccess } from '../access/requireAccess';
+import type { QueryExecutor } from '../database/database';
+import { sessions, shotMotions, shots } from './tables';
+
+export async function findSession(
+  database: QueryExecutor,
+  sessionId: string,
+): Promise<Session | undefined> {
+  const [session] = await database.select().from(sessions).where(eq(sessions.id, sessionId));
+  return session;
+}
+
+/** Throws `notFound` unless the session exists and `userId` may view it. */
+export async function requireSession(
+  database: QueryExecutor,
+  userId: string,
+  sessionId: string,
+): Promise<{ session: Session; access: Access }> {
+  const session = await findSession(database, sessionId);
+  if (!session) throw createNotFoundError();
+  const access = await requireAccess(database, userId, session.playerId);
+  if (!canViewSession(access, session)) throw createNotFoundError();
+  return { session, access };
+}
+
+function matchOlderSessions(cursor: SessionCursor): SQL {
+  const { startedAt, id } = parseSessionCursor(cursor);
+  return sql`(${sessions.startedAt}, ${sessions.id}) < (${sql.param(startedAt, sessions.startedAt)}, ${id})`;
+}
+
+/** Returns one page and the first row of the next, newest first. */
+export function getSessionsAfterCursor(
+  database: QueryExecutor,
+  playerId: string,
+  cursor: SessionCursor | undefined,
+): Promise<Session[]> {
+  return database
+    .select()
+    .from(sessions)
+    .where(and(eq(sessions.playerId, playerId), cursor && matchOlderSessions(cursor)))
+    .orderBy(desc(sessions.startedAt), desc(sessions.id))
+    .limit(SESSION_PAGE_ROW_COUNT + 1);
+}
+
+export async function updateSummary(
+  database: QueryExecutor,
+  sessionId: string,
+  summary: SessionSummary,
+): Promise<void> {
+  await database.update(sessions).set({ summary }).where(eq(sessions.id, sessionId));
+}
+
+/** Returns the shots in the order played. */
+export function getShots(database: QueryExecutor, sessionId: string): Promise<Shot[]> {
+  return database
+    .select()
+    .from(shots)
+    .where(eq(shots.sessionId, sessionId))
+    .orderBy(shots.timestamp, shots.seq);
+}
+
+export function getLatestShots(database: QueryExecutor, sessionId: string): Promise<Shot[]> {
+  return database
+    .select()
+    .from(shots)
+    .where(eq(shots.sessionId, sessionId))
+    .orderBy(desc(shots.timestamp), desc(shots.seq))
+    .limit(MAX_RECENT_SCORE_COUNT);
+}
+
+/** Returns the shots in the order played. */
+export function getShotsWithMotions(
+  database: QueryExecutor,
+  shotIds: string[],
+): Promise<ShotWithMotion[]> {
+  const { path, events, rawMessage } = shotMotions;
+  return database
+    .select({ shot: shots, motion: { path, events, rawMessage } })
+    .from(shots)
+    .innerJoin(shotMotions, eq(shotMotions.shotId, shots.id))
+    .where(inArray(shots.id, shotIds))
+    .orderBy(shots.timestamp, shots.seq);
+}

@@ -1,0 +1,135 @@
+import type { Session } from '@cricket/core/contracts/session';
+import type { Shot, ShotWithMotion } from '@cricket/core/contracts/shot';
+import { SYNC_MESSAGES, type Rejection } from '@cricket/core/contracts/sync';
+import { MAX_SHOTS_PER_SESSION } from '@cricket/core/limits';
+import { addShotsToSummary } from '@cricket/core/sessions/addShotsToSummary';
+import { getShotPriority } from '@cricket/core/sync/priority';
+import { and, eq, inArray } from 'drizzle-orm';
+import type { QueryExecutor } from '../database/database';
+import { selectExcluded } from '../database/selectExcluded';
+import { getDeletedIds, recordChanges } from '../sync/changeLog';
+import type { PlayerWrite } from '../sync/writePlayerData';
+import { findSession, getLatestShots, updateSummary } from './queries';
+import { shotMotions, shots } from './tables';
+
+interface UpsertOptions {
+  /** Leaves stored shots unchanged. For a caller whose copy can be older than the one that sync sent. */
+  isInsertOnly?: boolean;
+}
+
+/**
+ * Stores shots of `write.playerId` with their sessions' new summaries. Of a stored shot only the video
+ * link can change. A shot that was deleted, alone or with its session, is ignored without a rejection.
+ */
+export async function upsertShots(
+  write: PlayerWrite,
+  uploads: ShotWithMotion[],
+  options: UpsertOptions = {},
+): Promise<Rejection[]> {
+  const sessionIds = [...new Set(uploads.map(({ shot }) => shot.sessionId))];
+  const deletedIds = await getDeletedIds(write, [...sessionIds, ...getShotIds(uploads)]);
+  const rejections: Rejection[] = [];
+  for (const sessionId of sessionIds.filter((id) => !deletedIds.has(id))) {
+    const sessionUploads = uploads.filter(
+      ({ shot }) => shot.sessionId === sessionId && !deletedIds.has(shot.id),
+    );
+    const session = await findSession(write.transaction, sessionId);
+    if (session?.playerId === write.playerId) {
+      rejections.push(...(await upsertSessionShots(write, session, sessionUploads, options)));
+    } else {
+      rejections.push(...rejectUploads(sessionUploads, SYNC_MESSAGES.sessionMissing));
+    }
+  }
+  return rejections;
+}
+
+async function upsertSessionShots(
+  write: PlayerWrite,
+  session: Session,
+  uploads: ShotWithMotion[],
+  { isInsertOnly }: UpsertOptions,
+): Promise<Rejection[]> {
+  const { transaction } = write;
+  const storedIds = await getStoredIds(transaction, session.id, getShotIds(uploads));
+  const updates = isInsertOnly ? [] : uploads.filter(({ shot }) => storedIds.has(shot.id));
+  await updateVideoLinks(
+    transaction,
+    updates.map(({ shot }) => shot),
+  );
+
+  const newUploads = uploads.filter(({ shot }) => !storedIds.has(shot.id));
+  const remainingShotCount = MAX_SHOTS_PER_SESSION - session.summary.shotCount;
+  const inserts = newUploads.slice(0, remainingShotCount);
+  const insertedIds = await insertShots(transaction, session, inserts);
+
+  const priority = getShotPriority(session);
+  const changedIds = [...getShotIds(updates), ...insertedIds];
+  await recordChanges(
+    write,
+    'shots',
+    changedIds.map((id) => ({ id, priority })),
+  );
+
+  const conflicts = inserts.filter(({ shot }) => !insertedIds.has(shot.id));
+  return [
+    ...rejectUploads(conflicts, SYNC_MESSAGES.notOwner),
+    ...rejectUploads(newUploads.slice(remainingShotCount), SYNC_MESSAGES.sessionFull),
+  ];
+}
+
+/** Returns the inserted ids, which exclude each id that another session uses. */
+async function insertShots(
+  transaction: QueryExecutor,
+  session: Session,
+  uploads: ShotWithMotion[],
+): Promise<Set<string>> {
+  if (uploads.length === 0) return new Set();
+  const latestShots = await getLatestShots(transaction, session.id);
+  const insertedRows = await transaction
+    .insert(shots)
+    .values(uploads.map(({ shot }) => shot))
+    .onConflictDoNothing()
+    .returning({ id: shots.id });
+  const insertedIds = new Set(insertedRows.map(({ id }) => id));
+  if (insertedIds.size === 0) return insertedIds;
+
+  const inserted = uploads.filter(({ shot }) => insertedIds.has(shot.id));
+  await transaction
+    .insert(shotMotions)
+    .values(inserted.map(({ shot, motion }) => ({ ...motion, shotId: shot.id })));
+  const newShots = inserted.map(({ shot }) => shot);
+  await updateSummary(
+    transaction,
+    session.id,
+    addShotsToSummary(session.summary, latestShots, newShots),
+  );
+  return insertedIds;
+}
+
+async function updateVideoLinks(transaction: QueryExecutor, storedShots: Shot[]): Promise<void> {
+  if (storedShots.length === 0) return;
+  await transaction
+    .insert(shots)
+    .values(storedShots)
+    .onConflictDoUpdate({ target: shots.id, set: selectExcluded(['videoId', 'videoOffsetMs']) });
+}
+
+async function getStoredIds(
+  transaction: QueryExecutor,
+  sessionId: string,
+  shotIds: string[],
+): Promise<Set<string>> {
+  const rows = await transaction
+    .select({ id: shots.id })
+    .from(shots)
+    .where(and(inArray(shots.id, shotIds), eq(shots.sessionId, sessionId)));
+  return new Set(rows.map(({ id }) => id));
+}
+
+function getShotIds(uploads: ShotWithMotion[]): string[] {
+  return uploads.map(({ shot }) => shot.id);
+}
+
+function rejectUploads(uploads: ShotWithMotion[], message: string): Rejection[] {
+  return uploads.map(({ shot }) => ({ id: shot.id, message }));
+}

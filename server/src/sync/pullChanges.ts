@@ -1,0 +1,68 @@
+import type { PullPage, PullRequest, RowChange } from '@cricket/core/contracts/sync';
+import { advanceCursor } from '@cricket/core/sync/advanceCursor';
+import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import type { QueryExecutor } from '../database/database';
+import { SYNCED_TABLES } from './syncedTables';
+import { changeLog, playerVersions } from './tables';
+
+type ChangeLogEntry = typeof changeLog.$inferSelect;
+
+async function getPlayerVersion(database: QueryExecutor, playerId: string): Promise<number> {
+  const [row] = await database
+    .select()
+    .from(playerVersions)
+    .where(eq(playerVersions.playerId, playerId));
+  return row?.version ?? 0;
+}
+
+function getEntries(
+  database: QueryExecutor,
+  playerId: string,
+  { clientId, cursor: { version, scan }, maxRowCount }: PullRequest,
+): Promise<ChangeLogEntry[]> {
+  const { priority, rowId } = changeLog;
+  return database
+    .select()
+    .from(changeLog)
+    .where(
+      and(
+        eq(changeLog.playerId, playerId),
+        gt(changeLog.version, version),
+        sql`${changeLog.clientId} IS DISTINCT FROM ${clientId}`,
+        scan ? sql`(${priority}, ${rowId}) < (${scan.priority}, ${scan.rowId})` : undefined,
+      ),
+    )
+    .orderBy(desc(priority), desc(rowId))
+    .limit(maxRowCount);
+}
+
+async function loadChanges(
+  database: QueryExecutor,
+  entries: ChangeLogEntry[],
+): Promise<RowChange[]> {
+  const changes: RowChange[] = entries
+    .filter(({ isDeleted }) => isDeleted)
+    .map(({ tableName, rowId }) => ({ tableName, id: rowId, row: null }));
+  for (const table of SYNCED_TABLES) {
+    const ids = entries
+      .filter(({ tableName, isDeleted }) => tableName === table.name && !isDeleted)
+      .map(({ rowId }) => rowId);
+    const rows = ids.length > 0 ? await table.getRows(database, ids) : [];
+    changes.push(...rows.map((row) => ({ tableName: table.name, id: row.id, row })));
+  }
+  return changes;
+}
+
+export async function pullChanges(
+  database: QueryExecutor,
+  playerId: string,
+  request: PullRequest,
+): Promise<PullPage> {
+  // Read before the entries, so that a write that commits between the two queries has a later version.
+  const playerVersion = await getPlayerVersion(database, playerId);
+  const entries = await getEntries(database, playerId, request);
+  return {
+    changes: await loadChanges(database, entries),
+    cursor: advanceCursor(request, entries, playerVersion),
+  };
+}

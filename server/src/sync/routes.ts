@@ -1,0 +1,30 @@
+import { MAX_PUSH_BYTE_COUNT, syncEndpoints } from '@cricket/core/contracts/sync';
+import type { FastifyInstance } from 'fastify';
+import type { Dependencies } from '../dependencies';
+import { registerEndpoints } from '../http/registerEndpoints';
+import { pullChanges } from './pullChanges';
+import { pushChanges } from './pushChanges';
+import { writePlayerData } from './writePlayerData';
+
+export async function registerSyncRoutes(
+  server: FastifyInstance,
+  dependencies: Dependencies,
+): Promise<void> {
+  const { database } = dependencies;
+
+  // The plugin scope keeps the larger body limit from applying to other routes.
+  await server.register(async (scope) => {
+    scope.addHook('onRoute', (route) => {
+      route.bodyLimit = MAX_PUSH_BYTE_COUNT;
+    });
+
+    registerEndpoints(scope, dependencies, syncEndpoints, {
+      pushChanges: ({ userId, body: { clientId, changes } }) =>
+        writePlayerData(database, { playerId: userId, clientId }, async (write) => ({
+          rejections: await pushChanges(write, changes),
+        })),
+
+      pullChanges: ({ userId, body }) => pullChanges(database, userId, body),
+    });
+  });
+}

@@ -1,0 +1,32 @@
+import { bigint, boolean, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { users } from '../auth/tables';
+
+/** The version of each player's latest write. */
+export const playerVersions = pgTable('player_versions', {
+  playerId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: 'cascade' }),
+  version: bigint({ mode: 'number' }).notNull(),
+});
+
+/** The latest change of each synced row. The entry of a deleted row is its tombstone. */
+export const changeLog = pgTable(
+  'change_log',
+  {
+    playerId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    tableName: text().notNull(),
+    rowId: uuid().notNull(),
+    version: bigint({ mode: 'number' }).notNull(),
+    priority: bigint({ mode: 'number' }).notNull(),
+    isDeleted: boolean().notNull(),
+    /** The client that already has this change. */
+    clientId: uuid(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.rowId, table.playerId, table.tableName] }),
+    index().on(table.playerId, table.version),
+    index().on(table.playerId, table.priority, table.rowId),
+  ],
+);
