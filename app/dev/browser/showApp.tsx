@@ -4,10 +4,13 @@ import { createHttpTransport } from '../../src/adapters/httpTransport';
 import { App } from '../../src/App';
 import type { Services } from '../../src/services/Services';
 import { createFakeBackend } from '../backend/createFakeBackend';
+import { createFakeKeepAwake } from '../fakeKeepAwake';
 import { createFakeNetwork, createNetworkControls, routeThroughNetwork } from '../fakeNetwork';
 import { FakeBluetooth } from '../sensor/FakeBluetooth';
 import { createSensorControls } from '../sensor/sensorControls';
 import type { ControlGroup } from '../SimulatorPanel';
+import { browserShareSheet } from './browserShareSheet';
+import { createBrowserSpeech } from './browserSpeech';
 import { createBrowserStorage } from './browserStorage';
 
 declare global {
@@ -31,6 +34,9 @@ const services: Services = {
   apiTransport: routeThroughNetwork(backend, network),
   network,
   bluetooth,
+  keepAwake: createFakeKeepAwake(),
+  shareSheet: browserShareSheet,
+  speech: createBrowserSpeech(),
 };
 
 createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);

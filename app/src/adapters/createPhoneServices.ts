@@ -2,6 +2,9 @@ import type { Services } from '../services/Services';
 import { createBlePlxBluetooth } from './blePlxBluetooth';
 import { createHttpTransport } from './httpTransport';
 import { keychainSecureStore } from './keychainSecureStore';
+import { createNativeKeepAwake } from './nativeKeepAwake';
+import { nativeShareSheet } from './nativeShareSheet';
+import { nativeSpeech } from './nativeSpeech';
 import { createNetInfoNetwork } from './netInfoNetwork';
 import { createSqliteAdapter } from './sqliteAdapter';
 
@@ -10,7 +13,10 @@ export function createPhoneServices(serverUrl: string): Services {
     apiTransport: createHttpTransport(serverUrl),
     bluetooth: createBlePlxBluetooth(),
     createDatabaseAdapter: createSqliteAdapter,
+    keepAwake: createNativeKeepAwake(),
     network: createNetInfoNetwork(),
     secureStore: keychainSecureStore,
+    shareSheet: nativeShareSheet,
+    speech: nativeSpeech,
   };
 }

@@ -2,16 +2,22 @@ import { createRequiredContext } from '../ui/createRequiredContext';
 import type { ApiTransport } from './ApiTransport';
 import type { Bluetooth } from './Bluetooth';
 import type { DatabaseAdapterFactory } from './DatabaseAdapterFactory';
+import type { KeepAwake } from './KeepAwake';
 import type { Network } from './Network';
 import type { SecureStore } from './SecureStore';
+import type { ShareSheet } from './ShareSheet';
+import type { Speech } from './Speech';
 
 /** Everything outside the app's own code. An entry point hands in real adapters or stand-ins. */
 export interface Services {
   apiTransport: ApiTransport;
   bluetooth: Bluetooth;
   createDatabaseAdapter: DatabaseAdapterFactory;
+  keepAwake: KeepAwake;
   network: Network;
   secureStore: SecureStore;
+  shareSheet: ShareSheet;
+  speech: Speech;
 }
 
 export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');
