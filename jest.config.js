@@ -1,4 +1,4 @@
-const ESM_ONLY_PACKAGES = ['d3-random'];
+const ESM_ONLY_PACKAGES = ['d3-[^/]+', 'jstat', '@tus', 'srvx'];
 
 function createNodeProject(name) {
   return {
