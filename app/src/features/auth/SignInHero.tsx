@@ -1,19 +1,36 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { Logo } from '../../ui/illustrations/Logo';
-import { StumpsIllustration } from '../../ui/illustrations/StumpsIllustration';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
+import { GUTTER, SPACING } from '../../ui/theme';
+import { FixedCameraSwing } from '../swing/FixedCameraSwing';
+import { SAMPLE_DRIVE } from '../swing/sampleDrive';
+import { useScene } from '../swing/useScene';
+
+const ORBIT = { azimuthDeg: 44, elevationDeg: 10, zoom: 1 };
+/** The picture continues this far behind the logo and the slogan. */
+const OVERLAP = { top: 24, bottom: 48 };
+const PADDING = { top: OVERLAP.top + 16, bottom: OVERLAP.bottom + 16, horizontal: GUTTER };
 
 export function SignInHero(): ReactNode {
+  const scene = useScene(SAMPLE_DRIVE);
+  const impactTimeMs = useSharedValue(0);
   return (
-    <Column justify="space-between" style={styles.hero}>
-      <Row gap={SPACING.sm}>
+    <Column style={styles.hero}>
+      <Row gap={SPACING.sm} style={styles.logo}>
         <Logo />
         <Text variant="heading">Cricket Bat Sensor</Text>
       </Row>
-      <StumpsIllustration />
+      <FixedCameraSwing
+        scene={scene}
+        orbit={ORBIT}
+        timeMs={impactTimeMs}
+        hasStadium
+        padding={PADDING}
+        style={styles.picture}
+      />
       <Column accessible role="heading">
         <Text variant="title" allowFontScaling={false} style={styles.slogan}>
           Every swing,
@@ -28,5 +45,13 @@ export function SignInHero(): ReactNode {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  logo: { zIndex: 1 },
+  picture: {
+    flexGrow: 1,
+    minHeight: 220,
+    marginTop: -OVERLAP.top,
+    marginBottom: -OVERLAP.bottom,
+    marginHorizontal: -GUTTER,
+  },
   slogan: { fontSize: 46, lineHeight: 46 },
 });

@@ -1,11 +1,14 @@
+import type { Session } from '@cricket/core/contracts/session';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStackNavigation } from '../../navigation/routes';
 import { Column, Row } from '../../ui/Stack';
-import { SPACING } from '../../ui/theme';
-import { SmallWagonWheel } from '../field/SmallWagonWheel';
+import { GUTTER, SPACING } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import type { SessionWithShots } from '../sessions/useSessionWithShots';
+import { useShotWithMotion } from '../shotDetail/shotQueries';
 import { ParameterGrid } from '../shots/ParameterGrid';
+import { SmallSwing } from '../swing/SmallSwing';
 import { RecentShots } from './RecentShots';
 import { RunningTotal } from './RunningTotal';
 import { ShotHeadline } from './ShotHeadline';
@@ -19,16 +22,39 @@ export function LatestShot({ session, shots }: SessionWithShots): ReactNode {
   return (
     <>
       <ShotHeadline session={session} shot={shot} shotNumber={shots.length} />
-      <Row justify="space-between" style={styles.middle}>
+      <Row style={styles.middle}>
         <Column gap={SPACING.xs}>
           <RunningTotal session={session} />
           <RecentShots session={session} shots={shots} onSelectShot={openShot} />
         </Column>
-        {session.scoringOn && <SmallWagonWheel session={session} size={160} />}
+        <Touchable
+          label={`Open the 3D swing of shot ${shots.length}`}
+          onPress={() => openShot(shot.id)}
+          style={styles.swing}
+        >
+          <StoredSwing session={session} shotId={shot.id} />
+        </Touchable>
       </Row>
       <ParameterGrid params={shot.params} />
     </>
   );
 }
 
-const styles = StyleSheet.create({ middle: { flexGrow: 1, paddingBottom: SPACING.sm } });
+/** The motion has a query of its own, so that the values never wait for it. */
+function StoredSwing({ session, shotId }: { session: Session; shotId: string }): ReactNode {
+  const { data } = useShotWithMotion({ shotId });
+  if (!data) return null;
+  return (
+    <SmallSwing
+      motion={data.motion}
+      hasContact={data.shot.hasContact}
+      battingHand={session.battingHand}
+      calibration={session.calibration}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1 },
+  swing: { flex: 1, alignSelf: 'stretch', marginRight: -GUTTER },
+});

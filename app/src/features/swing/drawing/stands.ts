@@ -1,0 +1,60 @@
+import { getDistance, type Vector } from '@cricket/core/math/vector';
+import { createPolarVector, createRange } from '../model/geometry';
+import { getDepth, projectPoints, type Camera } from './camera';
+import type { Palette } from './palette';
+import { fillContours, strokeContours, type Point, type Shape } from './shapes';
+
+const BOUNDARY_RADIUS = 45;
+const BAY = { count: 60, widthDeg: 6, aisleDeg: 0.3 };
+const HOARDING_HEIGHT = 0.55;
+/** A stand recedes by this many metres per metre of height. */
+const RAKE = 1.4;
+const TIERS = [
+  { fromZ: 0.9, toZ: 3.6 },
+  { fromZ: 4.2, toZ: 8 },
+];
+const SEATS = { rowCount: 5, rowMargin: 0.35, width: 2, dashIntervals: [0.5, 4, 0.5, 7, 0.5, 4] };
+/** Bays further than this cosine from the view direction are off screen. */
+const MIN_VIEW_COSINE = 0.82;
+
+function createRow(yawDeg: number, z: number): Vector[] {
+  return [yawDeg, yawDeg + BAY.widthDeg - BAY.aisleDeg].map((endYawDeg) =>
+    createPolarVector(endYawDeg, BOUNDARY_RADIUS + RAKE * z, z),
+  );
+}
+
+function createPanel(yawDeg: number, fromZ: number, toZ: number): Vector[] {
+  return [...createRow(yawDeg, fromZ), ...createRow(yawDeg, toZ).reverse()];
+}
+
+const BAYS = createRange(BAY.widthDeg, 360, BAY.count).map((yawDeg) => ({
+  corner: createPolarVector(yawDeg, BOUNDARY_RADIUS),
+  hoarding: createPanel(yawDeg, 0, HOARDING_HEIGHT),
+  tiers: TIERS.map(({ fromZ, toZ }) => createPanel(yawDeg, fromZ, toZ)),
+  // Alternate rows run backwards, so that their dashes do not line up.
+  seatRows: TIERS.flatMap(({ fromZ, toZ }) =>
+    createRange(fromZ + SEATS.rowMargin, toZ - SEATS.rowMargin, SEATS.rowCount),
+  ).map((z, index) => (index % 2 ? createRow(yawDeg, z).reverse() : createRow(yawDeg, z))),
+}));
+
+export const BOUNDARY = BAYS.map(({ corner }) => corner);
+
+export function composeStands(camera: Camera, palette: Palette): Shape[] {
+  'worklet';
+  const bays = BAYS.filter(
+    ({ corner }) => getDepth(camera, corner) > MIN_VIEW_COSINE * getDistance(camera.eye, corner),
+  );
+  const project = (points: Vector[]): Point[] => projectPoints(camera, points);
+  const seatRows = bays.flatMap((bay) => bay.seatRows.map(project));
+  return [
+    fillContours(
+      bays.flatMap(({ tiers }) => tiers.map(project)),
+      palette.stand,
+    ),
+    { ...strokeContours(seatRows, palette.crowd, SEATS.width), dashIntervals: SEATS.dashIntervals },
+    fillContours(
+      bays.map(({ hoarding }) => project(hoarding)),
+      palette.hoarding,
+    ),
+  ];
+}

@@ -1,0 +1,17 @@
+import { useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
+import type { Size } from './drawing/camera';
+
+/** The size is null until the first layout. A hidden view, which reports no area, keeps its last size. */
+export function useLayoutSize(): [size: Size | null, onLayout: (event: LayoutChangeEvent) => void] {
+  const [size, setSize] = useState<Size | null>(null);
+
+  function updateSize({ nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    if (width * height > 0 && (width !== size?.width || height !== size.height)) {
+      setSize({ width, height });
+    }
+  }
+
+  return [size, updateSize];
+}
