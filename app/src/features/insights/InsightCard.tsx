@@ -1,0 +1,28 @@
+import { findInsight, RECENT_SESSION_COUNT } from '@cricket/core/insights/findInsight';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useMemo, type ReactNode } from 'react';
+import { observeSummariesBefore } from '../../database/sessionHistory';
+import { useDatabaseQuery } from '../../database/useDatabaseQuery';
+import { useUser } from '../profile/useUser';
+import type { SessionWithShots } from '../sessions/useSessionWithShots';
+import { describeInsight } from './describeInsight';
+import { FindingCard } from './FindingCard';
+
+export function InsightCard({ session, shots }: SessionWithShots): ReactNode {
+  const { speedUnit } = useUser();
+  const { data: history, error } = useDatabaseQuery(
+    observeSummariesBefore,
+    session.playerId,
+    session.startedAt,
+    RECENT_SESSION_COUNT,
+  );
+  const { regions } = session.summary;
+  const insight = useMemo(() => {
+    const recentRegions = (history ?? []).map((summary) => summary.regions);
+    return findInsight({ shots, regions, recentRegions });
+  }, [shots, regions, history]);
+
+  const isLoading = !history && !error;
+  if (isLoading) return null;
+  return <FindingCard icon={Lightbulb} {...describeInsight(insight, speedUnit)} />;
+}
