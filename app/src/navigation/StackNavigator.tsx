@@ -11,6 +11,9 @@ import type { StackRoutes } from './routes';
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 
+/** The back swipe starts only at the edge, so it never competes with a scene, scrubber or chart. */
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 interface StackNavigatorProps {
   initialState?: InitialState;
   /** `Stack.Screen` elements. */
@@ -25,7 +28,7 @@ export function StackNavigator({ initialState, children }: StackNavigatorProps):
       initialState={initialState}
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>{children}</Stack.Navigator>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>{children}</Stack.Navigator>
     </NavigationContainer>
   );
 }
