@@ -6,6 +6,7 @@ import { Pool } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export type Database = NodePgDatabase & { $client: Pool };
 
@@ -20,7 +21,16 @@ export function connectDatabase(databaseUrl: string): Database {
   // A lost connection rejects its query and leaves the pool. Unheard, its event would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
-  return drizzle(pool, { casing: 'snake_case' });
+
+  const database = drizzle(pool, DRIZZLE_OPTIONS);
+  // drizzle never releases a connection that is lost during BEGIN, which would exhaust the pool.
+  database.transaction = async (runQueries, config) => {
+    const client = await pool.connect();
+    return drizzle(client, DRIZZLE_OPTIONS)
+      .transaction(runQueries, config)
+      .finally(() => client.release());
+  };
+  return database;
 }
 
 /** Safe to call from several processes at once. */
