@@ -2,7 +2,17 @@ import type { FastifyInstance } from 'fastify';
 import { createServer } from '../src/createServer';
 import { connectDatabase, migrateDatabase } from '../src/database/database';
 import type { Dependencies } from '../src/dependencies';
+import { RATE_LIMITS, type RateLimits } from '../src/rateLimits/rateLimits';
+import { printMail } from './consoleMailer';
 import { createTemporaryDatabase } from './devDatabase';
+
+/** Tests and benchmarks sign up and sign in many times from one address. */
+const DEV_RATE_LIMITS = Object.fromEntries(
+  Object.entries(RATE_LIMITS).map(([name, limit]) => [
+    name,
+    { ...limit, maxAttemptCount: 1_000_000 },
+  ]),
+) as RateLimits;
 
 export interface DevServer {
   serverUrl: string;
@@ -29,6 +39,9 @@ export async function startDevServer({
   const dependencies: Dependencies = {
     database,
     logger: { level: 'error' },
+    sendMail: printMail,
+    rateLimits: DEV_RATE_LIMITS,
+    trustedProxies: [],
     getTime: Date.now,
     ...overrides,
   };

@@ -1,11 +1,30 @@
 import { readConfig } from './config';
 
-test('has no default for DATABASE_URL', () => {
-  expect(() => readConfig({})).toThrow('DATABASE_URL');
+const REQUIRED_VARIABLES = {
+  DATABASE_URL: 'postgres://localhost/cricket',
+  SMTP_URL: 'smtp://localhost',
+  MAIL_FROM: 'codes@example.com',
+};
+
+test.each(Object.keys(REQUIRED_VARIABLES))('has no default for %s', (name) => {
+  expect(() => readConfig({ ...REQUIRED_VARIABLES, [name]: undefined })).toThrow(name);
 });
 
-test('names a PORT that is not a number', () => {
-  expect(() =>
-    readConfig({ DATABASE_URL: 'postgres://localhost/cricket', PORT: 'eighty' }),
-  ).toThrow('PORT');
+test.each([
+  ['PORT', 'eighty'],
+  ['SMTP_URL', 'localhost:587'],
+  ['MAIL_FROM', 'Cricket'],
+  ['TRUSTED_PROXIES', 'true'],
+])('names %s when its value is "%s"', (name, value) => {
+  expect(() => readConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(name);
+});
+
+test('trusts no proxy by default', () => {
+  expect(readConfig(REQUIRED_VARIABLES).TRUSTED_PROXIES).toEqual([]);
+});
+
+test('splits the list of trusted proxies', () => {
+  const config = readConfig({ ...REQUIRED_VARIABLES, TRUSTED_PROXIES: ' 10.0.0.0/8, ::1' });
+
+  expect(config.TRUSTED_PROXIES).toEqual(['10.0.0.0/8', '::1']);
 });

@@ -1,5 +1,13 @@
+import { createResetCodeMail, type Mail, type SendMail } from '@cricket/core/accounts/mail';
 import { ApiError } from '@cricket/core/contracts/ApiError';
-import { AUTH_MESSAGES, type authEndpoints, type Credentials } from '@cricket/core/contracts/auth';
+import {
+  AUTH_MESSAGES,
+  MAX_RESET_CODE_ATTEMPT_COUNT,
+  RESET_CODE_LENGTH,
+  RESET_CODE_LIFETIME_MS,
+  type authEndpoints,
+  type Credentials,
+} from '@cricket/core/contracts/auth';
 import type { HandlersOf } from '@cricket/core/contracts/endpoint';
 import type { Profile, User } from '@cricket/core/contracts/user';
 import { v4 as createUuid } from 'uuid';
@@ -10,14 +18,28 @@ interface Account {
   password: string;
 }
 
+interface ResetCode {
+  code: string;
+  expiresAt: number;
+  attemptCount: number;
+}
+
 export interface FakeAccountsOptions {
   getTime?: () => number;
+  /** Defaults to printing in the browser's console. */
+  sendMail?: SendMail;
+}
+
+async function printMail({ to, text }: Mail): Promise<void> {
+  console.log(`Mail to ${to}:\n${text}`);
 }
 
 export class FakeAccounts {
   private readonly accountsById = new Map<string, Account>();
+  private readonly resetCodesByEmail = new Map<string, ResetCode>();
   private readonly deletionListeners: ((userId: string) => void)[] = [];
   private readonly getTime: () => number;
+  private readonly sendMail: SendMail;
   private readonly signIns: FakeSignIns;
 
   readonly handlers: HandlersOf<typeof authEndpoints> = {
@@ -47,10 +69,38 @@ export class FakeAccounts {
       this.signIns.revokeSignIn(body.refreshToken);
       return {};
     },
+
+    requestResetCode: async ({ body: { email } }) => {
+      const code = Math.random().toFixed(RESET_CODE_LENGTH).slice(-RESET_CODE_LENGTH);
+      const expiresAt = this.getTime() + RESET_CODE_LIFETIME_MS;
+      this.resetCodesByEmail.set(email, { code, expiresAt, attemptCount: 0 });
+      if (this.findAccountByEmail(email)) await this.sendMail(createResetCodeMail(email, code));
+      return {};
+    },
+
+    resetPassword: ({ body: { email, code, password } }) => {
+      const account = this.findAccountByEmail(email);
+      if (!this.redeemResetCode(email, code) || !account)
+        throw new ApiError('forbidden', AUTH_MESSAGES.wrongResetCode);
+      account.password = password;
+      this.signIns.endSignIns(account.user.id, 'revoked');
+      return this.createCredentials(account.user);
+    },
+
+    deleteAccount: ({ userId, body }) => {
+      if (this.getAccount(userId).password !== body.password)
+        throw new ApiError('forbidden', AUTH_MESSAGES.wrongPassword);
+      for (const listener of this.deletionListeners) listener(userId);
+      this.signIns.endSignIns(userId, 'accountDeleted');
+      this.resetCodesByEmail.delete(this.getUser(userId).email);
+      this.accountsById.delete(userId);
+      return {};
+    },
   };
 
-  constructor({ getTime = () => Date.now() }: FakeAccountsOptions = {}) {
+  constructor({ getTime = () => Date.now(), sendMail = printMail }: FakeAccountsOptions = {}) {
     this.getTime = getTime;
+    this.sendMail = sendMail;
     this.signIns = new FakeSignIns(getTime);
   }
 
@@ -85,6 +135,18 @@ export class FakeAccounts {
 
   private findAccountByEmail(email: string): Account | undefined {
     return [...this.accountsById.values()].find(({ user }) => user.email === email);
+  }
+
+  private redeemResetCode(email: string, code: string): boolean {
+    const resetCode = this.resetCodesByEmail.get(email);
+    if (!resetCode) return false;
+    resetCode.attemptCount += 1;
+    const isValid =
+      resetCode.code === code &&
+      resetCode.attemptCount <= MAX_RESET_CODE_ATTEMPT_COUNT &&
+      this.getTime() < resetCode.expiresAt;
+    if (isValid) this.resetCodesByEmail.delete(email);
+    return isValid;
   }
 
   private createCredentials(user: User): Credentials {

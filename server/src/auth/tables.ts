@@ -51,3 +51,11 @@ export const signInTombstones = pgTable('sign_in_tombstones', {
   id: text().primaryKey(),
   expiresAt: epochTime().notNull(),
 });
+
+/** An unregistered address gets a row too, so a request takes equally long for every address. */
+export const resetCodes = pgTable('reset_codes', {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  attemptCount: integer().notNull(),
+  expiresAt: epochTime().notNull(),
+});

@@ -11,9 +11,7 @@ function toApiError(error: FastifyError, request: FastifyRequest): ApiError {
   }
   if (error.statusCode && error.statusCode < 500)
     return new ApiError('invalidRequest', error.message);
-  // A failed query's own message lists its parameters; its cause holds only PostgreSQL's error.
-  const { stack } = error.cause instanceof Error ? error.cause : error;
-  request.log.error({ stack }, 'request failed');
+  request.log.error(error, 'request failed');
   return new ApiError('serverError', 'Something went wrong on our side. Try again in a moment.');
 }
 
@@ -25,4 +23,11 @@ export function handleError(
   const { code, message, retryAfterMs } = toApiError(error, request);
   if (retryAfterMs !== undefined) reply.header('Retry-After', Math.ceil(retryAfterMs / 1000));
   reply.status(STATUS_BY_ERROR_CODE[code]).send({ code, message });
+}
+
+export function handleUnknownRoute(): never {
+  throw new ApiError(
+    'notFound',
+    'The server doesn’t know that request. Update the app and try again.',
+  );
 }

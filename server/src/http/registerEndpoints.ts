@@ -22,16 +22,20 @@ export function registerEndpoints<Endpoints extends EndpointMap>(
   endpoints: Endpoints,
   handlers: HandlersOf<Endpoints, { ipAddress: string }>,
 ): void {
-  for (const [name, { method, path, isPublic, response, ...requestSchema }] of Object.entries(
-    endpoints,
-  )) {
+  for (const [name, endpoint] of Object.entries(endpoints)) {
+    const { method, path, summary, isPublic, params, query, body, response } = endpoint;
     const handleRequest = handlers[name] as (request: object) => unknown;
     server.route({
       method,
       url: path,
       schema: {
-        ...requestSchema,
         operationId: name,
+        summary,
+        // Fastify warns about a request part whose schema is undefined.
+        ...(params && { params }),
+        ...(query && { querystring: query }),
+        ...(body && { body }),
+        ...(isPublic && { security: [] }),
         response: { 200: response, default: errorResponseSchema },
       },
       // Runs before the body is read, so a signed-out caller cannot make the server parse one.
