@@ -17,6 +17,13 @@ CREATE TABLE "coach_links" (
 	CONSTRAINT "coach_links_active_has_player" CHECK ("coach_links"."state" <> 'active' OR "coach_links"."player_id" IS NOT NULL)
 );
 --> statement-breakpoint
+CREATE TABLE "reset_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "sign_in_tombstones" (
 	"id" text PRIMARY KEY NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL
@@ -47,6 +54,12 @@ CREATE TABLE "users" (
 	"speed_unit" "speed_unit" DEFAULT 'kmh' NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limit_counters" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (

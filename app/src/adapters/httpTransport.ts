@@ -21,15 +21,26 @@ export function createHttpTransport(
         { method: endpoint.method, headers, body: JSON.stringify(request.body) },
         timeoutMs,
       );
-      if (response.ok) return endpoint.response.parse(body);
+      if (response.ok && body !== undefined) return endpoint.response.parse(body);
 
       // A proxy or a captive portal answers in a format of its own.
       const { data } = errorResponseSchema.safeParse(body);
-      throw data ? new ApiError(data.code, data.message) : createUnavailableError();
+      const retryAfterMs = parseRetryAfter(response.headers.get('Retry-After'));
+      throw data
+        ? new ApiError(data.code, data.message, retryAfterMs)
+        : createUnavailableError(retryAfterMs);
     },
   };
 }
 
+/** Returns milliseconds. `header` holds a number of seconds or an HTTP date. */
+function parseRetryAfter(header: string | null): number | undefined {
+  if (!header) return undefined;
+  const delayMs = /^\d+$/.test(header) ? Number(header) * 1000 : Date.parse(header) - Date.now();
+  return delayMs >= 0 ? delayMs : undefined;
+}
+
+/** `body` is undefined when the response does not hold complete JSON. */
 async function fetchJson(
   url: string,
   options: RequestInit,
@@ -40,7 +51,7 @@ async function fetchJson(
   const timeout = setTimeout(() => controller.abort(), timeoutMs);
   try {
     const response = await fetch(url, { ...options, signal: controller.signal });
-    return { response, body: await response.json() };
+    return { response, body: await response.json().catch(() => undefined) };
   } catch {
     throw createUnavailableError();
   } finally {

@@ -6,6 +6,10 @@ import {
   type DeviceStorage,
 } from '../database/openDatabase';
 import { AuthManager } from '../features/auth/AuthManager';
+import {
+  DEFAULT_SPEECH_PREFERENCES,
+  type SpeechPreferences,
+} from '../features/handsFree/speechPreferences';
 import type { Services } from '../services/Services';
 import { createRequiredContext } from '../ui/createRequiredContext';
 
@@ -16,6 +20,7 @@ export interface Device {
   storage: DeviceStorage;
   auth: AuthManager;
   themeSetting: DeviceSetting<ThemePreference>;
+  speechSetting: DeviceSetting<SpeechPreferences>;
   /** Returns the same instance each time, because WatermelonDB cannot close a database. */
   getAccountDatabase(userId: string): Database;
 }
@@ -31,6 +36,7 @@ export async function openDevice(services: Services): Promise<Device> {
     storage,
     auth,
     themeSetting: await loadDeviceSetting<ThemePreference>(storage, 'theme', 'dark'),
+    speechSetting: await loadDeviceSetting(storage, 'speech', DEFAULT_SPEECH_PREFERENCES),
     getAccountDatabase(userId) {
       const database =
         databasesByUserId.get(userId) ??

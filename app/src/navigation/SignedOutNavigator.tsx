@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ResetPasswordScreen } from '../features/auth/ResetPasswordScreen';
 import { SignInScreen } from '../features/auth/SignInScreen';
 import { SignUpScreen } from '../features/auth/SignUpScreen';
 import { Stack, StackNavigator } from './StackNavigator';
@@ -8,6 +9,7 @@ export function SignedOutNavigator(): ReactNode {
     <StackNavigator>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignUp" component={SignUpScreen} />
+      <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
     </StackNavigator>
   );
 }

@@ -3,6 +3,7 @@ import {
   AUTH_MESSAGES,
   authEndpoints,
   type Credentials,
+  type ResetPasswordInput,
   type SignInInput,
   type SignUpInput,
 } from '@cricket/core/contracts/auth';
@@ -48,6 +49,14 @@ export class AuthManager {
     await this.saveCredentials(await this.authApi.signIn({ body }));
   }
 
+  async requestResetCode(email: string): Promise<void> {
+    await this.authApi.requestResetCode({ body: { email } });
+  }
+
+  async resetPassword(body: ResetPasswordInput): Promise<void> {
+    await this.saveCredentials(await this.authApi.resetPassword({ body }));
+  }
+
   /** Leaves the account's database in place, with any shots that have not synced. */
   async signOut(): Promise<void> {
     const { credentials } = this.store.getState();
@@ -57,6 +66,19 @@ export class AuthManager {
     this.authApi
       .signOut({ body: { refreshToken: credentials.refreshToken } })
       .catch(() => undefined);
+  }
+
+  /** Deletes the account on the server, signs out, and adds the user to `userIdsToErase`. */
+  async deleteAccount(password: string): Promise<void> {
+    const { user } = this.getCredentials();
+    await this.authApi.deleteAccount({ body: { password } });
+    await this.recordAccountDeletion(user.id);
+  }
+
+  confirmErasure(userId: string): Promise<void> {
+    return this.storage.updateState(({ userIdsToErase }) => ({
+      userIdsToErase: userIdsToErase.filter((id) => id !== userId),
+    }));
   }
 
   /** For background work that can outlive a sign-out: its requests fail unless `userId` is signed in. */

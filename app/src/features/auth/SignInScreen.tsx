@@ -1,8 +1,10 @@
 import { signInSchema, type SignInInput } from '@cricket/core/contracts/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { useStore } from 'zustand';
 import { useDevice } from '../../lifecycle/Device';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
@@ -14,14 +16,18 @@ import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { AccountErasure } from './AccountErasure';
 import { EMAIL_FIELD_PROPS, NEXT_FIELD_PROPS } from './fieldOptions';
+import { Notice } from './Notice';
 import { SignInHero } from './SignInHero';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
   const { auth } = useDevice();
-  const { control, handleSubmit, setFocus } = useForm({
+  const signOutCause = useStore(auth.store, (state) => state.signOutCause);
+  const wasTokenRefused = signOutCause?.type === 'tokenRefused';
+  const { control, getValues, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: wasTokenRefused ? signOutCause.email : '', password: '' },
   });
   const signIn = useMutation({ mutationFn: (input: SignInInput) => auth.signIn(input) });
   const submitForm = handleSubmit((input) => signIn.mutate(input));
@@ -30,6 +36,14 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
     <Screen>
       <SignInHero />
       <Column gap={SPACING.md}>
+        {wasTokenRefused && (
+          <Notice
+            icon={LogOut}
+            title="You’ve been signed out"
+            message="Your password changed or your sign-in expired. Your sessions are safe on this phone."
+          />
+        )}
+        <AccountErasure />
         <FormTextField
           control={control}
           name="email"
@@ -47,13 +61,17 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
           onSubmitEditing={() => submitForm()}
         />
         <ErrorText message={getErrorMessage(signIn.error)} />
-        <Button
-          title="Sign in"
-          isBusy={signIn.isPending}
-          onPress={submitForm}
-          style={{ marginTop: SPACING.sm }}
-        />
       </Column>
+      <Touchable
+        label="Forgot password?"
+        onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
+        style={{ alignSelf: 'flex-end' }}
+      >
+        <Text variant="bodyStrong" color="textSecondary">
+          Forgot password?
+        </Text>
+      </Touchable>
+      <Button title="Sign in" isBusy={signIn.isPending} onPress={submitForm} />
       <Touchable label="Create an account" onPress={() => navigation.navigate('SignUp')}>
         <Text color="textSecondary" align="center">
           New here?{' '}

@@ -1,4 +1,4 @@
-import { MIN_PASSWORD_LENGTH, signUpSchema, type SignUpInput } from '@cricket/core/contracts/auth';
+import { signUpSchema, type SignUpInput } from '@cricket/core/contracts/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -17,9 +17,11 @@ import { SPACING } from '../../ui/theme';
 import {
   BATTING_HAND_OPTIONS,
   EMAIL_FIELD_PROPS,
+  NEW_PASSWORD_FIELD_PROPS,
   NEXT_FIELD_PROPS,
   ROLE_OPTIONS,
 } from './fieldOptions';
+import { FormIntro } from './FormIntro';
 
 const DEFAULT_VALUES: SignUpInput = {
   displayName: '',
@@ -52,12 +54,7 @@ export function SignUpScreen(): ReactNode {
       }
     >
       <Column gap={SPACING.lg}>
-        <Column gap={SPACING.xs} style={{ paddingTop: SPACING.sm }}>
-          <Text variant="title" color="accent">
-            Take guard
-          </Text>
-          <Text color="textSecondary">One account keeps every shot you play.</Text>
-        </Column>
+        <FormIntro title="Take guard">One account keeps every shot you play.</FormIntro>
         <FormTextField
           control={control}
           name="displayName"
@@ -78,9 +75,7 @@ export function SignUpScreen(): ReactNode {
           control={control}
           name="password"
           label="Password"
-          placeholder={`At least ${MIN_PASSWORD_LENGTH} characters`}
-          isPassword
-          autoComplete="new-password"
+          {...NEW_PASSWORD_FIELD_PROPS}
           enterKeyHint="done"
         />
         <Column gap={SPACING.xs}>

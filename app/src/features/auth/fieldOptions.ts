@@ -1,3 +1,4 @@
+import { MIN_PASSWORD_LENGTH } from '@cricket/core/contracts/auth';
 import type { BattingHand, Role } from '@cricket/core/contracts/user';
 import type { SegmentOption } from '../../ui/SegmentedControl';
 import type { TextFieldProps } from '../../ui/TextField';
@@ -9,6 +10,12 @@ export const EMAIL_FIELD_PROPS = {
   autoCapitalize: 'none',
   autoCorrect: false,
 } satisfies TextFieldProps;
+
+export const NEW_PASSWORD_FIELD_PROPS = {
+  placeholder: `At least ${MIN_PASSWORD_LENGTH} characters`,
+  isPassword: true,
+  autoComplete: 'new-password',
+} satisfies Partial<TextFieldProps>;
 
 /** For a field whose return key moves to the next field. */
 export const NEXT_FIELD_PROPS = {
