@@ -26,6 +26,7 @@ module.exports = {
     createNodeProject('core'),
     createNodeProject('server'),
     createNodeProject('scripts'),
+    createNodeProject('integration'),
     '<rootDir>/app',
   ],
   testTimeout: 60_000,

@@ -1,23 +1,26 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { coachLinks } from '../src/access/tables';
+
+export function createCoachLink({ coach, player, state, createdAt }) {
+  return {
+    id: randomUUID(),
+    coachId: coach.user.id,
+    playerId: player.user.id,
+    inviteCode: randomBytes(3).toString('hex').toUpperCase(),
+    state,
+    createdAt,
+    expiresAt: createdAt,
+  };
+}
 
 /** Links a coach, by default a new one, to `player`. Returns the coach's credentials with `linkId`. */
 export async function linkCoach(testServer, player, { coach, state = 'active' } = {}) {
   const linkedCoach =
     coach ?? (await testServer.signUpUser({ role: 'coach', displayName: 'Meera Nair' }));
   const { database, getTime } = testServer.dependencies;
-  const [link] = await database
-    .insert(coachLinks)
-    .values({
-      coachId: linkedCoach.user.id,
-      playerId: player.user.id,
-      inviteCode: randomBytes(3).toString('hex').toUpperCase(),
-      state,
-      createdAt: getTime(),
-      expiresAt: getTime(),
-    })
-    .returning();
+  const link = createCoachLink({ coach: linkedCoach, player, state, createdAt: getTime() });
+  await database.insert(coachLinks).values(link);
   return { ...linkedCoach, linkId: link.id };
 }
 

@@ -1,12 +1,56 @@
 import { authEndpoints } from '@cricket/core/contracts/auth';
+import { sessionEndpoints } from '@cricket/core/contracts/session';
+import { syncEndpoints } from '@cricket/core/contracts/sync';
+import { createDemoSessions } from '@cricket/core/dev/demo/demoSessions';
 import { DEMO_PASSWORD, DEMO_USERS } from '@cricket/core/dev/demo/demoUsers';
-import { FakeAccounts } from './FakeAccounts';
+import { toRowChanges } from '@cricket/core/dev/toRowChanges';
+import { createFakeSyncedUsers } from './createFakeSyncedUsers';
+import { FakeAccess } from './FakeAccess';
+import { FakeAccounts, type FakeAccountsOptions } from './FakeAccounts';
 import { FakeBackend } from './FakeBackend';
+import { FakeSessions } from './FakeSessions';
+import { FakeSync } from './FakeSync';
 
-export function createFakeBackend(): FakeBackend {
-  const accounts = new FakeAccounts();
-  for (const user of DEMO_USERS) accounts.addAccount(user, DEMO_PASSWORD);
+interface Fakes {
+  backend: FakeBackend;
+  accounts: FakeAccounts;
+  access: FakeAccess;
+  sync: FakeSync;
+  sessions: FakeSessions;
+}
+
+/** Returns an empty backend and the fakes behind it. */
+export function createFakes(options: FakeAccountsOptions): Fakes {
+  const accounts = new FakeAccounts(options);
+  const access = new FakeAccess();
+  const sync = new FakeSync();
+  const sessions = new FakeSessions(sync, access);
+  sync.tables.push(
+    createFakeSyncedUsers(sync, accounts),
+    sessions.syncedSessions,
+    sessions.syncedShots,
+  );
+  for (const fake of [access, sync, sessions]) {
+    accounts.addDeletionListener((userId) => fake.deleteUserRows(userId));
+  }
+
   const backend = new FakeBackend((accessToken) => accounts.authenticateUser(accessToken));
   backend.registerEndpoints(authEndpoints, accounts.handlers);
-  return backend;
+  backend.registerEndpoints(syncEndpoints, sync.handlers);
+  backend.registerEndpoints(sessionEndpoints, sessions.handlers);
+  return { backend, accounts, access, sync, sessions };
+}
+
+function loadDemoData({ accounts, sync }: Fakes): void {
+  for (const user of DEMO_USERS) accounts.addAccount(user, DEMO_PASSWORD);
+  for (const simulated of createDemoSessions(Date.now())) {
+    sync.pushChanges({ playerId: simulated.session.playerId }, toRowChanges(simulated));
+  }
+}
+
+/** Returns a backend that holds the demo data. */
+export function createFakeBackend(options: FakeAccountsOptions = {}): FakeBackend {
+  const fakes = createFakes(options);
+  loadDemoData(fakes);
+  return fakes.backend;
 }

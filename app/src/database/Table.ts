@@ -10,6 +10,7 @@ import {
 import { map, type Observable } from 'rxjs';
 
 type RawValue = string | number | boolean | null;
+type RawValues = Record<string, RawValue>;
 
 interface Column {
   type: 'string' | 'number' | 'boolean' | 'json';
@@ -27,7 +28,7 @@ export class Table<Row extends { id: string }> {
   readonly modelClass: typeof Model;
   private readonly columns: [name: string, column: Column][];
   private readonly sortKeys: [name: string, getValue: (row: Row) => number][];
-  private readonly rowCache = new WeakMap<Model, { rawValues: RawValue[]; row: Row }>();
+  private readonly rowCache = new WeakMap<Model, { rawValues: RawValues; row: Row }>();
 
   /** Each of `sortKeys` adds an indexed column that is computed from the row, for use in queries. */
   constructor(
@@ -66,6 +67,10 @@ export class Table<Row extends { id: string }> {
     return row ?? null;
   }
 
+  countRows(database: Database, ...clauses: Q.Clause[]): Promise<number> {
+    return this.getCollection(database).query(clauses).fetchCount();
+  }
+
   /** Emits when a row joins, leaves or changes. An unchanged row keeps its identity. */
   observeRows(database: Database, ...clauses: Q.Clause[]): Observable<Row[]> {
     return this.getCollection(database)
@@ -79,69 +84,119 @@ export class Table<Row extends { id: string }> {
   }
 
   async prepareUpsert(database: Database, rows: Row[]): Promise<Change[]> {
-    const records = await this.fetchRecords(database, [
-      Q.where('id', Q.oneOf(rows.map(({ id }) => id))),
-    ]);
+    if (rows.length === 0) return [];
+    const records = await this.fetchRecords(database, [matchIds(rows.map(({ id }) => id))]);
     const recordsById = new Map(records.map((record) => [record.id, record]));
-    return rows.map((row) => () => {
-      const assignRow = (record: Model): void => this.assignRow(record, row);
-      return (
-        recordsById.get(row.id)?.prepareUpdate(assignRow) ??
-        this.getCollection(database).prepareCreate(assignRow)
-      );
+    return rows.map((row) => {
+      const rawValues = this.toRawValues(row);
+      const record = recordsById.get(row.id);
+      return record
+        ? createUpdateChange(record, rawValues)
+        : createInsertChange(this.getCollection(database), { ...rawValues, id: row.id });
     });
   }
 
   async prepareDelete(database: Database, ...clauses: Q.Clause[]): Promise<Change[]> {
-    return (await this.fetchRecords(database, clauses)).map(
-      (record) => () => record.prepareDestroyPermanently(),
-    );
+    return (await this.fetchRecords(database, clauses)).map((record) => ({
+      prepareRecord: () => record.prepareDestroyPermanently(),
+      afterFailure: captureRecord(record),
+    }));
   }
 
-  private getCollection(database: Database): Collection<Model> {
+  protected getCollection(database: Database): Collection<Model> {
     return database.get(this.schema.name);
+  }
+
+  protected parseRow(rawValues: RawValues): Row {
+    const fields = this.columns.map(([name, { type }]) => [
+      name,
+      type === 'json' ? JSON.parse(rawValues[name] as string) : rawValues[name],
+    ]);
+    return { id: rawValues.id, ...Object.fromEntries(fields) } as Row;
   }
 
   private fetchRecords(database: Database, clauses: Q.Clause[]): Promise<Model[]> {
     return this.getCollection(database).query(clauses).fetch();
   }
 
-  private assignRow(record: Model, row: Row): void {
-    record._raw.id = row.id;
+  private toRawValues(row: Row): RawValues {
+    const rawValues: RawValues = {};
     for (const [name, { type }] of this.columns) {
       const value = row[name as keyof Row];
       // WatermelonDB would store NaN and Infinity as 0.
       if (typeof value === 'number' && !Number.isFinite(value)) {
         throw new RangeError(`${this.schema.name}.${name} must be finite, received ${value}`);
       }
-      record._setRaw(name, type === 'json' ? JSON.stringify(value) : (value as RawValue));
+      rawValues[name] = type === 'json' ? JSON.stringify(value) : (value as RawValue);
     }
-    for (const [name, getValue] of this.sortKeys) record._setRaw(name, getValue(row));
+    for (const [name, getValue] of this.sortKeys) rawValues[name] = getValue(row);
+    return rawValues;
   }
 
   private toRow(record: Model): Row {
-    const rawValues = this.columns.map(([name]) => record._getRaw(name) as RawValue);
     const cached = this.rowCache.get(record);
-    if (cached?.rawValues.every((value, index) => value === rawValues[index])) return cached.row;
-
-    const fields = this.columns.map(([name, { type }], index) => [
-      name,
-      type === 'json' ? JSON.parse(rawValues[index] as string) : rawValues[index],
-    ]);
-    const row = { id: record.id, ...Object.fromEntries(fields) } as Row;
+    if (cached && this.columns.every(([name]) => cached.rawValues[name] === record._getRaw(name))) {
+      return cached.row;
+    }
+    const rawValues = { ...record._raw };
+    const row = this.parseRow(rawValues);
     this.rowCache.set(record, { rawValues, row });
     return row;
   }
 }
 
-/** Deferred, because WatermelonDB requires a prepared record to be committed in the same tick. */
-export type Change = () => Model;
+export function matchIds(ids: string[]): Q.Clause {
+  return Q.where('id', Q.oneOf(ids));
+}
+
+export interface Change {
+  /** Deferred, because WatermelonDB requires a prepared record to be committed in the same tick. */
+  prepareRecord(): Model;
+  afterCommit?(record: Model): void;
+  afterFailure?(): void;
+}
+
+/**
+ * Returns a function that restores the current values of `record`. WatermelonDB changes its cached
+ * record before the commit, and does not undo that when the commit fails.
+ */
+function captureRecord(record: Model): () => void {
+  const rawValues = { ...record._raw };
+  return () => Object.assign(record._raw, rawValues);
+}
+
+function createInsertChange(collection: Collection<Model>, rawValues: RawValues): Change {
+  return { prepareRecord: () => collection.prepareCreateFromDirtyRaw(rawValues) };
+}
+
+function createUpdateChange(record: Model, rawValues: RawValues): Change {
+  return {
+    prepareRecord: () =>
+      record.prepareUpdate(() => {
+        for (const [name, value] of Object.entries(rawValues)) record._setRaw(name, value);
+      }),
+    afterFailure: captureRecord(record),
+  };
+}
+
+/** Joins the results of `prepare…` calls. */
+export async function combineChanges(...preparedChanges: Promise<Change[]>[]): Promise<Change[]> {
+  return (await Promise.all(preparedChanges)).flat();
+}
 
 /** Commits the results of `prepare…` calls in one transaction. */
 export async function commitChanges(
   database: Database,
   ...preparedChanges: Promise<Change[]>[]
 ): Promise<void> {
-  const changes = (await Promise.all(preparedChanges)).flat();
-  await database.batch(changes.map((prepareRecord) => prepareRecord()));
+  const changes = await combineChanges(...preparedChanges);
+  if (changes.length === 0) return;
+  const records = changes.map((change) => change.prepareRecord());
+  try {
+    await database.batch(records);
+  } catch (error) {
+    for (const change of changes) change.afterFailure?.();
+    throw error;
+  }
+  changes.forEach((change, index) => change.afterCommit?.(records[index]));
 }

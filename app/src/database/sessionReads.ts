@@ -5,6 +5,7 @@ import { sortShots } from '@cricket/core/sessions/sortShots';
 import { Q, type Database } from '@nozbe/watermelondb';
 import { map, type Observable } from 'rxjs';
 import { sessionsTable, shotsTable } from './sessionTables';
+import { matchIds } from './Table';
 
 export function observeSession(database: Database, sessionId: string): Observable<Session | null> {
   return sessionsTable.observeRow(database, sessionId);
@@ -37,6 +38,11 @@ export function observeFastestSession(database: Database): Observable<Session | 
 export async function getLiveSession(database: Database): Promise<Session | null> {
   const [session] = await sessionsTable.getRows(database, Q.where('state', 'live'));
   return session ?? null;
+}
+
+export function getSessionsOfShots(database: Database, shots: Shot[]): Promise<Session[]> {
+  const sessionIds = new Set(shots.map(({ sessionId }) => sessionId));
+  return sessionsTable.getRows(database, matchIds([...sessionIds]));
 }
 
 /** Emits the shots in the order played. */

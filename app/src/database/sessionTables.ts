@@ -1,5 +1,6 @@
 import type { Session } from '@cricket/core/contracts/session';
-import type { Shot, ShotMotion } from '@cricket/core/contracts/shot';
+import type { Shot, ShotMotion, ShotWithMotion } from '@cricket/core/contracts/shot';
+import { LargeRowTable } from './LargeRowTable';
 import { Table } from './Table';
 
 export const sessionsTable = new Table<Session>(
@@ -41,13 +42,16 @@ export const shotsTable = new Table<Shot>('shots', {
   videoOffsetMs: { type: 'number', isOptional: true },
 });
 
-/** A row has the id of its shot. */
-export const shotMotionsTable = new Table<ShotMotion & Pick<Shot, 'id' | 'sessionId'>>(
-  'shotMotions',
-  {
-    sessionId: { type: 'string', isIndexed: true },
-    path: { type: 'json' },
-    events: { type: 'json' },
-    rawMessage: { type: 'string' },
-  },
-);
+/** Has the id of its shot. */
+type MotionRow = ShotMotion & Pick<Shot, 'id' | 'sessionId'>;
+
+export const shotMotionsTable = new LargeRowTable<MotionRow>('shotMotions', {
+  sessionId: { type: 'string', isIndexed: true },
+  path: { type: 'json' },
+  events: { type: 'json' },
+  rawMessage: { type: 'string' },
+});
+
+export function toMotionRow({ shot, motion }: ShotWithMotion): MotionRow {
+  return { ...motion, id: shot.id, sessionId: shot.sessionId };
+}

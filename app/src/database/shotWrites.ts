@@ -1,15 +1,33 @@
+import type { Session } from '@cricket/core/contracts/session';
 import type { Shot, ShotWithMotion } from '@cricket/core/contracts/shot';
+import type { SessionSummary } from '@cricket/core/contracts/summary';
 import { MAX_SHOTS_PER_SESSION } from '@cricket/core/limits';
-import { appendShotToSummary, summarizeSession } from '@cricket/core/sessions/summarizeSession';
-import { Q, type Database } from '@nozbe/watermelondb';
-import { getShots } from './sessionReads';
-import { sessionsTable, shotMotionsTable, shotsTable } from './sessionTables';
+import { getShotPriority } from '@cricket/core/sync/priority';
+import type { Database } from '@nozbe/watermelondb';
+import { prepareSyncedDelete, prepareSyncedUpsert, type OutboxOptions } from './outbox';
+import { getSessionsOfShots } from './sessionReads';
+import { summarizeWithoutShots, summarizeWithShots } from './sessionSummaries';
+import { sessionsTable, shotMotionsTable, shotsTable, toMotionRow } from './sessionTables';
 import { tombstonesTable } from './syncTables';
-import { commitChanges } from './Table';
+import { commitChanges, matchIds, type Change } from './Table';
 
 export type InsertShotResult = 'inserted' | 'duplicate' | 'deleted' | 'sessionFull';
 
-/** Stores the shot and its session's new summary in one transaction. */
+function getOutboxOptions(session: Session): OutboxOptions {
+  return { sessionId: session.id, priority: getShotPriority(session) };
+}
+
+/** A change to its shots takes a synced session back to ended. */
+function prepareSessionUpdate(
+  database: Database,
+  session: Session,
+  summary: SessionSummary,
+): Promise<Change[]> {
+  const state = session.state === 'synced' ? 'ended' : session.state;
+  return sessionsTable.prepareUpsert(database, [{ ...session, state, summary }]);
+}
+
+/** Stores the shot, its outbox entry and its session's new summary in one transaction. */
 export function insertShot(
   database: Database,
   { shot, motion }: ShotWithMotion,
@@ -19,13 +37,12 @@ export function insertShot(
     if (!session || (await tombstonesTable.findRow(database, shot.id))) return 'deleted';
     if (await shotsTable.findRow(database, shot.id)) return 'duplicate';
     if (session.summary.shotCount >= MAX_SHOTS_PER_SESSION) return 'sessionFull';
+    const summary = await summarizeWithShots(database, session, [shot]);
     await commitChanges(
       database,
-      shotsTable.prepareUpsert(database, [shot]),
-      shotMotionsTable.prepareUpsert(database, [{ ...motion, id: shot.id, sessionId: session.id }]),
-      sessionsTable.prepareUpsert(database, [
-        { ...session, summary: appendShotToSummary(session.summary, shot) },
-      ]),
+      prepareSyncedUpsert(database, shotsTable, [shot], getOutboxOptions(session)),
+      shotMotionsTable.prepareUpsert(database, [toMotionRow({ shot, motion })]),
+      prepareSessionUpdate(database, session, summary),
     );
     return 'inserted';
   });
@@ -38,15 +55,12 @@ export function deleteShot(
   return database.write(async () => {
     const session = await sessionsTable.findRow(database, sessionId);
     if (!session) return;
-    const remainingShots = (await getShots(database, sessionId)).filter((shot) => shot.id !== id);
+    const summary = await summarizeWithoutShots(database, session, [id]);
     await commitChanges(
       database,
-      shotsTable.prepareDelete(database, Q.where('id', id)),
-      shotMotionsTable.prepareDelete(database, Q.where('id', id)),
-      tombstonesTable.prepareUpsert(database, [{ id, tableName: 'shots' }]),
-      sessionsTable.prepareUpsert(database, [
-        { ...session, summary: summarizeSession(remainingShots) },
-      ]),
+      prepareSyncedDelete(database, shotsTable, [id], getOutboxOptions(session)),
+      shotMotionsTable.prepareDelete(database, matchIds([id])),
+      prepareSessionUpdate(database, session, summary),
     );
   });
 }
@@ -57,13 +71,16 @@ export function updateShotVideos(
 ): Promise<void> {
   return database.write(async () => {
     const linksById = new Map(links.map((link) => [link.id, link]));
-    const shots = await shotsTable.getRows(database, Q.where('id', Q.oneOf([...linksById.keys()])));
-    await commitChanges(
-      database,
-      shotsTable.prepareUpsert(
-        database,
-        shots.map((shot) => ({ ...shot, ...linksById.get(shot.id) })),
-      ),
-    );
+    const storedShots = await shotsTable.getRows(database, matchIds([...linksById.keys()]));
+    const shots = storedShots.map((shot) => ({ ...shot, ...linksById.get(shot.id) }));
+    const sessions = await getSessionsOfShots(database, shots);
+    const changes = sessions.flatMap((session) => {
+      const sessionShots = shots.filter(({ sessionId }) => sessionId === session.id);
+      return [
+        prepareSyncedUpsert(database, shotsTable, sessionShots, getOutboxOptions(session)),
+        prepareSessionUpdate(database, session, session.summary),
+      ];
+    });
+    await commitChanges(database, ...changes);
   });
 }

@@ -1,8 +1,30 @@
 import { Table } from './Table';
 
-/** The ids of deleted sessions and shots, so that a late copy never restores one. */
+/** The ids of rows deleted on any phone, so that a late copy never restores one. */
 export const tombstonesTable = new Table<{ id: string; tableName: string }>('tombstones', {
   tableName: { type: 'string' },
 });
 
-export const SYNC_TABLES = [tombstonesTable];
+/** Marks a row, or its deletion, that the server has not acknowledged. */
+export interface OutboxEntry {
+  /** The id of the row, which must be unique among all synced tables. */
+  id: string;
+  tableName: string;
+  /** The session that is not synced while this entry exists. */
+  sessionId: string | null;
+  priority: number;
+  /** Differs after each write of the row, so a change made during a push is not acknowledged. */
+  revision: string;
+  /** Why the server rejected the row. Such an entry is not sent until it is retried or rewritten. */
+  rejectionMessage: string | null;
+}
+
+export const outboxTable = new Table<OutboxEntry>('outbox', {
+  tableName: { type: 'string' },
+  sessionId: { type: 'string', isOptional: true, isIndexed: true },
+  priority: { type: 'number', isIndexed: true },
+  revision: { type: 'string' },
+  rejectionMessage: { type: 'string', isOptional: true },
+});
+
+export const SYNC_TABLES = [tombstonesTable, outboxTable];

@@ -1,6 +1,7 @@
 import type { Profile, User } from '@cricket/core/contracts/user';
 import type { Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
+import { prepareSyncedUpsert } from './outbox';
 import { commitChanges, Table } from './Table';
 
 /** Holds one row: the account's own user. */
@@ -27,6 +28,9 @@ export function insertUserIfMissing(database: Database, user: User): Promise<voi
 export function updateProfile(database: Database, changes: Partial<Profile>): Promise<void> {
   return database.write(async () => {
     const [user] = await usersTable.getRows(database);
-    await commitChanges(database, usersTable.prepareUpsert(database, [{ ...user, ...changes }]));
+    await commitChanges(
+      database,
+      prepareSyncedUpsert(database, usersTable, [{ ...user, ...changes }]),
+    );
   });
 }

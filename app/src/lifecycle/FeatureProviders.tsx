@@ -1,7 +1,12 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { RecordingProvider } from '../features/recording/RecordingProvider';
+import { SyncProvider } from '../sync/SyncProvider';
 
 /** Starts what runs for as long as an account is signed in. */
 export function FeatureProviders({ children }: PropsWithChildren): ReactNode {
-  return <RecordingProvider>{children}</RecordingProvider>;
+  return (
+    <SyncProvider>
+      <RecordingProvider>{children}</RecordingProvider>
+    </SyncProvider>
+  );
 }

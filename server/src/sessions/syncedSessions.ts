@@ -18,7 +18,7 @@ import { sessions, shots } from './tables';
 const SESSION_UPDATE = {
   ...selectExcluded(['name', 'videoOn', 'sharedLive']),
   state: sql`greatest(${sessions.state}, excluded.state)`,
-  endedAt: sql`coalesce(${sessions.endedAt}, excluded.ended_at)`,
+  endedAt: sql`greatest(${sessions.endedAt}, excluded.ended_at)`,
 };
 
 export const syncedSessions: SyncedTable<SyncedSession> = {

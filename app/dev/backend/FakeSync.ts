@@ -1,0 +1,120 @@
+import type { HandlersOf } from '@cricket/core/contracts/endpoint';
+import type {
+  PullPage,
+  PullRequest,
+  Rejection,
+  RowChange,
+  syncEndpoints,
+} from '@cricket/core/contracts/sync';
+import { advanceCursor } from '@cricket/core/sync/advanceCursor';
+import {
+  parseChanges,
+  rejectUnknownTables,
+  type TableContract,
+} from '@cricket/core/sync/parseChanges';
+import { TOP_PRIORITY } from '@cricket/core/sync/priority';
+
+export interface FakeWrite {
+  playerId: string;
+  /** The client that will not pull these changes. */
+  clientId?: string;
+}
+
+/** Mirrors the server's `SyncedTable`, one row at a time. A write method returns the message of its rejection, or null. */
+export interface FakeSyncedTable<
+  Row extends { id: string } = { id: string },
+> extends TableContract<Row> {
+  findRow(id: string): Row | undefined;
+  upsertRow(write: FakeWrite, row: Row): string | null;
+  deleteRow(write: FakeWrite, id: string): string | null;
+}
+
+interface ScanPosition {
+  priority: number;
+  rowId: string;
+}
+
+interface ChangeLogEntry extends FakeWrite, ScanPosition {
+  tableName: string;
+  version: number;
+  isDeleted: boolean;
+}
+
+function comparePositions(a: ScanPosition, b: ScanPosition): number {
+  return b.priority - a.priority || b.rowId.localeCompare(a.rowId, 'en');
+}
+
+export class FakeSync {
+  /** A parent table comes before its children. */
+  readonly tables: FakeSyncedTable[] = [];
+  private readonly changeLogsByPlayerId = new Map<string, Map<string, ChangeLogEntry>>();
+  private version = 0;
+
+  readonly handlers: HandlersOf<typeof syncEndpoints> = {
+    pushChanges: ({ userId, body: { clientId, changes } }) => ({
+      rejections: this.pushChanges({ playerId: userId, clientId }, changes),
+    }),
+    pullChanges: ({ userId, body }) => this.pullChanges(userId, body),
+  };
+
+  pushChanges(write: FakeWrite, changes: RowChange[]): Rejection[] {
+    const results = this.tables.flatMap((table) => {
+      const { rows, deletedIds, rejections } = parseChanges(table, changes);
+      return [
+        ...rejections,
+        ...deletedIds.map((id) => ({ id, message: table.deleteRow(write, id) })),
+        ...rows
+          .filter(({ id }) => !this.isDeleted(write, id))
+          .map((row) => ({ id: row.id, message: table.upsertRow(write, row) })),
+      ];
+    });
+    return [
+      ...rejectUnknownTables(this.tables, changes),
+      ...results.flatMap(({ id, message }) => (message ? [{ id, message }] : [])),
+    ];
+  }
+
+  recordChange(write: FakeWrite, tableName: string, rowId: string, priority = TOP_PRIORITY): void {
+    this.upsertEntry({ ...write, tableName, rowId, priority, isDeleted: false });
+  }
+
+  recordDeletion(write: FakeWrite, tableName: string, rowId: string): void {
+    this.upsertEntry({ ...write, tableName, rowId, priority: TOP_PRIORITY, isDeleted: true });
+  }
+
+  isDeleted({ playerId }: FakeWrite, rowId: string): boolean {
+    return this.getChangeLog(playerId).get(rowId)?.isDeleted ?? false;
+  }
+
+  deleteUserRows(userId: string): void {
+    this.changeLogsByPlayerId.delete(userId);
+  }
+
+  private getChangeLog(playerId: string): Map<string, ChangeLogEntry> {
+    const changeLog = this.changeLogsByPlayerId.get(playerId) ?? new Map();
+    this.changeLogsByPlayerId.set(playerId, changeLog);
+    return changeLog;
+  }
+
+  private upsertEntry(entry: Omit<ChangeLogEntry, 'version'>): void {
+    this.version += 1;
+    this.getChangeLog(entry.playerId).set(entry.rowId, { ...entry, version: this.version });
+  }
+
+  private pullChanges(playerId: string, request: PullRequest): PullPage {
+    const { clientId, cursor, maxRowCount } = request;
+    const entries = [...this.getChangeLog(playerId).values()]
+      .filter((entry) => entry.version > cursor.version && entry.clientId !== clientId)
+      .filter((entry) => !cursor.scan || comparePositions(entry, cursor.scan) > 0)
+      .sort(comparePositions)
+      .slice(0, maxRowCount);
+    const changes = entries.map(({ tableName, rowId, isDeleted }) => {
+      const table = this.tables.find(({ name }) => name === tableName);
+      return { tableName, id: rowId, row: isDeleted ? null : table?.findRow(rowId) };
+    });
+    return {
+      changes: changes.filter(({ row }) => row !== undefined),
+      cursor: advanceCursor(request, entries, this.version),
+    };
+  }
+}

@@ -1,0 +1,43 @@
+import type { Session } from '@cricket/core/contracts/session';
+import {
+  syncedSessionSchema,
+  toSyncedSession,
+  type SyncedSession,
+} from '@cricket/core/contracts/sync';
+import { EMPTY_SUMMARY } from '@cricket/core/sessions/summarizeSession';
+import { Q, type Database } from '@nozbe/watermelondb';
+import { sessionsTable } from '../database/sessionTables';
+import { prepareSessionCascade } from '../database/sessionWrites';
+import { outboxTable } from '../database/syncTables';
+import { combineChanges, matchIds } from '../database/Table';
+import type { SyncedTable } from './SyncedTable';
+
+async function toLocalSession(database: Database, row: SyncedSession): Promise<Session> {
+  const storedSession = await sessionsTable.findRow(database, row.id);
+  const unsentCount = await outboxTable.countRows(database, Q.where('sessionId', row.id));
+  return {
+    ...row,
+    state: row.state === 'ended' && unsentCount === 0 ? 'synced' : row.state,
+    summary: storedSession?.summary ?? EMPTY_SUMMARY,
+  };
+}
+
+export const syncedSessions: SyncedTable<SyncedSession> = {
+  name: 'sessions',
+  rowSchema: syncedSessionSchema,
+
+  async getRows(database, ids) {
+    return (await sessionsTable.getRows(database, matchIds(ids))).map(toSyncedSession);
+  },
+
+  async preparePulledRows(database, rows) {
+    const sessions = await Promise.all(rows.map((row) => toLocalSession(database, row)));
+    return sessionsTable.prepareUpsert(database, sessions);
+  },
+
+  preparePulledDeletions: (database, ids) =>
+    combineChanges(
+      sessionsTable.prepareDelete(database, matchIds(ids)),
+      prepareSessionCascade(database, ids),
+    ),
+};

@@ -1,0 +1,152 @@
+import { syncEndpoints } from '@cricket/core/contracts/sync';
+import { summarizeSession } from '@cricket/core/sessions/summarizeSession';
+import { shotMotionsTable, shotsTable, toMotionRow } from '../../app/src/database/sessionTables';
+import { deleteSession } from '../../app/src/database/sessionWrites';
+import { deleteShot, insertShot } from '../../app/src/database/shotWrites';
+import { tombstonesTable } from '../../app/src/database/syncTables';
+import { updateProfile, usersTable } from '../../app/src/database/users';
+import { createUnavailableError } from '../../app/src/services/ApiTransport';
+import { setUpPhones } from '../test/setUpPhones';
+import { sortById } from '../test/TestPhone';
+
+let backend;
+let phone;
+let otherPhone;
+setUpPhones((created) => ({ backend, phone, otherPhone } = created));
+
+async function syncBothPhones() {
+  await otherPhone.requestSync();
+  await phone.requestSync();
+}
+
+function runDuringNextRequest(operation) {
+  phone.sendRequest.mockImplementationOnce(async (...request) => {
+    await operation();
+    return backend.sendRequest(...request);
+  });
+}
+
+test('restores a session as synced, with its summary', async () => {
+  const { session } = await otherPhone.recordSession();
+
+  await syncBothPhones();
+
+  expect(await phone.findSession(session)).toEqual({ ...session, state: 'synced' });
+});
+
+test('restores the motions', async () => {
+  const { shots } = await otherPhone.recordSession();
+
+  await syncBothPhones();
+
+  expect(await phone.getRows(shotMotionsTable)).toEqual(sortById(shots.map(toMotionRow)));
+});
+
+test('stores a session that another phone is recording as live', async () => {
+  const { session } = await otherPhone.startSession();
+
+  await syncBothPhones();
+
+  expect((await phone.findSession(session)).state).toBe('live');
+});
+
+test('does not push pulled rows back', async () => {
+  await otherPhone.recordSession();
+  await syncBothPhones();
+
+  await phone.requestSync();
+
+  expect(phone.getRequestBodies(syncEndpoints.pushChanges)).toEqual([]);
+});
+
+test('does not download its own upload after a restart', async () => {
+  await phone.recordSession();
+  await phone.requestSync();
+  await phone.restartApp();
+
+  await phone.requestSync();
+
+  expect((await phone.sendRequest.mock.results.at(-1).value).changes).toEqual([]);
+});
+
+test('receives a profile edit', async () => {
+  await updateProfile(otherPhone.database, { speedUnit: 'mph' });
+
+  await syncBothPhones();
+
+  expect(await phone.getRows(usersTable)).toMatchObject([{ speedUnit: 'mph' }]);
+});
+
+test('does not overwrite an unsent local edit', async () => {
+  await updateProfile(otherPhone.database, { displayName: 'Remote' });
+  runDuringNextRequest(() => updateProfile(phone.database, { displayName: 'Local' }));
+
+  await syncBothPhones();
+
+  expect(await phone.getRows(usersTable)).toMatchObject([{ displayName: 'Local' }]);
+});
+
+test('does not restore shots of a session that was deleted during the pull', async () => {
+  const { session, shots } = await otherPhone.startSession();
+  await syncBothPhones();
+  await insertShot(otherPhone.database, shots[0]);
+  runDuringNextRequest(() => deleteSession(phone.database, session.id));
+
+  await syncBothPhones();
+
+  expect(await phone.getRows(shotsTable)).toEqual([]);
+});
+
+test('writes a tombstone for a pulled deletion', async () => {
+  const { session } = await otherPhone.recordSession();
+  await syncBothPhones();
+  await deleteSession(otherPhone.database, session.id);
+
+  await syncBothPhones();
+
+  expect(await phone.getRows(tombstonesTable)).toEqual([{ id: session.id, tableName: 'sessions' }]);
+});
+
+test('corrects the summary for a pulled deletion of a shot', async () => {
+  const { session, shots } = await otherPhone.recordSession();
+  const [deleted, ...remaining] = shots.map(({ shot }) => shot);
+  await syncBothPhones();
+  await deleteShot(otherPhone.database, deleted);
+
+  await syncBothPhones();
+
+  expect((await phone.findSession(session)).summary).toEqual(summarizeSession(remaining));
+});
+
+test('counts no shot twice when a page is pulled again', async () => {
+  const { session } = await otherPhone.recordSession();
+  jest.spyOn(phone.database.localStorage, 'set').mockRejectedValueOnce(new Error('disk full'));
+  await syncBothPhones();
+
+  await phone.requestSync();
+
+  expect((await phone.findSession(session)).summary).toEqual(session.summary);
+});
+
+describe('a restore that is interrupted after its first page', () => {
+  beforeEach(async () => {
+    await otherPhone.recordSession({ shotCount: 110 });
+    phone.sendRequest
+      .mockImplementationOnce((...request) => backend.sendRequest(...request))
+      .mockRejectedValueOnce(createUnavailableError());
+    await syncBothPhones();
+  });
+
+  test('is still reported as restoring', () => {
+    expect(phone.engine.store.getState().isRestoring).toBe(true);
+  });
+
+  test('downloads only the remaining rows after a restart', async () => {
+    await phone.restartApp();
+    phone.sendRequest.mockClear();
+
+    await phone.requestSync();
+
+    expect((await phone.sendRequest.mock.results[0].value).changes).toHaveLength(11);
+  });
+});
