@@ -1,9 +1,12 @@
 import { startBuiltPreview } from '../../scripts/startBuiltPreview';
 import { loadDemoData } from '../../server/dev/loadDemoData';
 import { startTemporaryServer } from '../../server/dev/startDevServer';
+import { writeMail } from './mailbox';
 
 export default async function startServerAndPreview() {
-  const { serverUrl, databaseUrl, dependencies, stopServer } = await startTemporaryServer();
+  const { serverUrl, databaseUrl, dependencies, stopServer } = await startTemporaryServer({
+    sendMail: writeMail,
+  });
   try {
     await loadDemoData(dependencies);
     const { previewUrl, stopPreview } = await startBuiltPreview(serverUrl);
