@@ -1,6 +1,10 @@
+import { fromByteArray } from 'base64-js';
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import type { ShareSheet } from '../services/ShareSheet';
+
+/** Hermes provides it, but React Native's types omit it. */
+declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 export const nativeShareSheet: ShareSheet = {
   async shareFile({ fileName, mimeType, text }) {
@@ -11,7 +15,8 @@ export const nativeShareSheet: ShareSheet = {
     if (await fs.exists(directory)) await fs.unlink(directory);
     await fs.mkdir(directory);
     const path = `${directory}/${fileName}`;
-    await fs.writeFile(path, text, 'utf8');
+    // Passed as bytes, because iOS drops a leading byte order mark when it converts a string.
+    await fs.writeFile(path, fromByteArray(new TextEncoder().encode(text)), 'base64');
     await Share.open({ url: `file://${path}`, type: mimeType, failOnCancel: false });
   },
 };

@@ -1,0 +1,19 @@
+import { isBacklogShot } from '@cricket/core/announcements/shotAnnouncement';
+import type { Shot } from '@cricket/core/contracts/shot';
+import { useEffect, useRef } from 'react';
+import { useSpeakText } from './useSpeakText';
+
+/** Speaks `formatAnnouncement()` once when the last of `shots` is new and has just been played. */
+export function useShotAnnouncement(shots: Shot[], formatAnnouncement: () => string | null): void {
+  const speakText = useSpeakText();
+  const latestShot = shots.at(-1);
+  const seenShotIds = useRef(new Set([latestShot?.id]));
+
+  useEffect(() => {
+    if (!latestShot || seenShotIds.current.has(latestShot.id)) return;
+    seenShotIds.current.add(latestShot.id);
+    if (isBacklogShot(latestShot, Date.now())) return;
+    const announcement = formatAnnouncement();
+    if (announcement) speakText(announcement);
+  }, [latestShot, formatAnnouncement, speakText]);
+}

@@ -1,0 +1,30 @@
+import { test } from '../support/fixtures';
+import { playDrives } from '../support/playDrives';
+import { captureScreen, followSystemTheme } from '../support/screenshots';
+
+test('a chase with a personal best', async ({ phone }) => {
+  await phone.signUp();
+  await followSystemTheme(phone);
+  await phone.pairSensor();
+  await phone.toggleSwitch('Chase a target');
+  await phone.pressButton('Raise the target');
+  await captureScreen(phone, 'chase-options');
+  await phone.startSession();
+  await phone.playStrokes('coverDrive', 'cut', 'straightDrive');
+  await phone.waitForShot(3);
+  await captureScreen(phone, 'chase-live');
+  await playDrives(phone, 8, 74);
+  await playDrives(phone, 10, 90);
+  await playDrives(phone, 1, 108);
+  await phone.waitForShot(22);
+  await phone.pressButton('Mute voice');
+  await captureScreen(phone, 'personal-best');
+  await phone.stopSession();
+  await captureScreen(phone, 'summary-insight');
+  await phone.pressButton('Back');
+  await phone.openTab('Profile');
+  await phone.pressButton(/^Number to call out/);
+  await captureScreen(phone, 'parameter-picker');
+  await phone.selectOption('Backlift angle');
+  await captureScreen(phone, 'speech-settings');
+});

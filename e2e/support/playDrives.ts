@@ -1,0 +1,11 @@
+/** Plays `shotCount` cover drives of about `speedKmh`. */
+export function playDrives(phone, shotCount, speedKmh) {
+  const speedsKmh = Array.from({ length: shotCount }, (_, index) => speedKmh + (index % 3));
+  return phone.operateServices(({ bluetooth }, speeds) => {
+    for (const speed of speeds) {
+      bluetooth.activeSensor.playStroke('coverDrive', {
+        shape: { speedKmh: speed, faceAngleDeg: 30 },
+      });
+    }
+  }, speedsKmh);
+}
