@@ -7,6 +7,7 @@ import { Numeral } from '../../ui/Numeral';
 import { Column, Row } from '../../ui/Stack';
 import { GUTTER, MIN_TARGET_SIZE, SPACING } from '../../ui/theme';
 import { useCurrentTime } from '../../ui/useCurrentTime';
+import { MuteButton } from '../handsFree/MuteButton';
 import { SensorStatusPill } from '../pairing/SensorStatusPill';
 import { RecordingBanners } from '../recording/RecordingBanners';
 
@@ -18,6 +19,7 @@ export function LiveHeader({ session }: { session: Session }): ReactNode {
         <Column flex={1}>
           <ElapsedTime startedAt={session.startedAt} />
         </Column>
+        <MuteButton />
         <SensorStatusPill />
       </Row>
       <RecordingBanners />

@@ -11,6 +11,8 @@ import { ErrorText } from '../../ui/ErrorText';
 import { getErrorMessage } from '../../ui/getErrorMessage';
 import { StumpsIllustration } from '../../ui/illustrations/StumpsIllustration';
 import { Screen } from '../../ui/Screen';
+import { ChaseStatus } from '../chase/ChaseStatus';
+import { HandsFree } from '../handsFree/HandsFree';
 import { useRecorder } from '../recording/RecordingProvider';
 import { SessionFallbackScreen } from '../sessions/SessionFallbackScreen';
 import { useSessionWithShots } from '../sessions/useSessionWithShots';
@@ -55,6 +57,8 @@ export function LiveSessionScreen({ navigation, route }: ScreenProps<'LiveSessio
         </>
       }
     >
+      <HandsFree session={session} shots={shots} />
+      <ChaseStatus session={session} shots={shots} />
       {shots.length > 0 ? (
         <LatestShot session={session} shots={shots} />
       ) : (

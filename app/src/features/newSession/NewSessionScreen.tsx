@@ -16,6 +16,7 @@ import { Screen } from '../../ui/Screen';
 import { Column } from '../../ui/Stack';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { SPACING } from '../../ui/theme';
+import { ChaseOptions } from '../chase/ChaseOptions';
 import { FieldPicker } from '../field/FieldPicker';
 import { SensorStatusPill } from '../pairing/SensorStatusPill';
 import { useUser } from '../profile/useUser';
@@ -32,8 +33,10 @@ export function NewSessionScreen({ navigation }: ScreenProps<'NewSession'>): Rea
   });
   const { field: scoringOn } = useController({ control, name: 'scoringOn' });
   const { field: fieldSetupId } = useController({ control, name: 'fieldSetupId' });
+  const { field: chase } = useController({ control, name: 'chase' });
   const start = useMutation({
-    mutationFn: (options: SessionOptions) => recorder.startSession(user, options),
+    mutationFn: (options: SessionOptions) =>
+      recorder.startSession(user, { ...options, chase: options.scoringOn ? options.chase : null }),
     onSuccess: (sessionId) => navigation.replace('LiveSession', { sessionId }),
   });
 
@@ -86,6 +89,13 @@ export function NewSessionScreen({ navigation }: ScreenProps<'NewSession'>): Rea
             isOn={scoringOn.value}
             onChange={scoringOn.onChange}
           />
+          {scoringOn.value && (
+            <ChaseOptions
+              fieldSetupId={fieldSetupId.value}
+              chase={chase.value}
+              onChange={chase.onChange}
+            />
+          )}
         </Column>
       </Column>
     </Screen>

@@ -9,6 +9,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { AccountSettings } from '../auth/AccountSettings';
+import { SpeechSettings } from '../handsFree/SpeechSettings';
 import { SensorSettings } from '../pairing/SensorSettings';
 import { SensorStatusPill } from '../pairing/SensorStatusPill';
 import { EditNameSheet } from './EditNameSheet';
@@ -27,6 +28,8 @@ export function ProfileScreen(): ReactNode {
       <Identity />
       <SectionHeader title="Preferences" />
       <Preferences />
+      <SectionHeader title="Hands-free" />
+      <SpeechSettings />
       <SectionHeader title="Bat sensor" />
       <SensorSettings />
       <SectionHeader title="Account" />

@@ -13,7 +13,10 @@ import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
 import { useToday } from '../../ui/useToday';
+import { ChaseResult } from '../chase/ChaseResult';
+import { ExportSessionButton } from '../export/ExportSessionButton';
 import { WagonWheel } from '../field/WagonWheel';
+import { InsightCard } from '../insights/InsightCard';
 import { ShotRow } from '../shots/ShotRow';
 import { AveragesTable } from './AveragesTable';
 import { DeleteSessionButton } from './DeleteSessionButton';
@@ -43,6 +46,7 @@ export function SessionSummaryScreen({
   const { session, shots } = query.data;
   const header = (
     <StackHeader title={getSessionTitle(session)} subtitle={formatSubtitle(session, today)}>
+      <ExportSessionButton session={session} shots={shots} />
       <DeleteSessionButton session={session} />
     </StackHeader>
   );
@@ -67,7 +71,9 @@ export function SessionSummaryScreen({
         ListHeaderComponent={
           <Column gap={SPACING.sm} style={{ paddingBottom: SPACING.md }}>
             <SessionTotals session={session} />
+            <ChaseResult session={session} shots={shots} />
             {session.scoringOn && <WagonWheel session={session} scores={shots} />}
+            <InsightCard session={session} shots={shots} />
             <SegmentedControl
               label="Details"
               options={[
