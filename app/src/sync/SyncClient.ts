@@ -3,7 +3,6 @@ import { INITIAL_PULL_CURSOR, type PullCursor, type Rejection } from '@cricket/c
 import { MAX_BATCH_ROW_COUNT } from '@cricket/core/limits';
 import { rejectRows } from '@cricket/core/sync/parseChanges';
 import type { Database } from '@nozbe/watermelondb';
-import { v4 as createUuid } from 'uuid';
 import type { DataApi } from '../services/DataApi';
 import { readPullCursor, storePullPage } from './pullQueries';
 import { acknowledgePush, readPushBatch, type PushBatch } from './pushQueries';
@@ -16,14 +15,13 @@ interface ExchangeResult {
 
 /** Moves batches between the phone's database and the server. `SyncEngine` decides when. */
 export class SyncClient {
-  /** Not stored, because a restored phone backup would share the id with the phone that it came from. */
-  private readonly clientId = createUuid();
   /** Shrinks after a failure, so that a batch fits the request timeout on a slow network. */
   private maxRowCount = MAX_BATCH_ROW_COUNT;
 
   constructor(
     private readonly database: Database,
     private readonly dataApi: DataApi,
+    private readonly clientId: string,
   ) {}
 
   /** Pushes one batch, then pulls one page. Once `signal` is aborted, rejects without writing. */

@@ -2,6 +2,7 @@ import { ApiError } from '@cricket/core/contracts/ApiError';
 import type { PullCursor } from '@cricket/core/contracts/sync';
 import type { Database } from '@nozbe/watermelondb';
 import { Subscription } from 'rxjs';
+import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
 import { outboxTable } from '../database/syncTables';
 import type { DataApi } from '../services/DataApi';
@@ -33,6 +34,8 @@ export class SyncEngine {
     isRestoring: null,
     error: null,
   }));
+  /** Not stored, because a restored phone backup would share the id with the phone that it came from. */
+  readonly clientId = createUuid();
   private readonly client: SyncClient;
   private abortController = new AbortController();
   private subscriptions = new Subscription();
@@ -48,7 +51,7 @@ export class SyncEngine {
     dataApi: DataApi,
     private readonly network: Network,
   ) {
-    this.client = new SyncClient(database, dataApi);
+    this.client = new SyncClient(database, dataApi, this.clientId);
   }
 
   startSync(): void {
@@ -123,7 +126,7 @@ export class SyncEngine {
     this.failureCount += 1;
     if (error instanceof ApiError && error.retryAfterMs)
       this.retryAt = Date.now() + error.retryAfterMs;
-    this.store.setState({ error });
+    this.store.setState(({ isRestoring }) => ({ error, isRestoring: isRestoring ?? true }));
   }
 
   private getNextDelayMs(): number {

@@ -1,6 +1,8 @@
 import { getWeekStart, type LocalDate } from '@cricket/core/calendar/localDate';
 import type { Session } from '@cricket/core/contracts/session';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { RefreshControlProps } from 'react-native';
+import type { SessionSyncState } from '../../sync/useSyncStatus';
 import { formatCount, formatWeek } from '../../ui/format';
 import { List } from '../../ui/List';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -36,6 +38,9 @@ interface SessionListProps {
   /** Newest first. */
   sessions: Session[];
   header: ReactElement;
+  /** For the user's own sessions. */
+  getSyncState?: (session: Session) => SessionSyncState;
+  refreshControl?: ReactElement<RefreshControlProps>;
   hasNextPage: boolean;
   onLoadNextPage: () => void;
   onOpenSession: (session: Session) => void;
@@ -44,6 +49,8 @@ interface SessionListProps {
 export function SessionList({
   sessions,
   header,
+  getSyncState,
+  refreshControl,
   hasNextPage,
   onLoadNextPage,
   onOpenSession,
@@ -56,6 +63,7 @@ export function SessionList({
       keyExtractor={({ id }) => id}
       getItemType={({ type }) => type}
       ListHeaderComponent={header}
+      refreshControl={refreshControl}
       onEndReached={hasNextPage ? onLoadNextPage : undefined}
       renderItem={({ item }) =>
         item.type === 'week' ? (
@@ -67,6 +75,7 @@ export function SessionList({
           <SessionRow
             session={item.session}
             today={today}
+            syncState={getSyncState?.(item.session)}
             onPress={() => onOpenSession(item.session)}
           />
         )

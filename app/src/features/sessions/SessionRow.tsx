@@ -4,6 +4,8 @@ import { SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { SYNC_STATE_LABELS, SyncStateLabel } from '../../sync/SyncStateLabel';
+import type { SessionSyncState } from '../../sync/useSyncStatus';
 import { formatCount, formatDay } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
@@ -18,10 +20,11 @@ import { describeTotal, formatAverage, formatScore, getSessionTitle } from './se
 interface SessionRowProps {
   session: Session;
   today: LocalDate;
+  syncState?: SessionSyncState;
   onPress: () => void;
 }
 
-export function SessionRow({ session, today, onPress }: SessionRowProps): ReactNode {
+export function SessionRow({ session, today, syncState, onPress }: SessionRowProps): ReactNode {
   const { speedUnit } = useUser();
   const { summary, scoringOn } = session;
   const title = getSessionTitle(session);
@@ -37,6 +40,7 @@ export function SessionRow({ session, today, onPress }: SessionRowProps): ReactN
         subtitle,
         scoringOn && describeTotal(summary),
         `average ${averageSpeed} ${unit}`,
+        syncState && SYNC_STATE_LABELS[syncState].text,
       ]
         .filter(Boolean)
         .join(', ')}
@@ -54,7 +58,9 @@ export function SessionRow({ session, today, onPress }: SessionRowProps): ReactN
         </Column>
       }
       onPress={onPress}
-    />
+    >
+      {syncState && <SyncStateLabel syncState={syncState} />}
+    </ListRow>
   );
 }
 

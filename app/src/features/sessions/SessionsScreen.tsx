@@ -5,15 +5,18 @@ import { observePairedSensor } from '../../database/sensors';
 import { observeNewestSessions } from '../../database/sessionReads';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import { useStackNavigation } from '../../navigation/routes';
+import { RestoreNotice } from '../../sync/RestoreNotice';
+import { SyncFailureBanner } from '../../sync/SyncFailureBanner';
+import { useSyncRefreshControl } from '../../sync/useSyncRefreshControl';
+import { useSyncStatus } from '../../sync/useSyncStatus';
 import { Button, type ButtonProps } from '../../ui/Button';
-import { EmptyState } from '../../ui/EmptyState';
 import { TabHeader } from '../../ui/Header';
-import { StumpsIllustration } from '../../ui/illustrations/StumpsIllustration';
 import { QueryFallback } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Column } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
 import { SensorStatusPill } from '../pairing/SensorStatusPill';
+import { NoSessionsView } from './NoSessionsView';
 import { SessionList } from './SessionList';
 import { WeekOverview } from './WeekOverview';
 
@@ -24,7 +27,10 @@ export function SessionsScreen(): ReactNode {
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const sessionsQuery = useDatabaseQuery(observeNewestSessions, rowCount);
   const { data: sensor } = useDatabaseQuery(observePairedSensor);
+  const syncStatus = useSyncStatus();
+  const refreshControl = useSyncRefreshControl();
   const sessions = sessionsQuery.data;
+  const { isOnline, isRestoring, failureMessage } = syncStatus;
 
   const header = (
     <TabHeader title="Sessions">
@@ -35,7 +41,7 @@ export function SessionsScreen(): ReactNode {
     ? { title: 'New session', icon: Plus, onPress: () => navigation.navigate('NewSession') }
     : { title: 'Pair your bat', icon: Bluetooth, onPress: () => navigation.navigate('PairSensor') };
 
-  if (!sessions)
+  if (!sessions || isRestoring === null)
     return (
       <Screen header={header}>
         <QueryFallback query={sessionsQuery} />
@@ -44,17 +50,8 @@ export function SessionsScreen(): ReactNode {
 
   if (sessions.length === 0) {
     return (
-      <Screen header={header}>
-        <EmptyState
-          illustration={<StumpsIllustration />}
-          title={
-            sensor
-              ? 'No sessions yet – your bat is ready'
-              : 'No sessions yet – pair your bat to start'
-          }
-          message="See your bat speed, a 3D replay and the runs you would have scored, for every shot."
-          action={mainAction}
-        />
+      <Screen header={header} isScrollable={false}>
+        <NoSessionsView syncStatus={syncStatus} hasSensor={Boolean(sensor)} action={mainAction} />
       </Screen>
     );
   }
@@ -65,10 +62,14 @@ export function SessionsScreen(): ReactNode {
         sessions={sessions}
         header={
           <Column gap={SPACING.lg}>
+            {failureMessage ? <SyncFailureBanner message={failureMessage} /> : null}
+            {isRestoring && !failureMessage && <RestoreNotice isOnline={isOnline} />}
             <WeekOverview />
             <Button {...mainAction} />
           </Column>
         }
+        getSyncState={syncStatus.getSessionSyncState}
+        refreshControl={refreshControl}
         hasNextPage={sessions.length === rowCount}
         onLoadNextPage={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
         onOpenSession={({ id }) => navigation.navigate('SessionSummary', { sessionId: id })}

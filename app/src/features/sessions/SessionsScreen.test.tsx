@@ -1,0 +1,121 @@
+import { ApiError } from '@cricket/core/contracts/ApiError';
+import { DEMO_PASSWORD, DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
+import { toRowChanges } from '@cricket/core/dev/toRowChanges';
+import { createSessionWithShots } from '@cricket/core/test/factories';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState, RefreshControl } from 'react-native';
+import { createFakes } from '../../../dev/backend/createFakeBackend';
+import { createFakeNetwork } from '../../../dev/fakeNetwork';
+import { createMemorySecureStore, createTestDatabase } from '../../../test/memoryStorage';
+import { renderComponent } from '../../../test/renderComponent';
+import { insertSession } from '../../database/sessionWrites';
+import { DeviceContext } from '../../lifecycle/Device';
+import { SyncProvider } from '../../sync/SyncProvider';
+import { AuthManager } from '../auth/AuthManager';
+import { SessionsScreen } from './SessionsScreen';
+
+jest.mock('../pairing/SensorStatusPill', () => ({ SensorStatusPill: () => null }));
+
+const EMPTY_TITLE = 'No sessions yet – pair your bat to start';
+const simulated = createSessionWithShots({ playerId: DEMO_PLAYER.id, name: 'Nets', shotCount: 0 });
+
+let fakes;
+let sendRequest;
+let network;
+let database;
+let auth;
+
+beforeEach(async () => {
+  fakes = createFakes({});
+  fakes.accounts.addAccount(DEMO_PLAYER, DEMO_PASSWORD);
+  sendRequest = jest.spyOn(fakes.backend, 'sendRequest');
+  network = createFakeNetwork();
+  database = createTestDatabase();
+  auth = new AuthManager({ apiTransport: fakes.backend, secureStore: createMemorySecureStore() });
+  await auth.signIn({ email: DEMO_PLAYER.email, password: DEMO_PASSWORD });
+});
+
+function renderScreen() {
+  renderComponent(
+    <DeviceContext value={{ auth }}>
+      <SyncProvider>
+        <SessionsScreen />
+      </SyncProvider>
+    </DeviceContext>,
+    { database, services: { network } },
+  );
+}
+
+function pushFromOtherPhone() {
+  fakes.sync.pushChanges({ playerId: DEMO_PLAYER.id }, toRowChanges(simulated));
+}
+
+test('shows the restoring state during the first pull', async () => {
+  sendRequest.mockReturnValue(new Promise(() => undefined));
+
+  renderScreen();
+
+  expect(await screen.findByText('Restoring your sessions…')).toBeOnTheScreen();
+});
+
+test('does not claim an empty history before a first pull is possible', async () => {
+  network.setState({ isOnline: false });
+
+  renderScreen();
+
+  expect(await screen.findByText('Waiting to restore your sessions')).toBeOnTheScreen();
+});
+
+test('marks an offline session as waiting', async () => {
+  network.setState({ isOnline: false });
+  await insertSession(database, simulated.session);
+
+  renderScreen();
+
+  expect(
+    await screen.findByRole('button', { name: /^Nets, .*Waiting to sync$/ }),
+  ).toBeOnTheScreen();
+});
+
+test('Retry syncs a session after a server error', async () => {
+  await insertSession(database, simulated.session);
+  sendRequest.mockRejectedValue(new ApiError('serverError', 'Something went wrong.'));
+  renderScreen();
+  await screen.findByText('Not synced');
+  sendRequest.mockRestore();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(await screen.findByText('Synced')).toBeOnTheScreen();
+});
+
+test('shows why the server rejected a session', async () => {
+  await insertSession(database, { ...simulated.session, fieldSetupId: 8 });
+
+  renderScreen();
+
+  expect(await screen.findByText('A value isn’t valid (sessions.fieldSetupId).')).toBeOnTheScreen();
+});
+
+test('pull-to-refresh fetches a session of another phone', async () => {
+  renderScreen();
+  await screen.findByText(EMPTY_TITLE);
+  pushFromOtherPhone();
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+  expect(await screen.findByText('Nets')).toBeOnTheScreen();
+});
+
+test('a return to the foreground fetches a session of another phone', async () => {
+  AppState.addEventListener.mockClear();
+  renderScreen();
+  await screen.findByText(EMPTY_TITLE);
+  pushFromOtherPhone();
+
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('active')),
+  );
+
+  expect(await screen.findByText('Nets')).toBeOnTheScreen();
+});
