@@ -1,0 +1,73 @@
+import { ApiError } from '@cricket/core/contracts/ApiError';
+import { ACCESS_TOKEN_LIFETIME_MS } from '@cricket/core/contracts/auth';
+import { Client } from 'pg';
+import { createHttpTransport } from '../../app/src/adapters/httpTransport';
+import { createUnavailableError } from '../../app/src/services/ApiTransport';
+import { createTemporaryDatabase } from '../../server/dev/devDatabase';
+import { startDevServer } from '../../server/dev/startDevServer';
+
+export const FAULTS = [
+  'droppedRequest',
+  'lostReply',
+  'serverError',
+  'expiredToken',
+  'serverRestart',
+  'lostConnections',
+];
+
+/** The real server behind a transport that injects the fault that `selectFault` returns. */
+export class FaultyServer {
+  time = Date.UTC(2027, 0, 8);
+  selectFault = () => null;
+
+  async startServer() {
+    this.temporaryDatabase ??= await createTemporaryDatabase();
+    const { databaseUrl } = this.temporaryDatabase;
+    this.devServer = await startDevServer({ databaseUrl, logger: false, getTime: () => this.time });
+    this.database = this.devServer.dependencies.database;
+  }
+
+  async destroyServer() {
+    await this.devServer.stopServer();
+    await this.temporaryDatabase.dropDatabase();
+  }
+
+  async sendRequest(...request) {
+    const fault = this.selectFault();
+    if (fault === 'droppedRequest') throw createUnavailableError();
+    if (fault === 'serverError') throw new ApiError('serverError', 'Something went wrong.');
+    if (fault === 'expiredToken') this.time += ACCESS_TOKEN_LIFETIME_MS + 1;
+    if (fault === 'serverRestart') {
+      await this.devServer.stopServer();
+      await this.startServer();
+    }
+    const sendToServer = () =>
+      createHttpTransport(this.devServer.serverUrl).sendRequest(...request);
+    if (fault === 'lostConnections') return this.terminateConnectionsDuring(sendToServer);
+    const response = await sendToServer();
+    if (fault === 'lostReply') throw createUnavailableError();
+    return response;
+  }
+
+  /** A table lock stops a sync request at its first use of the change log, so a push fails inside its transaction. */
+  async terminateConnectionsDuring(sendToServer) {
+    const client = new Client({ connectionString: this.temporaryDatabase.databaseUrl });
+    await client.connect();
+    await client.query('BEGIN; LOCK change_log');
+    let isSettled = false;
+    const response = sendToServer();
+    void Promise.allSettled([response]).then(() => (isSettled = true));
+    while (!isSettled) {
+      const { rowCount } = await client.query(
+        'SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))',
+      );
+      if (rowCount > 0) break;
+    }
+    await client.query(
+      `SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+       WHERE datname = current_database() AND backend_type = 'client backend' AND pid <> pg_backend_pid()`,
+    );
+    await client.end();
+    return response;
+  }
+}
