@@ -5,6 +5,7 @@ export const MAX_SAMPLE_COUNT = 255;
 export const HEADER_BYTE_COUNT = 7;
 export const SAMPLE_BYTE_COUNT = 12;
 export const MAX_MESSAGE_BYTE_COUNT = HEADER_BYTE_COUNT + MAX_SAMPLE_COUNT * SAMPLE_BYTE_COUNT;
+export const MAX_MESSAGE_DURATION_MS = MAX_SAMPLE_COUNT * SAMPLE_INTERVAL_MS;
 const SAMPLE_COUNT_OFFSET = 6;
 
 /** One reading in the sensor's own axes and units. */
@@ -22,11 +23,26 @@ export interface SensorMessage {
   samples: SensorSample[];
 }
 
+export interface MessageHeader extends Omit<SensorMessage, 'samples'> {
+  /** From the first sample to the last. */
+  durationMs: number;
+}
+
 export class MalformedMessageError extends Error {}
 
 /** Returns the length of the message that starts with the complete `header`. */
 export function getMessageByteCount(header: Uint8Array): number {
   return HEADER_BYTE_COUNT + header[SAMPLE_COUNT_OFFSET] * SAMPLE_BYTE_COUNT;
+}
+
+/** `bytes` must start with a complete header. */
+export function decodeMessageHeader(bytes: Uint8Array): MessageHeader {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  return {
+    seq: view.getUint16(0, true),
+    timestampMs: view.getUint32(2, true),
+    durationMs: (bytes[SAMPLE_COUNT_OFFSET] - 1) * SAMPLE_INTERVAL_MS,
+  };
 }
 
 /** Throws `MalformedMessageError` unless `bytes` has exactly the length that its header gives. */
@@ -49,7 +65,8 @@ export function decodeSensorMessage(bytes: Uint8Array): SensorMessage {
     const offset = HEADER_BYTE_COUNT + index * SAMPLE_BYTE_COUNT;
     return { accelerometer: readVector(view, offset), gyroscope: readVector(view, offset + 6) };
   });
-  return { seq: view.getUint16(0, true), timestampMs: view.getUint32(2, true), samples };
+  const { seq, timestampMs } = decodeMessageHeader(bytes);
+  return { seq, timestampMs, samples };
 }
 
 function readVector(view: DataView, offset: number): Vector {

@@ -17,6 +17,10 @@ export const CHARACTERISTICS = {
     serviceUuid: SWING_SERVICE_UUID,
     characteristicUuid: 'c7b50002-6f3a-4d1e-9b52-8e41d0a7c3f6',
   },
+  control: {
+    serviceUuid: SWING_SERVICE_UUID,
+    characteristicUuid: 'c7b50003-6f3a-4d1e-9b52-8e41d0a7c3f6',
+  },
   battery: { serviceUuid: BATTERY_SERVICE_UUID, characteristicUuid: expandStandardUuid('2a19') },
   serialNumber: {
     serviceUuid: DEVICE_INFORMATION_SERVICE_UUID,
