@@ -1,11 +1,63 @@
 import { test } from '../support/fixtures';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
 
+async function captureWhenShown(phone, text, name) {
+  await phone.getByText(text).waitFor({ timeout: 40_000 });
+  await captureScreen(phone, name);
+}
+
 test('pairing screens', async ({ phone }) => {
   await phone.signUp();
   await followSystemTheme(phone);
+  await phone.operateServices(({ bluetooth }) => bluetooth.setSensorsInRange(false));
   await phone.pressButton('Pair your bat');
-  await captureScreen(phone, 'pair');
+  await captureWhenShown(phone, 'Scanning', 'pair-scanning');
+  await captureWhenShown(phone, 'No sensors found', 'pair-nothing-found');
+  await phone.operateServices(({ bluetooth }) => bluetooth.setSensorsInRange(true));
+  await captureWhenShown(phone, 'Bat Sensor 4F2A', 'pair');
+  await phone.operateServices(({ bluetooth }) => bluetooth.activeSensor.setInRange(false));
+  await phone.pressButton('Pair Bat Sensor 4F2A');
+  await captureWhenShown(phone, 'Lost', 'pair-failed');
   await phone.operateServices(({ bluetooth }) => bluetooth.setState('off'));
   await captureScreen(phone, 'pair-bluetooth-off');
+  await phone.operateServices(({ bluetooth }) => bluetooth.setState('unauthorized'));
+  await captureScreen(phone, 'pair-not-allowed');
+  await phone.operateServices(({ bluetooth }) => (bluetooth.isLocationOn = false));
+  await phone.pressButton('Open settings');
+  await captureWhenShown(phone, 'Location is off', 'pair-location-off');
+});
+
+test('link problems', async ({ phone }) => {
+  await phone.signUp();
+  await followSystemTheme(phone);
+  await phone.pairSensor();
+  await phone.startSession();
+  await phone.playStrokes('coverDrive');
+  await phone.operateServices(({ bluetooth }) =>
+    bluetooth.activeSensor.rebootSensor({ maxStoredCount: 1 }),
+  );
+  await captureWhenShown(phone, 'The sensor restarted', 'link-rebooted');
+  await phone.operateServices(({ bluetooth }) => bluetooth.setState('off'));
+  await captureScreen(phone, 'link-bluetooth-off');
+  await phone.playStrokes('pull', 'cut', 'loftedDrive');
+  await phone.operateServices(({ bluetooth }) => bluetooth.activeSensor.setBattery(9));
+  await phone.pressButton('Settings');
+  await captureWhenShown(phone, '2 shots couldn’t be recovered', 'link-shots-lost');
+  await phone.operateServices(({ bluetooth }) => bluetooth.setSensorsInRange(false));
+  await captureScreen(phone, 'link-reconnecting');
+  await captureWhenShown(phone, 'Sensor disconnected', 'link-disconnected');
+  await phone.stopSession();
+  await captureScreen(phone, 'link-summary');
+});
+
+test('changing the sensor', async ({ phone }) => {
+  await phone.signUp();
+  await followSystemTheme(phone);
+  await phone.pairSensor();
+  await phone.pressButton('Close');
+  await phone.openTab('Profile');
+  await phone.getByText('Change sensor').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'sensor-settings');
+  await phone.pressButton('Change sensor');
+  await captureWhenShown(phone, 'Bat Sensor 91C7', 'sensor-change');
 });

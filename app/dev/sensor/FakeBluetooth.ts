@@ -4,6 +4,7 @@ import type {
   Bluetooth,
   BluetoothConnection,
   BluetoothState,
+  ScanFailure,
   SettingsPage,
 } from '../../src/services/Bluetooth';
 import { FakeSensor } from './FakeSensor';
@@ -21,7 +22,8 @@ export class FakeBluetooth implements Bluetooth {
   readonly swings = merge(...this.sensors.map(({ swings }) => swings));
   /** The sensor that was connected last. */
   activeSensor = this.sensors[0];
-  isPermissionGranted = true;
+  /** Android 11 and older cannot scan while the location switch is off. */
+  isLocationOn = true;
   readonly state = new BehaviorSubject<BluetoothState>('on');
 
   setState(state: BluetoothState): void {
@@ -33,8 +35,9 @@ export class FakeBluetooth implements Bluetooth {
     for (const sensor of this.sensors) sensor.setInRange(isInRange);
   }
 
-  async requestPermission(): Promise<boolean> {
-    return this.isPermissionGranted;
+  /** The state `unauthorized` stands for a refusal. */
+  requestPermission(): Promise<void> {
+    return Promise.resolve();
   }
 
   subscribeToState(onState: (state: BluetoothState) => void): () => void {
@@ -42,10 +45,17 @@ export class FakeBluetooth implements Bluetooth {
     return () => subscription.unsubscribe();
   }
 
-  startScan(onAdvertisement: (advertisement: Advertisement) => void): () => void {
+  startScan(
+    onAdvertisement: (advertisement: Advertisement) => void,
+    onFailure: (failure: ScanFailure) => void,
+  ): () => void {
+    if (!this.isLocationOn) {
+      onFailure('locationOff');
+      return () => undefined;
+    }
     const interval = setInterval(() => {
       for (const sensor of this.sensors)
-        if (sensor.isInRange) onAdvertisement(sensor.getAdvertisement());
+        if (sensor.isAdvertising()) onAdvertisement(sensor.getAdvertisement());
     }, ADVERTISING_INTERVAL_MS);
     return () => clearInterval(interval);
   }
@@ -60,7 +70,7 @@ export class FakeBluetooth implements Bluetooth {
 
   /** Acts as a user who corrects the setting on that page. */
   async openSettings(page: SettingsPage): Promise<void> {
-    if (page === 'bluetooth') this.setState('on');
-    if (page === 'app') this.isPermissionGranted = true;
+    if (page === 'location') this.isLocationOn = true;
+    else this.setState('on');
   }
 }

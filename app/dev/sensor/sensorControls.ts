@@ -1,6 +1,7 @@
 import { STROKE_NAMES, STROKES } from '@cricket/core/dev/simulator/strokes';
 import type { ControlGroup } from '../SimulatorPanel';
 import type { FakeBluetooth } from './FakeBluetooth';
+import { TRANSMISSION_FAULTS } from './transmissionFaults';
 
 export function createSensorControls(bluetooth: FakeBluetooth): ControlGroup[] {
   return [
@@ -31,7 +32,15 @@ export function createSensorControls(bluetooth: FakeBluetooth): ControlGroup[] {
     },
     {
       title: 'Sensor',
-      actions: [{ title: 'Low battery', onPress: () => bluetooth.activeSensor.setBattery(9) }],
+      actions: [
+        { title: 'Low battery', onPress: () => bluetooth.activeSensor.setBattery(9) },
+        {
+          title: 'Damage next shot',
+          onPress: () =>
+            bluetooth.activeSensor.pendingFaults.push(TRANSMISSION_FAULTS.lostMiddleFragment),
+        },
+        { title: 'Reboot', onPress: () => bluetooth.activeSensor.rebootSensor() },
+      ],
       switches: [
         {
           title: 'Sensor in range',
@@ -40,13 +49,18 @@ export function createSensorControls(bluetooth: FakeBluetooth): ControlGroup[] {
         },
         {
           title: 'Bluetooth on',
-          getValue: () => bluetooth.state.value === 'on',
+          getValue: () => bluetooth.state.value !== 'off',
           setValue: (isOn) => bluetooth.setState(isOn ? 'on' : 'off'),
         },
         {
           title: 'Bluetooth allowed',
-          getValue: () => bluetooth.isPermissionGranted,
-          setValue: (isGranted) => (bluetooth.isPermissionGranted = isGranted),
+          getValue: () => bluetooth.state.value !== 'unauthorized',
+          setValue: (isGranted) => bluetooth.setState(isGranted ? 'on' : 'unauthorized'),
+        },
+        {
+          title: 'Location on',
+          getValue: () => bluetooth.isLocationOn,
+          setValue: (isOn) => (bluetooth.isLocationOn = isOn),
         },
       ],
     },

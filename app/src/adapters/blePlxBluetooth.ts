@@ -1,31 +1,41 @@
-import {
-  BATTERY_SERVICE_UUID,
-  CHARACTERISTICS,
-  SWING_SERVICE_UUID,
-} from '@cricket/core/sensor/uuids';
+import { decodeBatteryLevel } from '@cricket/core/sensor/batteryLevel';
+import { BATTERY_SERVICE_UUID, SWING_SERVICE_UUID } from '@cricket/core/sensor/uuids';
 import { toByteArray } from 'base64-js';
-import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import { AppState } from 'react-native';
 import {
   BleErrorCode,
   BleManager,
   ScanMode,
   type BleError,
+  type BleManagerOptions,
   type Device,
   type State,
 } from 'react-native-ble-plx';
-import type {
-  Advertisement,
-  Bluetooth,
-  BluetoothConnection,
-  BluetoothState,
-  ScanFailure,
-  SettingsPage,
-} from '../services/Bluetooth';
+import {
+  combineLatest,
+  distinctUntilChanged,
+  merge,
+  Observable,
+  startWith,
+  Subject,
+  switchMap,
+} from 'rxjs';
+import type { Advertisement, Bluetooth, BluetoothState, ScanFailure } from '../services/Bluetooth';
+import { openBlePlxConnection } from './blePlxConnection';
+import {
+  hasRuntimePermissions,
+  openSettings,
+  requestRuntimePermissions,
+} from './blePlxPermissions';
 
-const CONNECTION_TIMEOUT_MS = 8000;
-const REQUESTED_MTU = 512;
-const ANDROID_12_API_LEVEL = 31;
 const UNKNOWN_RSSI_DBM = -100;
+
+const MANAGER_OPTIONS: BleManagerOptions = {
+  // Lets iOS relaunch a terminated app in the background for a notification. The app connects by
+  // device id at every launch, so it has no use for the restored state itself.
+  restoreStateIdentifier: 'cricket-bat-sensor',
+  restoreStateFunction: () => undefined,
+};
 
 const STATES: Record<State, BluetoothState> = {
   Unknown: 'unknown',
@@ -36,23 +46,31 @@ const STATES: Record<State, BluetoothState> = {
   PoweredOn: 'on',
 };
 
-const ANDROID_SETTINGS_ACTIONS = {
-  bluetooth: 'android.settings.BLUETOOTH_SETTINGS',
-  location: 'android.settings.LOCATION_SOURCE_SETTINGS',
-};
+const foregroundEvents = new Observable<void>((subscriber) => {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') subscriber.next();
+  });
+  return () => subscription.remove();
+});
 
 export function createBlePlxBluetooth(): Bluetooth {
   let manager: BleManager | undefined;
   // Created on first use, because iOS asks for permission as soon as the manager exists.
-  const getManager = (): BleManager => (manager ??= new BleManager());
+  const getManager = (): BleManager => (manager ??= new BleManager(MANAGER_OPTIONS));
+  const permissionAnswers = new Subject<void>();
 
   return {
-    requestPermission,
     openSettings,
 
+    async requestPermission() {
+      await requestRuntimePermissions();
+      permissionAnswers.next();
+    },
+
     subscribeToState(onState) {
-      const subscription = getManager().onStateChange((state) => onState(STATES[state]), true);
-      return () => subscription.remove();
+      const permissionChanges = merge(permissionAnswers, foregroundEvents);
+      const subscription = observeState(getManager(), permissionChanges).subscribe(onState);
+      return () => subscription.unsubscribe();
     },
 
     startScan(onAdvertisement, onFailure) {
@@ -69,72 +87,26 @@ export function createBlePlxBluetooth(): Bluetooth {
       return () => void getManager().stopDeviceScan();
     },
 
-    async openConnection(deviceId, onDisconnect) {
-      const device = await getManager().connectToDevice(deviceId, {
-        timeout: CONNECTION_TIMEOUT_MS,
-        requestMTU: REQUESTED_MTU,
-      });
-      await device.discoverAllServicesAndCharacteristics();
-      return createConnection(device, onDisconnect);
-    },
+    openConnection: (deviceId, onDisconnect) =>
+      openBlePlxConnection(getManager(), deviceId, onDisconnect),
   };
 }
 
-function createConnection(device: Device, onDisconnect: () => void): BluetoothConnection {
-  const subscriptions = [
-    device.onDisconnected(() => {
-      removeSubscriptions();
-      onDisconnect();
-    }),
-  ];
-  const removeSubscriptions = (): void =>
-    subscriptions.splice(0).forEach((subscription) => subscription.remove());
-
-  return {
-    async readCharacteristic(name) {
-      const { serviceUuid, characteristicUuid } = CHARACTERISTICS[name];
-      const { value } = await device.readCharacteristicForService(serviceUuid, characteristicUuid);
-      return toByteArray(value ?? '');
-    },
-
-    monitorCharacteristic(name, onValue) {
-      const { serviceUuid, characteristicUuid } = CHARACTERISTICS[name];
-      subscriptions.push(
-        device.monitorCharacteristicForService(
-          serviceUuid,
-          characteristicUuid,
-          (_, characteristic) => {
-            if (characteristic) onValue(toByteArray(characteristic.value ?? ''));
-          },
-        ),
-      );
-    },
-
-    async closeConnection() {
-      removeSubscriptions();
-      // Rejects when the link is already down, which is the requested outcome.
-      await device.cancelConnection().catch(() => undefined);
-    },
-  };
-}
-
-async function requestPermission(): Promise<boolean> {
-  // iOS asks by itself, and reports a refusal as the Unauthorized state.
-  if (Platform.OS !== 'android') return true;
-  const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } =
-    PermissionsAndroid.PERMISSIONS;
-  const results = await PermissionsAndroid.requestMultiple(
-    Platform.Version >= ANDROID_12_API_LEVEL
-      ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT]
-      : [ACCESS_FINE_LOCATION],
+/** Android's adapter state is never `Unauthorized`, so the permissions are checked with it. */
+function observeState(
+  manager: BleManager,
+  permissionChanges: Observable<void>,
+): Observable<BluetoothState> {
+  const adapterStates = new Observable<State>((subscriber) => {
+    const subscription = manager.onStateChange((state) => subscriber.next(state), true);
+    return () => subscription.remove();
+  });
+  return combineLatest([adapterStates, permissionChanges.pipe(startWith(undefined))]).pipe(
+    switchMap(async ([state]) =>
+      (await hasRuntimePermissions()) ? STATES[state] : 'unauthorized',
+    ),
+    distinctUntilChanged(),
   );
-  return Object.values(results).every((result) => result === PermissionsAndroid.RESULTS.GRANTED);
-}
-
-function openSettings(page: SettingsPage): Promise<void> {
-  // iOS lets an app open only its own settings page.
-  if (Platform.OS !== 'android' || page === 'app') return Linking.openSettings();
-  return Linking.sendIntent(ANDROID_SETTINGS_ACTIONS[page]);
 }
 
 function toScanFailure({ errorCode }: BleError): ScanFailure {
@@ -142,12 +114,12 @@ function toScanFailure({ errorCode }: BleError): ScanFailure {
   return errorCode === BleErrorCode.LocationServicesDisabled ? 'locationOff' : 'scanFailed';
 }
 
-function toAdvertisement(device: Device): Advertisement {
-  const batteryData = device.serviceData?.[BATTERY_SERVICE_UUID];
+function toAdvertisement({ id, localName, name, rssi, serviceData }: Device): Advertisement {
   return {
-    deviceId: device.id,
-    name: device.localName ?? device.name ?? 'Bat Sensor',
-    rssiDbm: device.rssi ?? UNKNOWN_RSSI_DBM,
-    batteryPercent: batteryData ? toByteArray(batteryData)[0] : null,
+    deviceId: id,
+    name: localName || name || 'Bat Sensor',
+    // iOS reports 127 when it has no reading.
+    rssiDbm: rssi !== null && rssi < 0 ? rssi : UNKNOWN_RSSI_DBM,
+    batteryPercent: decodeBatteryLevel(toByteArray(serviceData?.[BATTERY_SERVICE_UUID] ?? '')),
   };
 }

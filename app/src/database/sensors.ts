@@ -1,7 +1,9 @@
 import type { Calibration } from '@cricket/core/contracts/session';
+import type { SensorCursor } from '@cricket/core/sensor/sensorEvents';
 import { Q, type Database } from '@nozbe/watermelondb';
 import { map, type Observable } from 'rxjs';
-import { commitChanges, Table } from './Table';
+import { recordingsTable } from './recordings';
+import { commitChanges, Table, type Change } from './Table';
 
 export interface PairedSensor {
   /** The serial number, which is the same on every phone. */
@@ -26,7 +28,12 @@ export const sensorsTable = new Table<PairedSensor>('sensors', {
   calibration: { type: 'json' },
 });
 
-export const SENSOR_TABLES = [sensorsTable];
+/** The calibration of each sensor that was paired before, by serial number. */
+const formerSensorsTable = new Table<Pick<PairedSensor, 'id' | 'calibration'>>('formerSensors', {
+  calibration: { type: 'json' },
+});
+
+export const SENSOR_TABLES = [sensorsTable, formerSensorsTable, recordingsTable];
 
 export function observePairedSensor(database: Database): Observable<PairedSensor | null> {
   return sensorsTable.observeRows(database).pipe(map(([sensor]) => sensor ?? null));
@@ -37,10 +44,22 @@ export async function getPairedSensor(database: Database): Promise<PairedSensor 
   return sensor ?? null;
 }
 
+/** Returns the calibration of a sensor that is paired now or was paired before. */
+export async function findCalibration(
+  database: Database,
+  sensorId: string,
+): Promise<Calibration | null> {
+  const sensor =
+    (await sensorsTable.findRow(database, sensorId)) ??
+    (await formerSensorsTable.findRow(database, sensorId));
+  return sensor?.calibration ?? null;
+}
+
 export function replacePairedSensor(database: Database, sensor: PairedSensor): Promise<void> {
   return database.write(() =>
     commitChanges(
       database,
+      prepareFormerSensor(database),
       sensorsTable.prepareDelete(database, Q.where('id', Q.notEq(sensor.id))),
       sensorsTable.prepareUpsert(database, [sensor]),
     ),
@@ -62,5 +81,30 @@ export function updatePairedSensor(
 }
 
 export function deletePairedSensor(database: Database): Promise<void> {
-  return database.write(() => commitChanges(database, sensorsTable.prepareDelete(database)));
+  return database.write(() =>
+    commitChanges(database, prepareFormerSensor(database), sensorsTable.prepareDelete(database)),
+  );
+}
+
+async function prepareFormerSensor(database: Database): Promise<Change[]> {
+  return formerSensorsTable.prepareUpsert(database, await sensorsTable.getRows(database));
+}
+
+export async function getSensorCursor(
+  database: Database,
+  sensorId: string,
+): Promise<SensorCursor | null> {
+  return (await database.localStorage.get<SensorCursor>(getCursorKey(sensorId))) ?? null;
+}
+
+export function saveSensorCursor(
+  database: Database,
+  sensorId: string,
+  cursor: SensorCursor,
+): Promise<void> {
+  return database.localStorage.set(getCursorKey(sensorId), cursor);
+}
+
+function getCursorKey(sensorId: string): string {
+  return `sensorCursor:${sensorId}`;
 }

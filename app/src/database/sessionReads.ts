@@ -35,11 +35,6 @@ export function observeFastestSession(database: Database): Observable<Session | 
     .pipe(map(([session]) => session ?? null));
 }
 
-export async function getLiveSession(database: Database): Promise<Session | null> {
-  const [session] = await sessionsTable.getRows(database, Q.where('state', 'live'));
-  return session ?? null;
-}
-
 export function getSessionsOfShots(database: Database, shots: Shot[]): Promise<Session[]> {
   const sessionIds = new Set(shots.map(({ sessionId }) => sessionId));
   return sessionsTable.getRows(database, matchIds([...sessionIds]));

@@ -14,8 +14,12 @@ export interface Advertisement {
   batteryPercent: number | null;
 }
 
+/** After the connection ends, every method but `closeConnection` fails. */
 export interface BluetoothConnection {
+  hasCharacteristic(name: CharacteristicName): Promise<boolean>;
   readCharacteristic(name: CharacteristicName): Promise<Uint8Array>;
+  /** Resolves when the sensor acknowledges the write. */
+  writeCharacteristic(name: CharacteristicName, bytes: Uint8Array): Promise<void>;
   /** Delivers notifications until the connection ends. */
   monitorCharacteristic(name: CharacteristicName, onValue: (bytes: Uint8Array) => void): void;
   /** Does not call the connection's `onDisconnect`. */
@@ -23,7 +27,8 @@ export interface BluetoothConnection {
 }
 
 export interface Bluetooth {
-  requestPermission(): Promise<boolean>;
+  /** Resolves when the user has answered. A refusal is reported as the state `unauthorized`. */
+  requestPermission(): Promise<void>;
   /** Reports the current state, then each change. Returns the function that unsubscribes. */
   subscribeToState(onState: (state: BluetoothState) => void): () => void;
   /** Returns the function that stops the scan. */
@@ -31,6 +36,7 @@ export interface Bluetooth {
     onAdvertisement: (advertisement: Advertisement) => void,
     onFailure: (failure: ScanFailure) => void,
   ): () => void;
+  /** Rejects after a timeout. Attempts for one device must not overlap. */
   openConnection(deviceId: string, onDisconnect: () => void): Promise<BluetoothConnection>;
   openSettings(page: SettingsPage): Promise<void>;
 }

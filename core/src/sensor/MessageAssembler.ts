@@ -3,8 +3,12 @@ import { getMessageByteCount, HEADER_BYTE_COUNT } from './sensorMessage';
 export const FRAGMENT_TIMEOUT_MS = 500;
 const MIN_FRAGMENT_BYTE_COUNT = 20;
 
-interface PartialMessage {
+export interface AssembledMessage {
   bytes: Uint8Array;
+  firstFragmentAtMs: number;
+}
+
+interface PartialMessage extends AssembledMessage {
   receivedByteCount: number;
   fragmentByteCount: number;
   lastFragmentAtMs: number;
@@ -15,7 +19,7 @@ export class MessageAssembler {
   private partial: PartialMessage | null = null;
 
   /** Returns the message that `fragment` completes, or null. */
-  addFragment(fragment: Uint8Array, receivedAtMs: number): Uint8Array | null {
+  addFragment(fragment: Uint8Array, receivedAtMs: number): AssembledMessage | null {
     const partial = this.takePartialMessage(receivedAtMs) ?? startMessage(fragment, receivedAtMs);
     if (!partial) return null;
 
@@ -25,7 +29,9 @@ export class MessageAssembler {
     if (isOverrun) return null;
 
     partial.bytes.set(fragment, partial.receivedByteCount);
-    if (receivedByteCount === partial.bytes.length) return partial.bytes;
+    if (receivedByteCount === partial.bytes.length) {
+      return { bytes: partial.bytes, firstFragmentAtMs: partial.firstFragmentAtMs };
+    }
 
     // Only the last fragment may be short. Without this rule one lost fragment joins two shots.
     if (fragment.length === partial.fragmentByteCount) {
@@ -45,6 +51,7 @@ function startMessage(firstFragment: Uint8Array, receivedAtMs: number): PartialM
   if (firstFragment.length <= HEADER_BYTE_COUNT) return null;
   return {
     bytes: new Uint8Array(getMessageByteCount(firstFragment)),
+    firstFragmentAtMs: receivedAtMs,
     receivedByteCount: 0,
     fragmentByteCount: Math.max(firstFragment.length, MIN_FRAGMENT_BYTE_COUNT),
     lastFragmentAtMs: receivedAtMs,

@@ -1,84 +1,47 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState, type ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { useReducer, type ReactNode } from 'react';
+import type { PairedSensor } from '../../database/sensors';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Advertisement } from '../../services/Bluetooth';
 import { ErrorText } from '../../ui/ErrorText';
-import { getErrorMessage } from '../../ui/getErrorMessage';
 import { StackHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { SectionHeader } from '../../ui/SectionHeader';
-import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { SPACING, useTheme } from '../../ui/theme';
 import { useSensorLink } from '../recording/RecordingProvider';
 import { PairingHelp } from './PairingHelp';
-import { ScanIllustration } from './ScanIllustration';
-import { ScanProblemView } from './ScanProblemView';
-import { SensorRow } from './SensorRow';
-import { useSensorScan } from './useSensorScan';
+import { SensorScanner } from './SensorScanner';
 
-export function PairSensorScreen({ navigation }: ScreenProps<'PairSensor'>): ReactNode {
-  const [attemptCount, setAttemptCount] = useState(0);
+export function PairSensorScreen({ navigation, route }: ScreenProps<'PairSensor'>): ReactNode {
+  const link = useSensorLink();
+  const [scanCount, restartScan] = useReducer((count: number) => count + 1, 0);
+  const pairing = useMutation({ mutationFn: (sensor: Advertisement) => link.pairSensor(sensor) });
+  const isFromProfile = route.params?.isFromProfile ?? false;
+
+  function openNextScreen({ calibration }: PairedSensor): void {
+    if (!calibration) navigation.replace('Calibration', { isAfterPairing: !isFromProfile });
+    else if (isFromProfile) navigation.goBack();
+    else navigation.replace('NewSession');
+  }
+
   return (
-    <Screen header={<StackHeader title="Pair sensor" />} footer={<PairingHelp />}>
+    <Screen
+      header={<StackHeader title="Pair sensor" />}
+      footer={
+        <>
+          {pairing.isError && (
+            <ErrorText
+              message={`Couldn’t pair ${pairing.variables.name}. Bring the bat closer and try again.`}
+            />
+          )}
+          <PairingHelp />
+        </>
+      }
+    >
       <SensorScanner
-        key={attemptCount}
-        onRetry={() => setAttemptCount(attemptCount + 1)}
-        onPaired={() => navigation.replace('Calibration', { isAfterPairing: true })}
+        key={scanCount}
+        pairingDeviceId={pairing.isPending ? pairing.variables.deviceId : null}
+        onPair={(sensor) => pairing.mutate(sensor, { onSuccess: openNextScreen })}
+        onRetry={restartScan}
       />
     </Screen>
-  );
-}
-
-function SensorScanner({
-  onRetry,
-  onPaired,
-}: {
-  onRetry: () => void;
-  onPaired: () => void;
-}): ReactNode {
-  const { colors } = useTheme();
-  const link = useSensorLink();
-  const { sensors, problem } = useSensorScan();
-  const pairing = useMutation({ mutationFn: (sensor: Advertisement) => link.pairSensor(sensor) });
-
-  if (problem) return <ScanProblemView problem={problem} onRetry={onRetry} />;
-  return (
-    <>
-      <ScanIllustration />
-      <Column gap={SPACING.xs}>
-        <Text variant="title" role="heading">
-          Choose your sensor
-        </Text>
-        <Text color="textSecondary">
-          {'Hold the bat next to your phone.\nThe closest sensor is listed first.'}
-        </Text>
-        <ErrorText
-          message={getErrorMessage(
-            pairing.error,
-            'Couldn’t connect. Bring the bat closer and try again.',
-          )}
-        />
-      </Column>
-      <SectionHeader title={`Nearby · ${sensors.length}`}>
-        <Row gap={6}>
-          <ActivityIndicator color={colors.accent} />
-          <Text variant="caption" color="textSecondary">
-            Scanning
-          </Text>
-        </Row>
-      </SectionHeader>
-      {sensors.map((sensor, index) => (
-        <SensorRow
-          key={sensor.deviceId}
-          sensor={sensor}
-          isClosest={index === 0}
-          isPairing={pairing.isPending && pairing.variables.deviceId === sensor.deviceId}
-          isDisabled={pairing.isPending}
-          onPair={() => pairing.mutate(sensor, { onSuccess: onPaired })}
-        />
-      ))}
-    </>
   );
 }

@@ -1,38 +1,50 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
-import type { ReactNode } from 'react';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import { useEffect, type ReactNode } from 'react';
+import { AppState } from 'react-native';
 import type { SettingsPage } from '../../services/Bluetooth';
 import { useServices } from '../../services/Services';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import type { IconSource } from '../../ui/Icon';
 import type { ScanProblem } from './useSensorScan';
 
 const PROBLEMS: Record<
   ScanProblem,
-  { title: string; message: string; settingsPage?: SettingsPage }
+  { icon: IconSource; title: string; message: string; settingsPage?: SettingsPage }
 > = {
   off: {
+    icon: BluetoothOff,
     title: 'Bluetooth is off',
     message: 'Turn on Bluetooth so this phone can find your bat sensor.',
     settingsPage: 'bluetooth',
   },
   unauthorized: {
+    icon: BluetoothOff,
     title: 'Bluetooth isn’t allowed',
     message: 'Allow this app to use Bluetooth and find nearby devices in Settings.',
     settingsPage: 'app',
   },
   locationOff: {
+    icon: MapPinOff,
     title: 'Location is off',
     message:
       'This phone only finds Bluetooth sensors while Location is on. We never use your position.',
     settingsPage: 'location',
   },
   unsupported: {
+    icon: BluetoothOff,
     title: 'No Bluetooth here',
     message: 'The sensor needs a phone with Bluetooth Low Energy.',
   },
-  scanFailed: { title: 'Couldn’t search', message: 'Wait half a minute, then try again.' },
+  scanFailed: {
+    icon: BluetoothSearching,
+    title: 'Couldn’t search',
+    message: 'Wait half a minute, then try again.',
+  },
   nothingFound: {
+    icon: BluetoothSearching,
     title: 'No sensors found',
     message: 'Tap the bat on the ground to wake the sensor, and hold it next to your phone.',
   },
@@ -46,10 +58,20 @@ export function ScanProblemView({
   onRetry: () => void;
 }): ReactNode {
   const { bluetooth } = useServices();
-  const { title, message, settingsPage } = PROBLEMS[problem];
+  const { icon, title, message, settingsPage } = PROBLEMS[problem];
+
+  // Unlike the Bluetooth state, the location switch reports no change.
+  useEffect(() => {
+    if (problem !== 'locationOff') return undefined;
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') onRetry();
+    });
+    return () => subscription.remove();
+  }, [problem, onRetry]);
+
   return (
     <EmptyState
-      icon={problem === 'nothingFound' ? BluetoothSearching : BluetoothOff}
+      icon={icon}
       title={title}
       message={message}
       action={

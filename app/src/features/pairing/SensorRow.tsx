@@ -1,14 +1,12 @@
-import BatteryFull from 'lucide-react-native/icons/battery-full';
-import BatteryLow from 'lucide-react-native/icons/battery-low';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Advertisement } from '../../services/Bluetooth';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
-import { formatBattery, isBatteryLow } from './battery';
+import { formatBattery, getBatteryIcon, isBatteryLow } from './battery';
+import type { NearbySensor } from './nearbySensors';
 
 const SIGNAL_LEVELS = [
   { label: 'Weak', minRssiDbm: -Infinity, barHeight: 5 },
@@ -17,8 +15,9 @@ const SIGNAL_LEVELS = [
 ];
 
 interface SensorRowProps {
-  sensor: Advertisement;
+  sensor: NearbySensor;
   isClosest: boolean;
+  hasDivider: boolean;
   isPairing: boolean;
   isDisabled: boolean;
   onPair: () => void;
@@ -27,21 +26,34 @@ interface SensorRowProps {
 export function SensorRow({
   sensor,
   isClosest,
+  hasDivider,
   isPairing,
   isDisabled,
   onPair,
 }: SensorRowProps): ReactNode {
   const { colors } = useTheme();
-  const isLow = isBatteryLow(sensor.batteryPercent);
-  const batteryColor = isLow ? 'warningText' : 'textSecondary';
+  const batteryColor = isBatteryLow(sensor.batteryPercent) ? 'warningText' : 'textSecondary';
   return (
-    <Row gap={SPACING.md} style={[styles.row, isClosest && { backgroundColor: colors.surface }]}>
+    <Row
+      gap={SPACING.md}
+      style={[
+        styles.row,
+        { borderTopColor: hasDivider ? colors.divider : colors.transparent },
+        isClosest && { backgroundColor: colors.surface, borderRadius: RADII.card },
+      ]}
+    >
       <Column flex={1} gap={SPACING.xs}>
-        <Text variant="rowTitle">{sensor.name}</Text>
+        <Text
+          variant="rowTitle"
+          color={sensor.isInRange ? 'textPrimary' : 'textSecondary'}
+          numberOfLines={2}
+        >
+          {sensor.name}
+        </Text>
         <Row isWrapping>
-          <SignalStrength rssiDbm={sensor.rssiDbm} />
+          <SignalStrength rssiDbm={sensor.isInRange ? sensor.rssiDbm : null} />
           <Row gap={6} accessible aria-label={`Battery ${formatBattery(sensor.batteryPercent)}`}>
-            <Icon source={isLow ? BatteryLow : BatteryFull} size={18} color={batteryColor} />
+            <Icon source={getBatteryIcon(sensor.batteryPercent)} size={18} color={batteryColor} />
             <Text variant="caption" color={batteryColor}>
               {formatBattery(sensor.batteryPercent)}
             </Text>
@@ -62,10 +74,12 @@ export function SensorRow({
   );
 }
 
-function SignalStrength({ rssiDbm }: { rssiDbm: number }): ReactNode {
+function SignalStrength({ rssiDbm }: { rssiDbm: number | null }): ReactNode {
   const { colors } = useTheme();
-  const reachedLevels = SIGNAL_LEVELS.filter(({ minRssiDbm }) => rssiDbm >= minRssiDbm);
-  const { label } = reachedLevels[reachedLevels.length - 1];
+  const reachedLevels = SIGNAL_LEVELS.filter(
+    ({ minRssiDbm }) => rssiDbm !== null && rssiDbm >= minRssiDbm,
+  );
+  const label = reachedLevels[reachedLevels.length - 1]?.label ?? 'Lost';
   return (
     <Row gap={SPACING.sm} accessible aria-label={`${label} signal`} style={styles.signal}>
       <Row gap={2} align="flex-end">
@@ -92,7 +106,7 @@ function SignalStrength({ rssiDbm }: { rssiDbm: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { padding: 14, borderRadius: RADII.card },
+  row: { padding: 14, paddingTop: 13, borderTopWidth: 1 },
   button: { minWidth: 80 },
   signal: { minWidth: 82, paddingRight: SPACING.sm },
   bar: { width: 3.5, borderRadius: 1 },

@@ -1,3 +1,4 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import { useState, type ReactNode } from 'react';
 import { observePairedSensor } from '../../database/sensors';
@@ -14,21 +15,33 @@ export function SensorSettings(): ReactNode {
   const link = useSensorLink();
   const { data: sensor } = useDatabaseQuery(observePairedSensor);
   const [isConfirming, setIsConfirming] = useState(false);
+  const openPairing = (): void => navigation.navigate('PairSensor', { isFromProfile: true });
   return (
     <>
-      {sensor ? (
-        <ListRow
-          icon={Bluetooth}
-          title={sensor.name}
-          subtitle={`Battery ${formatBattery(sensor.lastBattery)} · Firmware ${sensor.firmware}`}
-          trailing={<Button variant="link" title="Forget" onPress={() => setIsConfirming(true)} />}
-        />
-      ) : (
+      {sensor && (
+        <>
+          <ListRow
+            icon={Bluetooth}
+            title={sensor.name}
+            subtitle={`Battery ${formatBattery(sensor.lastBattery)} · Firmware ${sensor.firmware}`}
+            trailing={
+              <Button
+                variant="link"
+                title="Forget"
+                onPress={() => setIsConfirming(true)}
+                style={{ paddingHorizontal: 0 }}
+              />
+            }
+          />
+          <ListRow icon={ArrowLeftRight} title="Change sensor" onPress={openPairing} />
+        </>
+      )}
+      {sensor === null && (
         <ListRow
           icon={Bluetooth}
           title="Pair a sensor"
           subtitle="No sensor is paired with this phone"
-          onPress={() => navigation.navigate('PairSensor')}
+          onPress={openPairing}
         />
       )}
       {isConfirming && (

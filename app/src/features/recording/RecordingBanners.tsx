@@ -1,47 +1,80 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { observeRecording } from '../../database/recordings';
+import { useDatabaseQuery } from '../../database/useDatabaseQuery';
+import { useServices } from '../../services/Services';
 import { Banner } from '../../ui/Banner';
 import { CountdownRing } from './CountdownRing';
+import { RECONNECT_TIMEOUT_MS } from './link/Reconnector';
 import { useRecorder, useSensorLink } from './RecordingProvider';
-import { RECONNECT_TIMEOUT_MS } from './SensorLink';
-import type { RecordingProblem } from './SessionRecorder';
+import { describeLostShots, PROBLEM_TEXTS, STORAGE_FAILURE_TEXT } from './recordingText';
 
-const PROBLEM_TEXTS: Record<RecordingProblem, { title: string; message: string }> = {
-  unreadableSwing: {
-    title: 'That swing couldn’t be read',
-    message: 'Check that the sensor is tight on the handle.',
-  },
-  storageFailed: {
-    title: 'That shot couldn’t be saved',
-    message: 'Free some storage on this phone.',
-  },
-};
-
+/** Shows the most urgent problem of the live session, if it has one. */
 export function RecordingBanners(): ReactNode {
+  const recorder = useRecorder();
+  const { status } = useStore(useSensorLink().store);
+  const { liveSessionId } = useStore(recorder.store);
+  const isStorageFailing = useStore(recorder.storageStore).isFailing;
+
+  if (isStorageFailing) return <Banner icon={TriangleAlert} {...STORAGE_FAILURE_TEXT} />;
+  if (status !== 'connected') return <ConnectionBanner />;
+  return liveSessionId && <ShotProblemBanner key={liveSessionId} sessionId={liveSessionId} />;
+}
+
+function ConnectionBanner(): ReactNode {
+  const { bluetooth } = useServices();
   const link = useSensorLink();
   const linkState = useStore(link.store);
-  const { problem } = useStore(useRecorder().store);
+  const bluetoothState = useStore(link.bluetoothStore);
 
+  if (bluetoothState === 'off' || bluetoothState === 'unauthorized') {
+    const isOff = bluetoothState === 'off';
+    return (
+      <Banner
+        icon={BluetoothOff}
+        title={isOff ? 'Bluetooth is off' : 'Bluetooth isn’t allowed'}
+        message="The sensor stores your shots."
+        action={{
+          title: 'Settings',
+          onPress: () => bluetooth.openSettings(isOff ? 'bluetooth' : 'app'),
+        }}
+      />
+    );
+  }
   if (linkState.status === 'reconnecting') {
     return (
       <Banner
         icon={BluetoothOff}
         title="Sensor disconnected – reconnecting"
-        message="Bring the bat closer to the phone."
+        message="Keep batting. The sensor stores shots."
       >
         <CountdownRing deadline={linkState.deadline} durationMs={RECONNECT_TIMEOUT_MS} />
       </Banner>
     );
   }
-  if (linkState.status === 'disconnected') {
+  return (
+    <Banner
+      icon={BluetoothOff}
+      title="Sensor disconnected"
+      message="Wake it with a tap of the bat."
+      action={{ title: 'Reconnect', onPress: () => link.reconnectSensor() }}
+    />
+  );
+}
+
+function ShotProblemBanner({ sessionId }: { sessionId: string }): ReactNode {
+  const { problem } = useStore(useRecorder().store);
+  const lostShotCount = useDatabaseQuery(observeRecording, sessionId).data?.lostShotCount ?? 0;
+  const [dismissedCount, setDismissedCount] = useState(0);
+
+  if (lostShotCount > dismissedCount) {
     return (
       <Banner
-        icon={BluetoothOff}
-        title="Sensor disconnected"
-        message="Wake it with a tap of the bat."
-        action={{ title: 'Reconnect', onPress: () => link.reconnectSensor() }}
+        icon={TriangleAlert}
+        {...describeLostShots(lostShotCount - dismissedCount)}
+        action={{ title: 'OK', onPress: () => setDismissedCount(lostShotCount) }}
       />
     );
   }

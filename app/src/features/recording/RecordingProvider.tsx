@@ -7,6 +7,7 @@ import { QueryFallback } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { SensorLink } from './SensorLink';
 import { SessionRecorder } from './SessionRecorder';
+import { startRecording } from './startRecording';
 
 const [SensorLinkContext, useSensorLink] = createRequiredContext<SensorLink>('SensorLinkContext');
 const [RecorderContext, useRecorder] = createRequiredContext<SessionRecorder>('RecorderContext');
@@ -16,24 +17,21 @@ export function RecordingProvider({ children }: PropsWithChildren): ReactNode {
   const { bluetooth } = useServices();
   const database = useDatabase();
   const [link] = useState(() => new SensorLink(bluetooth, database));
-  const [recorder] = useState(() => new SessionRecorder(database));
+  const [recorder] = useState(() => new SessionRecorder(database, link));
   const resumeQuery = useQuery({
     queryKey: ['resumeSession'],
     queryFn: () => recorder.resumeSession().then(() => true),
     staleTime: 'static',
     gcTime: Infinity,
   });
+  const isResumed = resumeQuery.isSuccess;
 
   useEffect(() => {
-    const subscription = link.messages.subscribe((message) => recorder.recordMessage(message));
-    void link.reconnectSensor();
-    return () => {
-      subscription.unsubscribe();
-      void link.disconnectSensor();
-    };
-  }, [link, recorder]);
+    if (!isResumed) return undefined;
+    return startRecording(link, recorder);
+  }, [isResumed, link, recorder]);
 
-  if (!resumeQuery.data)
+  if (!isResumed)
     return (
       <Screen>
         <QueryFallback query={resumeQuery} />

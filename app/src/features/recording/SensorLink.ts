@@ -1,112 +1,162 @@
-import { MessageAssembler } from '@cricket/core/sensor/MessageAssembler';
+import type { ReceivedMessage, SensorCursor, SensorEvent } from '@cricket/core/sensor/sensorEvents';
 import type { Database } from '@nozbe/watermelondb';
-import { Subject } from 'rxjs';
+import { firstValueFrom, race, Subject, timer } from 'rxjs';
 import { createStore } from 'zustand/vanilla';
+import { getOpenRecordings } from '../../database/recordings';
 import {
   deletePairedSensor,
+  findCalibration,
   getPairedSensor,
+  getSensorCursor,
   replacePairedSensor,
   updatePairedSensor,
+  type PairedSensor,
 } from '../../database/sensors';
-import type { Advertisement, Bluetooth, BluetoothConnection } from '../../services/Bluetooth';
+import type { Advertisement, Bluetooth, BluetoothState } from '../../services/Bluetooth';
+import type { ReceiverOptions } from './link/MessageReceiver';
+import { openSensorConnection, type SensorConnection } from './link/openSensorConnection';
+import type { SensorDetails } from './link/readSensorDetails';
+import { Reconnector } from './link/Reconnector';
 
-export const RECONNECT_TIMEOUT_MS = 30_000;
-const RETRY_INTERVAL_MS = 1000;
+const SYNCHRONIZE_TIMEOUT_MS = 3000;
 
-export type LinkState =
-  { status: 'disconnected' | 'connected' } | { status: 'reconnecting'; deadline: number };
+export type LinkEvent = SensorEvent & { sensorId: string };
 
-export interface ReceivedMessage {
-  bytes: Uint8Array;
-  receivedAt: number;
-}
-
-/** Keeps the connection to the paired sensor, and emits its complete messages. */
+/** Pairs a sensor, keeps the connection to it, and emits what it sends. */
 export class SensorLink {
-  readonly store = createStore<LinkState>(() => ({ status: 'disconnected' }));
+  private readonly reconnector = new Reconnector(() =>
+    this.runExclusively(() => this.connectPairedSensor()),
+  );
+  readonly store = this.reconnector.store;
+  /** Stays `unknown` until a sensor is paired, because iOS asks for permission on first use. */
+  readonly bluetoothStore = createStore<BluetoothState>(() => 'unknown');
+  readonly events = new Subject<LinkEvent>();
   readonly messages = new Subject<ReceivedMessage>();
-  private connection: BluetoothConnection | null = null;
-  /** Raised by `disconnectSensor`, so that an attempt in flight can tell that it is obsolete. */
-  private generation = 0;
-  private retryTimeout: ReturnType<typeof setTimeout> | undefined;
+
+  private connection: SensorConnection | null = null;
+  /** Ahead of the stored cursors while events wait to be written. */
+  private readonly cursorsBySensorId = new Map<string, SensorCursor>();
+  private lastOperation: Promise<unknown> = Promise.resolve();
+  private unsubscribeFromBluetooth: (() => void) | null = null;
+  /** False after `disconnectSensor`, until a connection is requested again. */
+  private isEnabled = false;
 
   constructor(
     private readonly bluetooth: Bluetooth,
     private readonly database: Database,
   ) {}
 
-  async pairSensor({ deviceId, name }: Advertisement): Promise<void> {
-    await this.disconnectSensor();
-    const connection = await this.openConnection(deviceId);
-    const id = String.fromCharCode(...(await connection.readCharacteristic('serialNumber')));
-    const firmware = String.fromCharCode(...(await connection.readCharacteristic('firmware')));
-    const [lastBattery] = await connection.readCharacteristic('battery');
-    await replacePairedSensor(this.database, {
-      id,
-      deviceId,
-      name,
-      firmware,
-      lastBattery,
-      pairedAt: Date.now(),
-      calibration: null,
-    });
-    this.adoptConnection(connection);
+  /** On failure, the sensor that was paired before stays paired. */
+  async pairSensor(advertisement: Advertisement): Promise<PairedSensor> {
+    void this.disconnectSensor();
+    this.isEnabled = true;
+    try {
+      return await this.runExclusively(() => this.connectNewSensor(advertisement));
+    } finally {
+      if (this.isEnabled) await this.reconnectSensor();
+    }
   }
 
   async forgetSensor(): Promise<void> {
-    await this.disconnectSensor();
     await deletePairedSensor(this.database);
+    void this.disconnectSensor();
   }
 
-  /** Retries for `RECONNECT_TIMEOUT_MS`. Does nothing without a paired sensor. */
+  /** Starts the retries, or restarts their deadline. Does nothing without a paired sensor, or while connected. */
   async reconnectSensor(): Promise<void> {
-    const sensor = await getPairedSensor(this.database);
-    if (!sensor || this.connection || this.store.getState().status === 'reconnecting') return;
-    const deadline = Date.now() + RECONNECT_TIMEOUT_MS;
-    this.store.setState({ status: 'reconnecting', deadline }, true);
-    await this.attemptConnection(sensor.deviceId, deadline);
-  }
-
-  async disconnectSensor(): Promise<void> {
-    const { connection } = this;
-    this.generation++;
-    this.connection = null;
-    clearTimeout(this.retryTimeout);
-    this.store.setState({ status: 'disconnected' }, true);
-    await connection?.closeConnection();
-  }
-
-  private async attemptConnection(deviceId: string, deadline: number): Promise<void> {
-    const { generation } = this;
-    const connection = await this.openConnection(deviceId).catch(() => null);
-    if (generation !== this.generation) await connection?.closeConnection();
-    else if (connection) this.adoptConnection(connection);
-    else if (Date.now() >= deadline) this.store.setState({ status: 'disconnected' }, true);
-    else
-      this.retryTimeout = setTimeout(
-        () => this.attemptConnection(deviceId, deadline),
-        RETRY_INTERVAL_MS,
-      );
-  }
-
-  private openConnection(deviceId: string): Promise<BluetoothConnection> {
-    return this.bluetooth.openConnection(deviceId, () => {
-      this.connection = null;
-      void this.reconnectSensor();
+    this.isEnabled = true;
+    if (!(await getPairedSensor(this.database)) || !this.isEnabled) return;
+    this.unsubscribeFromBluetooth ??= this.bluetooth.subscribeToState((state) => {
+      this.bluetoothStore.setState(state, true);
+      if (state === 'on' && !this.connection) this.reconnector.startRetries();
     });
+    if (!this.connection) this.reconnector.startRetries();
   }
 
-  private adoptConnection(connection: BluetoothConnection): void {
-    const assembler = new MessageAssembler();
-    connection.monitorCharacteristic('shot', (fragment) => {
-      const receivedAt = Date.now();
-      const bytes = assembler.addFragment(fragment, receivedAt);
-      if (bytes) this.messages.next({ bytes, receivedAt });
-    });
-    connection.monitorCharacteristic('battery', ([lastBattery]) =>
-      updatePairedSensor(this.database, { lastBattery }),
+  /** Resolves after any attempt in flight, because that may still connect. */
+  disconnectSensor(): Promise<void> {
+    this.isEnabled = false;
+    this.unsubscribeFromBluetooth?.();
+    this.unsubscribeFromBluetooth = null;
+    this.reconnector.setStatus('disconnected');
+    return this.runExclusively(() => this.closeConnection());
+  }
+
+  /** Waits a few seconds at most for the shots that the phone lacks. Any others arrive later. */
+  async synchronizeMessages(): Promise<void> {
+    if (!this.connection) return;
+    await firstValueFrom(
+      race(this.connection.synchronizeMessages(), timer(SYNCHRONIZE_TIMEOUT_MS)),
     );
+  }
+
+  /** Connections are cancelled by device id, so an overlapping operation would end the wrong one. */
+  private runExclusively<Result>(runOperation: () => Promise<Result>): Promise<Result> {
+    const operation = this.lastOperation.then(runOperation);
+    this.lastOperation = operation.catch(() => undefined);
+    return operation;
+  }
+
+  private async connectNewSensor({ deviceId, name }: Advertisement): Promise<PairedSensor> {
+    try {
+      const details = await this.openConnection(deviceId);
+      const calibration = await findCalibration(this.database, details.id);
+      const sensor = { ...details, deviceId, name, calibration, pairedAt: Date.now() };
+      await replacePairedSensor(this.database, sensor);
+      return sensor;
+    } catch (error) {
+      await this.closeConnection();
+      throw error;
+    }
+  }
+
+  private async connectPairedSensor(): Promise<void> {
+    const sensor = await getPairedSensor(this.database);
+    const canConnect = this.isEnabled && this.bluetoothStore.getState() === 'on';
+    if (!sensor || !canConnect || this.connection) return;
+    const { firmware, lastBattery } = await this.openConnection(sensor.deviceId);
+    this.saveDetails({ firmware, lastBattery });
+  }
+
+  private async openConnection(deviceId: string): Promise<SensorDetails> {
+    const connection = await openSensorConnection(this.bluetooth, {
+      deviceId,
+      getReceiverOptions: (sensorId) => this.getReceiverOptions(sensorId),
+      onBatteryLevel: (lastBattery) => this.saveDetails({ lastBattery }),
+      onDisconnect: () => {
+        this.connection = null;
+        if (this.isEnabled) this.reconnector.startRetries();
+      },
+    });
     this.connection = connection;
-    this.store.setState({ status: 'connected' }, true);
+    this.reconnector.setStatus('connected');
+    return connection.details;
+  }
+
+  private async closeConnection(): Promise<void> {
+    const { connection } = this;
+    if (!connection) return;
+    this.connection = null;
+    this.reconnector.setStatus('disconnected');
+    await connection.closeConnection();
+  }
+
+  private async getReceiverOptions(sensorId: string): Promise<Omit<ReceiverOptions, 'connection'>> {
+    return {
+      cursor:
+        this.cursorsBySensorId.get(sensorId) ?? (await getSensorCursor(this.database, sensorId)),
+      emitEvent: (event) => {
+        if (event.type === 'checkpoint') this.cursorsBySensorId.set(sensorId, event.cursor);
+        this.events.next({ ...event, sensorId });
+        if (event.type === 'message') this.messages.next(event.message);
+      },
+      getOpenSessionStartTimes: async () =>
+        (await getOpenRecordings(this.database, sensorId)).map(({ session }) => session.startedAt),
+    };
+  }
+
+  private saveDetails(changes: Partial<Omit<SensorDetails, 'id'>>): void {
+    // These values are only displayed, so a failed write must not end the connection.
+    updatePairedSensor(this.database, changes).catch(() => undefined);
   }
 }

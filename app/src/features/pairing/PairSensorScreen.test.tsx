@@ -1,0 +1,106 @@
+import { DEFAULT_CALIBRATION } from '@cricket/core/swing/batFrame';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { FakeBluetooth } from '../../../dev/sensor/FakeBluetooth';
+import { createTestDatabase } from '../../../test/memoryStorage';
+import { mockAppState } from '../../../test/mockAppState';
+import { advanceTime, waitForResult } from '../../../test/RecordingFixture';
+import { renderComponent } from '../../../test/renderComponent';
+import { deletePairedSensor, replacePairedSensor } from '../../database/sensors';
+import { RecordingProvider } from '../recording/RecordingProvider';
+import { PairSensorScreen } from './PairSensorScreen';
+
+let bluetooth, database, navigation, setAppState;
+beforeEach(() => {
+  jest.useFakeTimers();
+  bluetooth = new FakeBluetooth();
+  database = createTestDatabase();
+  navigation = { replace: jest.fn(), goBack: jest.fn() };
+  setAppState = mockAppState();
+});
+afterEach(() => jest.useRealTimers());
+
+function renderScreen(params) {
+  renderComponent(
+    <RecordingProvider>
+      <PairSensorScreen navigation={navigation} route={{ params }} />
+    </RecordingProvider>,
+    { services: { bluetooth }, database },
+  );
+}
+
+async function pressPair() {
+  fireEvent.press(await screen.findByLabelText('Pair Bat Sensor 4F2A'));
+  await act(() => advanceTime(200));
+}
+
+test('warns of a low battery in the list', async () => {
+  renderScreen();
+
+  expect(await screen.findByText('12% · Low')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Bluetooth is off', () => bluetooth.setState('off')],
+  ['Bluetooth isn’t allowed', () => bluetooth.setState('unauthorized')],
+  ['Location is off', () => (bluetooth.isLocationOn = false)],
+])('recovers from “%s” on return from Settings', async (title, causeProblem) => {
+  causeProblem();
+  renderScreen();
+  await screen.findByText(title);
+
+  fireEvent.press(screen.getByLabelText('Open settings'));
+  act(() => setAppState('active'));
+
+  expect(await screen.findByText('Bat Sensor 4F2A')).toBeOnTheScreen();
+});
+
+test('lists a sensor that wakes after “No sensors found”', async () => {
+  bluetooth.setSensorsInRange(false);
+  renderScreen();
+  await screen.findByText('No sensors found');
+
+  bluetooth.setSensorsInRange(true);
+
+  expect(await screen.findByText('Bat Sensor 4F2A')).toBeOnTheScreen();
+});
+
+test('names the sensor that could not be paired', async () => {
+  renderScreen();
+  await screen.findByText('Bat Sensor 4F2A');
+  bluetooth.setSensorsInRange(false);
+
+  await pressPair();
+
+  expect(screen.getByText(/^Couldn’t pair Bat Sensor 4F2A/)).toBeOnTheScreen();
+});
+
+test.each([
+  [undefined, true],
+  [{ isFromProfile: true }, false],
+])('with params %j, opens Calibration with isAfterPairing %s', async (params, isAfterPairing) => {
+  renderScreen(params);
+
+  await pressPair();
+
+  expect(navigation.replace).toHaveBeenCalledWith('Calibration', { isAfterPairing });
+});
+
+test('skips Calibration for a sensor that was calibrated before', async () => {
+  const sensor = {
+    id: 'CBS-4F2A',
+    deviceId: '4F2A',
+    name: '',
+    firmware: '',
+    lastBattery: 0,
+    pairedAt: 0,
+  };
+  await waitForResult(
+    replacePairedSensor(database, { ...sensor, calibration: DEFAULT_CALIBRATION }),
+  );
+  await waitForResult(deletePairedSensor(database));
+  renderScreen();
+
+  await pressPair();
+
+  expect(navigation.replace).toHaveBeenCalledWith('NewSession');
+});

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { observePairedSensor } from '../../database/sensors';
+import { useDatabaseQuery } from '../../database/useDatabaseQuery';
+import type { Advertisement } from '../../services/Bluetooth';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SPACING, useTheme } from '../../ui/theme';
+import { findClosestSensor } from './nearbySensors';
+import { ScanIllustration } from './ScanIllustration';
+import { ScanProblemView } from './ScanProblemView';
+import { SensorRow } from './SensorRow';
+import { useBluetoothState, useSensorScan } from './useSensorScan';
+
+interface SensorScannerProps {
+  /** The sensor that is being paired. */
+  pairingDeviceId: string | null;
+  onPair: (sensor: Advertisement) => void;
+  /** Must remount this component. */
+  onRetry: () => void;
+}
+
+export function SensorScanner(props: SensorScannerProps): ReactNode {
+  const state = useBluetoothState();
+  if (state !== 'on' && state !== 'unknown') {
+    return <ScanProblemView problem={state} onRetry={props.onRetry} />;
+  }
+  return <ScanResults {...props} isScanEnabled={state === 'on'} />;
+}
+
+function ScanResults({
+  isScanEnabled,
+  pairingDeviceId,
+  onPair,
+  onRetry,
+}: SensorScannerProps & { isScanEnabled: boolean }): ReactNode {
+  const { colors } = useTheme();
+  const { sensors, problem } = useSensorScan(isScanEnabled);
+  if (problem) return <ScanProblemView problem={problem} onRetry={onRetry} />;
+
+  const closestSensor = findClosestSensor(sensors);
+  return (
+    <>
+      <ScanIllustration />
+      <Instructions />
+      <SectionHeader title={sensors.length > 0 ? `Nearby · ${sensors.length}` : 'Nearby'}>
+        <Row gap={6}>
+          <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />
+          <Text variant="caption" color="textSecondary">
+            Scanning
+          </Text>
+        </Row>
+      </SectionHeader>
+      {sensors.map((sensor, index) => (
+        <SensorRow
+          key={sensor.deviceId}
+          sensor={sensor}
+          isClosest={sensor === closestSensor}
+          hasDivider={index > 0 && sensor !== closestSensor && sensors[index - 1] !== closestSensor}
+          isPairing={sensor.deviceId === pairingDeviceId}
+          isDisabled={pairingDeviceId !== null}
+          onPair={() => onPair(sensor)}
+        />
+      ))}
+    </>
+  );
+}
+
+function Instructions(): ReactNode {
+  const { data: pairedSensor } = useDatabaseQuery(observePairedSensor);
+  const hint = pairedSensor
+    ? `The one you choose replaces ${pairedSensor.name}.`
+    : 'The closest sensor is highlighted.';
+  return (
+    <Column gap={SPACING.xs}>
+      <Text variant="title" role="heading">
+        Choose your sensor
+      </Text>
+      <Text color="textSecondary">{`Hold the bat next to your phone.\n${hint}`}</Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { transform: [{ scale: 0.75 }] } });
