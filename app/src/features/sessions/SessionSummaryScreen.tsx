@@ -17,6 +17,7 @@ import { ChaseResult } from '../chase/ChaseResult';
 import { ExportSessionButton } from '../export/ExportSessionButton';
 import { WagonWheel } from '../field/WagonWheel';
 import { InsightCard } from '../insights/InsightCard';
+import { RecordingNotices } from '../recording/RecordingNotices';
 import { ShotRow } from '../shots/ShotRow';
 import { AveragesTable } from './AveragesTable';
 import { DeleteSessionButton } from './DeleteSessionButton';
@@ -54,6 +55,7 @@ export function SessionSummaryScreen({
   if (session.summary.shotCount === 0) {
     return (
       <Screen header={header}>
+        <RecordingNotices session={session} />
         <EmptyState
           icon={BatIcon}
           title="No shots recorded"
@@ -70,6 +72,7 @@ export function SessionSummaryScreen({
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
           <Column gap={SPACING.sm} style={{ paddingBottom: SPACING.md }}>
+            <RecordingNotices session={session} />
             <SessionTotals session={session} />
             <ChaseResult session={session} shots={shots} />
             {session.scoringOn && <WagonWheel session={session} scores={shots} />}
