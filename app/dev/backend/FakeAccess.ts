@@ -7,6 +7,10 @@ export class FakeAccess {
     return decideAccess(userId, playerId, this.coachLinks);
   }
 
+  findActiveLink(playerId: string): CoachLink | undefined {
+    return this.coachLinks.find((link) => link.state === 'active' && link.playerId === playerId);
+  }
+
   deleteUserRows(userId: string): void {
     this.coachLinks = this.coachLinks.filter(
       ({ coachId, playerId }) => coachId !== userId && playerId !== userId,

@@ -1,17 +1,15 @@
-import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { EmptyState } from '../../ui/EmptyState';
 import { TabHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
+import { useUser } from '../profile/useUser';
+import { CoachLinkView } from './CoachLinkView';
+import { PlayersScreen } from './PlayersScreen';
 
 export function CoachingScreen(): ReactNode {
+  if (useUser().role === 'coach') return <PlayersScreen />;
   return (
-    <Screen header={<TabHeader title="Coaching" />}>
-      <EmptyState
-        icon={Users}
-        title="Not in this version"
-        message="This version doesn’t link players and coaches."
-      />
+    <Screen header={<TabHeader title="Coach" />}>
+      <CoachLinkView />
     </Screen>
   );
 }

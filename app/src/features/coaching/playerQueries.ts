@@ -1,0 +1,55 @@
+import type { Player } from '@cricket/core/contracts/coaching';
+import type { Session, SessionCursor } from '@cricket/core/contracts/session';
+import {
+  useInfiniteQuery,
+  useQuery,
+  type QueryClient,
+  type UseInfiniteQueryResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useUser } from '../profile/useUser';
+import { useCoachingApi } from './useCoachingApi';
+
+export const PLAYERS_QUERY_KEY = ['players'];
+
+/** Every query that holds one player's data for a coach must use this key, so that revoking the link clears it. */
+export function getPlayerQueryKey(playerId: string | undefined, ...parts: unknown[]): unknown[] {
+  return ['player', playerId, ...parts];
+}
+
+/** An open screen loses its data too, and its next request is refused. */
+function clearUnlinkedPlayers(queryClient: QueryClient, players: Player[]): void {
+  const linkedIds = new Set<unknown>(players.map(({ id }) => id));
+  void queryClient.resetQueries({
+    predicate: ({ queryKey: [scope, playerId], state }) =>
+      scope === 'player' && !linkedIds.has(playerId) && state.data !== undefined,
+  });
+}
+
+/** The coach's linked players, sorted by name. Never loads for a user whose role is player. */
+export function usePlayers(): UseQueryResult<Player[]> {
+  const api = useCoachingApi();
+  return useQuery({
+    queryKey: PLAYERS_QUERY_KEY,
+    enabled: useUser().role === 'coach',
+    queryFn: async ({ client }) => {
+      const { players } = await api.listPlayers();
+      clearUnlinkedPlayers(client, players);
+      const { compare } = new Intl.Collator('en');
+      return players.sort((a, b) => compare(a.displayName, b.displayName));
+    },
+  });
+}
+
+/** Newest first. */
+export function usePlayerSessions(playerId: string): UseInfiniteQueryResult<Session[]> {
+  const api = useCoachingApi();
+  return useInfiniteQuery({
+    queryKey: getPlayerQueryKey(playerId, 'sessions'),
+    queryFn: ({ pageParam: cursor }) =>
+      api.listSessions({ params: { playerId }, query: { cursor } }),
+    initialPageParam: undefined as SessionCursor | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ sessions }) => sessions),
+  });
+}

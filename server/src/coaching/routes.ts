@@ -1,0 +1,47 @@
+import { coachingEndpoints } from '@cricket/core/contracts/coaching';
+import type { FastifyInstance } from 'fastify';
+import type { Dependencies } from '../dependencies';
+import { registerEndpoints } from '../http/registerEndpoints';
+import {
+  acceptInvite,
+  createInvite,
+  deleteInvite,
+  getOpenInvites,
+  requireInvitingCoach,
+} from './inviteQueries';
+import { findCoach, getPlayers, revokeLink } from './linkQueries';
+
+export function registerCoachingRoutes(server: FastifyInstance, dependencies: Dependencies): void {
+  const { database, getTime } = dependencies;
+
+  registerEndpoints(server, dependencies, coachingEndpoints, {
+    createInvite: ({ userId }) => createInvite(database, userId, getTime()),
+
+    listInvites: async ({ userId }) => ({
+      invites: await getOpenInvites(database, userId, getTime()),
+    }),
+
+    async cancelInvite({ userId, params: { inviteId } }) {
+      await deleteInvite(database, userId, inviteId);
+      return {};
+    },
+
+    async previewInvite({ userId, body: { inviteCode } }) {
+      const coach = await requireInvitingCoach(database, { userId, inviteCode, time: getTime() });
+      return { coachName: coach.displayName };
+    },
+
+    async acceptInvite({ userId, body: { inviteCode } }) {
+      return acceptInvite(database, { userId, inviteCode, time: getTime() });
+    },
+
+    async revokeLink({ userId, params: { linkId } }) {
+      await revokeLink(database, userId, linkId);
+      return {};
+    },
+
+    getCoach: async ({ userId }) => ({ coach: (await findCoach(database, userId)) ?? null }),
+
+    listPlayers: async ({ userId }) => ({ players: await getPlayers(database, userId) }),
+  });
+}
