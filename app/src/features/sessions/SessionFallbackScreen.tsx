@@ -20,7 +20,7 @@ export function SessionFallbackScreen({
           <EmptyState
             icon={Trash}
             title="No longer here"
-            message={`This ${title.toLowerCase()} has been deleted.`}
+            message={`This ${title.toLowerCase()} has been deleted, or is no longer shared with you.`}
           />
         )}
       </QueryView>

@@ -5,6 +5,7 @@ import { combineLatest, map, type Observable } from 'rxjs';
 import { observeSession, observeShots } from '../../database/sessionReads';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import type { QueryState } from '../../ui/QueryView';
+import { useSharedSession } from '../coaching/sharedSessionQueries';
 
 export interface SessionWithShots {
   session: Session;
@@ -22,11 +23,18 @@ function observeSessionWithShots(
   ]).pipe(map(([session, shots]) => session && { session, shots }));
 }
 
-/** `data` is null for a session that has been deleted. */
+interface SessionSource {
+  sessionId: string;
+  /** The linked player whose session a coach is viewing. Undefined for the user's own session. */
+  playerId?: string;
+}
+
+/** `data` is null for a session that has been deleted or is no longer shared. */
 export function useSessionWithShots({
   sessionId,
-}: {
-  sessionId: string;
-}): QueryState<SessionWithShots | null> {
-  return useDatabaseQuery(observeSessionWithShots, sessionId);
+  playerId,
+}: SessionSource): QueryState<SessionWithShots | null> {
+  const ownQuery = useDatabaseQuery(observeSessionWithShots, sessionId);
+  const sharedQuery = useSharedSession(playerId, sessionId);
+  return playerId ? sharedQuery : ownQuery;
 }
