@@ -32,7 +32,9 @@ export function InvitesScreen(): ReactNode {
     return (
       <Screen header={header} footer={footer}>
         <QueryView query={query}>
-          {() => <EmptyState icon={Ticket} title="One code for each player" message={INSTRUCTIONS} />}
+          {() => (
+            <EmptyState icon={Ticket} title="One code for each player" message={INSTRUCTIONS} />
+          )}
         </QueryView>
       </Screen>
     );

@@ -21,7 +21,11 @@ export function UnlinkedPlayerScreen({
             icon={Unlink}
             title="No longer linked"
             message="This player’s sessions aren’t shared with you any more. Send a new code to link again."
-            action={{ title: 'Back to players', variant: 'secondary', onPress: navigation.popToTop }}
+            action={{
+              title: 'Back to players',
+              variant: 'secondary',
+              onPress: navigation.popToTop,
+            }}
           />
         )}
       </QueryView>

@@ -1,0 +1,52 @@
+import { INVITE_MESSAGES } from '@cricket/core/coaching/invites';
+import { eq } from 'drizzle-orm';
+import { coachLinks } from '../../server/src/access/tables';
+import { connectDatabase } from '../../server/src/database/database';
+import { createAccount, openSignedInPhone } from '../support/coaching';
+import { expect, test } from '../support/fixtures';
+
+function readInviteCode(coachPhone) {
+  return coachPhone.getByLabel(/^Invite code /).textContent();
+}
+
+async function expireInvite(inviteCode) {
+  const database = connectDatabase(process.env.E2E_DATABASE_URL);
+  await database
+    .update(coachLinks)
+    .set({ expiresAt: 0 })
+    .where(eq(coachLinks.inviteCode, inviteCode));
+  await database.$client.end();
+}
+
+async function enterInviteCode(playerPhone, text) {
+  await playerPhone.fillField('Invite code', text);
+  await playerPhone.pressButton('Find my coach');
+}
+
+test('check 9: an invite code links player and coach, unless it has expired', async ({
+  openPhone,
+}) => {
+  const coach = await openSignedInPhone(openPhone, await createAccount('Meera Nair', 'coach'));
+  const player = await openSignedInPhone(openPhone, await createAccount('Arjun Rao', 'player'));
+  await player.openTab('Coach');
+  await coach.openTab('Players');
+  await coach.pressButton('Invite a player');
+
+  await coach.pressButton('New code');
+  const expiredCode = await readInviteCode(coach);
+  await expireInvite(expiredCode);
+  await enterInviteCode(player, expiredCode);
+  await expect(player.getByText(INVITE_MESSAGES.expiredCode)).toBeVisible();
+
+  await coach.pressButton('New code');
+  await expect(coach.getByText(expiredCode)).toBeHidden();
+  const code = await readInviteCode(coach);
+  await enterInviteCode(player, ` ${code.toLowerCase()} `);
+  await expect(player.getByText('Meera Nair')).toBeVisible();
+  await player.pressButton('Link coach');
+  await expect(player.getByText('Link active')).toBeVisible();
+
+  await coach.pressButton('Back');
+  await coach.pressButton(/^Arjun Rao, No sessions yet/);
+  await expect(coach.getByRole('heading', 'No sessions yet')).toBeVisible();
+});
