@@ -1,5 +1,7 @@
+import { createDemoLinks } from '@cricket/core/dev/demo/demoLinks';
 import { createDemoSessions } from '@cricket/core/dev/demo/demoSessions';
 import { DEMO_PASSWORD, DEMO_USERS } from '@cricket/core/dev/demo/demoUsers';
+import { coachLinks } from '../src/access/tables';
 import { hashPassword } from '../src/auth/passwords';
 import { users } from '../src/auth/tables';
 import type { Dependencies } from '../src/dependencies';
@@ -10,5 +12,6 @@ export async function loadDemoData({ database, getTime }: Dependencies): Promise
   if ((await database.$count(users)) > 0) return;
   const passwordHash = await hashPassword(DEMO_PASSWORD);
   await database.insert(users).values(DEMO_USERS.map((user) => ({ ...user, passwordHash })));
+  await database.insert(coachLinks).values(createDemoLinks());
   for (const session of createDemoSessions(getTime())) await storeSession(database, session);
 }

@@ -1,5 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import { registerAuthRoutes } from './auth/routes';
+import { registerCoachingRoutes } from './coaching/routes';
 import type { Dependencies } from './dependencies';
 import { registerSessionRoutes } from './sessions/routes';
 import { registerSyncRoutes } from './sync/routes';
@@ -10,5 +11,6 @@ export async function registerFeatures(
 ): Promise<void> {
   registerAuthRoutes(server, dependencies);
   registerSessionRoutes(server, dependencies);
+  registerCoachingRoutes(server, dependencies);
   await registerSyncRoutes(server, dependencies);
 }

@@ -1,6 +1,8 @@
 import { authEndpoints } from '@cricket/core/contracts/auth';
+import { coachingEndpoints } from '@cricket/core/contracts/coaching';
 import { sessionEndpoints } from '@cricket/core/contracts/session';
 import { syncEndpoints } from '@cricket/core/contracts/sync';
+import { createDemoLinks } from '@cricket/core/dev/demo/demoLinks';
 import { createDemoSessions } from '@cricket/core/dev/demo/demoSessions';
 import { DEMO_PASSWORD, DEMO_USERS } from '@cricket/core/dev/demo/demoUsers';
 import { toRowChanges } from '@cricket/core/dev/toRowChanges';
@@ -8,6 +10,7 @@ import { createFakeSyncedUsers } from './createFakeSyncedUsers';
 import { FakeAccess } from './FakeAccess';
 import { FakeAccounts, type FakeAccountsOptions } from './FakeAccounts';
 import { FakeBackend } from './FakeBackend';
+import { FakeCoaching } from './FakeCoaching';
 import { FakeSessions } from './FakeSessions';
 import { FakeSync } from './FakeSync';
 
@@ -25,6 +28,7 @@ export function createFakes(options: FakeAccountsOptions): Fakes {
   const access = new FakeAccess();
   const sync = new FakeSync();
   const sessions = new FakeSessions(sync, access);
+  const coaching = new FakeCoaching({ accounts, access, sessions }, options.getTime);
   sync.tables.push(
     createFakeSyncedUsers(sync, accounts),
     sessions.syncedSessions,
@@ -38,11 +42,13 @@ export function createFakes(options: FakeAccountsOptions): Fakes {
   backend.registerEndpoints(authEndpoints, accounts.handlers);
   backend.registerEndpoints(syncEndpoints, sync.handlers);
   backend.registerEndpoints(sessionEndpoints, sessions.handlers);
+  backend.registerEndpoints(coachingEndpoints, coaching.handlers);
   return { backend, accounts, access, sync, sessions };
 }
 
-function loadDemoData({ accounts, sync }: Fakes): void {
+function loadDemoData({ accounts, access, sync }: Fakes): void {
   for (const user of DEMO_USERS) accounts.addAccount(user, DEMO_PASSWORD);
+  access.coachLinks.push(...createDemoLinks());
   for (const simulated of createDemoSessions(Date.now())) {
     sync.pushChanges({ playerId: simulated.session.playerId }, toRowChanges(simulated));
   }

@@ -1,4 +1,5 @@
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import { coachTable } from './coach';
 import { SENSOR_TABLES } from './sensors';
 import { sessionsTable, shotMotionsTable, shotsTable } from './sessionTables';
 import { SYNC_TABLES } from './syncTables';
@@ -6,6 +7,7 @@ import { usersTable } from './users';
 
 export const ACCOUNT_TABLES = [
   usersTable,
+  coachTable,
   sessionsTable,
   shotsTable,
   shotMotionsTable,

@@ -1,4 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { CoachingRefresher } from '../features/coaching/CoachingRefresher';
 import { RecordingProvider } from '../features/recording/RecordingProvider';
 import { SyncProvider } from '../sync/SyncProvider';
 
@@ -6,6 +7,7 @@ import { SyncProvider } from '../sync/SyncProvider';
 export function FeatureProviders({ children }: PropsWithChildren): ReactNode {
   return (
     <SyncProvider>
+      <CoachingRefresher />
       <RecordingProvider>{children}</RecordingProvider>
     </SyncProvider>
   );

@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
 import { CalibrationScreen } from '../features/calibration/CalibrationScreen';
+import { InvitesScreen } from '../features/coaching/InvitesScreen';
+import { OwnCoachScreen } from '../features/coaching/OwnCoachScreen';
+import { PlayerScreen } from '../features/coaching/PlayerScreen';
 import { LiveSessionScreen } from '../features/live/LiveSessionScreen';
 import { NewSessionScreen } from '../features/newSession/NewSessionScreen';
 import { PairSensorScreen } from '../features/pairing/PairSensorScreen';
@@ -32,6 +35,9 @@ export function SignedInNavigator(): ReactNode {
       />
       <Stack.Screen name="SessionSummary" component={SessionSummaryScreen} />
       <Stack.Screen name="ShotDetail" component={ShotDetailScreen} />
+      <Stack.Screen name="Player" component={PlayerScreen} />
+      <Stack.Screen name="Invites" component={InvitesScreen} />
+      <Stack.Screen name="OwnCoach" component={OwnCoachScreen} />
     </StackNavigator>
   );
 }

@@ -21,8 +21,12 @@ export type StackRoutes = {
   Calibration: { isAfterPairing: boolean } | undefined;
   NewSession: undefined;
   LiveSession: { sessionId: string };
-  SessionSummary: { sessionId: string };
-  ShotDetail: { sessionId: string; shotId: string };
+  /** With `playerId`, a coach views that player's data read-only. */
+  SessionSummary: { sessionId: string; playerId?: string };
+  ShotDetail: { sessionId: string; shotId: string; playerId?: string };
+  Player: { playerId: string };
+  Invites: undefined;
+  OwnCoach: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -48,7 +48,7 @@ export function SessionSummaryScreen({
   const header = (
     <StackHeader title={getSessionTitle(session)} subtitle={formatSubtitle(session, today)}>
       <ExportSessionButton session={session} shots={shots} />
-      <DeleteSessionButton session={session} />
+      {!route.params.playerId && <DeleteSessionButton session={session} />}
     </StackHeader>
   );
 
