@@ -4,7 +4,10 @@ export type Keyframe = [timeS: number, value: number, rate?: number];
 /** Quintic Hermite interpolation with zero acceleration at each keyframe, so forces are continuous. */
 export function interpolateKeyframes(keyframes: Keyframe[], timeS: number): number {
   const nextIndex = keyframes.findIndex(([keyframeTimeS]) => keyframeTimeS > timeS);
-  if (nextIndex === 0) return keyframes[0][1];
+  if (nextIndex === 0) {
+    const [firstTimeS, firstValue, firstRate = 0] = keyframes[0];
+    return firstValue + firstRate * (timeS - firstTimeS);
+  }
   if (nextIndex === -1) return keyframes[keyframes.length - 1][1];
 
   const [startS, startValue, startRate = 0] = keyframes[nextIndex - 1];

@@ -1,33 +1,25 @@
-import { toDegrees, toRadians } from '../../src/math/angles';
-import {
-  fromAxisAngle,
-  invertRotation,
-  multiplyQuaternions,
-  rotateVector,
-  toRotationVector,
-} from '../../src/math/quaternion';
 import { clamp } from '../../src/math/scalar';
-import {
-  addScaledVector,
-  addVectors,
-  scaleVector,
-  X_AXIS,
-  Z_AXIS,
-  type Vector,
-} from '../../src/math/vector';
+import { scaleVector } from '../../src/math/vector';
 import { MAX_SAMPLE_COUNT, type SensorSample } from '../../src/sensor/sensorMessage';
 import { DEFAULT_CALIBRATION, SAMPLE_INTERVAL_S, type BatSetup } from '../../src/swing/batFrame';
-import { STANDARD_GRAVITY } from '../../src/swing/units';
 import { createRandom, type Random } from '../random';
-import { createBatMotion, type BatMotion, type BatPose } from './batMotion';
+import { createBatMotion, TAP_TIME_S, type BatMotion, type StanceName } from './batMotion';
+import {
+  addVibration,
+  measureMotion,
+  toSensorSamples,
+  type SensorRanges,
+  type Shock,
+} from './sensorModel';
 import { STROKES, type StrokeName, type StrokeShape } from './strokes';
 
-/** In the sensor's units: mg and 0.1 °/s. */
-const ACCELEROMETER = { range: 16_000, noise: 4 };
-const GYROSCOPE = { range: 20_000, noise: 2 };
-const VIBRATION = { forcePerKmh: 0.8, frequencyHz: 137, decayS: 0.012 };
+const DEFAULT_RANGES: SensorRanges = { accelerometerG: 16, gyroscopeDps: 2000 };
 const REST_AFTER_FINISH_S = 0.25;
-const HALF_INTERVAL_S = SAMPLE_INTERVAL_S / 2;
+/** In m/s²: for each km/h that the ball takes off the bat, and for a tap on the ground. */
+const CONTACT_FORCE_PER_KMH = { x: -4, y: 1.2, z: 0.8 };
+const TAP_FORCE = { x: 25, y: 5, z: 60 };
+/** The slowest that a shot's speed varies to, so that a small bat's defence still counts. */
+const MIN_SHOT_SPEED_KMH = 25;
 
 export interface SwingOptions extends Partial<BatSetup> {
   stroke: StrokeName;
@@ -36,6 +28,10 @@ export interface SwingOptions extends Partial<BatSetup> {
   hasContact?: boolean;
   /** Exact values that replace the seeded variation of the stroke. */
   shape?: Partial<StrokeShape>;
+  /** Defaults to `still`. */
+  stance?: StanceName;
+  /** Defaults to 16 g and 2,000°/s. */
+  ranges?: Partial<SensorRanges>;
   /** Defaults to the whole swing. */
   sampleCount?: number;
 }
@@ -49,99 +45,51 @@ export interface SimulatedSwing {
 
 export function simulateSwing(options: SwingOptions): SimulatedSwing {
   const { stroke, battingHand = 'right', calibration = DEFAULT_CALIBRATION } = options;
-  const hasContact = options.hasContact ?? stroke !== 'practice';
+  const { hasContact = stroke !== 'practice', stance = 'still' } = options;
   const random = createRandom(options.seed);
-  const shape = { ...varyShape(STROKES[stroke], random), ...options.shape };
-  const motion = createBatMotion(shape, calibration, hasContact);
+  const batScale = calibration.sweetSpotDistanceM / DEFAULT_CALIBRATION.sweetSpotDistanceM;
+  const shape = { ...varyShape(STROKES[stroke], batScale, random), ...options.shape };
+  const motion = createBatMotion({ shape, calibration, hasContact, stance });
 
-  const unmount = fromAxisAngle(Z_AXIS, toRadians(-calibration.mountAngleDeg));
-  const sign = battingHand === 'left' ? -1 : 1;
-  const sampleCount =
-    options.sampleCount ??
-    Math.min(
-      MAX_SAMPLE_COUNT,
-      Math.ceil((motion.finishTimeS + REST_AFTER_FINISH_S) / SAMPLE_INTERVAL_S),
-    );
-  const poses = Array.from({ length: 2 * sampleCount + 1 }, (_, index) =>
-    motion.getPose((index - 1) * HALF_INTERVAL_S),
-  );
+  const shocks: Shock[] = [];
+  if (stance === 'tap') shocks.push({ timeS: TAP_TIME_S, force: TAP_FORCE });
+  if (hasContact) {
+    const force = scaleVector(CONTACT_FORCE_PER_KMH, shape.speedLossShare * shape.speedKmh);
+    shocks.push({ timeS: motion.impactTimeS, force });
+  }
 
-  const samples = Array.from({ length: sampleCount }, (_, index) => {
-    const [before, pose, after] = poses.slice(2 * index, 2 * index + 3);
-    const vibration = hasContact
-      ? getVibration(index * SAMPLE_INTERVAL_S - motion.impactTimeS, shape.speedKmh)
-      : 0;
-    const trueForce = addScaledVector(getSpecificForce(before, pose, after), X_AXIS, vibration);
-    const force = addNoise(
-      scaleVector(trueForce, 1000 / STANDARD_GRAVITY),
-      ACCELEROMETER.noise,
-      random,
-    );
-    const rate = addNoise(
-      scaleVector(getAngularVelocity(before, after), toDegrees(10)),
-      GYROSCOPE.noise,
-      random,
-    );
-    return {
-      accelerometer: quantizeVector(
-        rotateVector(unmount, { ...force, y: sign * force.y }),
-        ACCELEROMETER.range,
-      ),
-      gyroscope: quantizeVector(
-        rotateVector(unmount, { x: sign * rate.x, y: rate.y, z: sign * rate.z }),
-        GYROSCOPE.range,
-      ),
-    };
-  });
+  const sampleCount = options.sampleCount ?? countSamples(motion);
+  const readings = shocks.reduce(addVibration, measureMotion(motion.getPose, sampleCount));
+  const ranges = { ...DEFAULT_RANGES, ...options.ranges };
+  const samples = toSensorSamples(readings, { battingHand, calibration }, ranges, random);
   return { samples, shape, motion };
 }
 
-function varyShape(shape: StrokeShape, random: Random): StrokeShape {
+function countSamples({ finishTimeS }: BatMotion): number {
+  return Math.min(
+    MAX_SAMPLE_COUNT,
+    Math.ceil((finishTimeS + REST_AFTER_FINISH_S) / SAMPLE_INTERVAL_S),
+  );
+}
+
+function varyShape(shape: StrokeShape, batScale: number, random: Random): StrokeShape {
+  /** A normal variation, cut off at two standard deviations. */
+  const varyValue = (mean: number, deviation: number): number =>
+    mean + deviation * clamp(random.getNormal(0, 1), -2, 2);
   return {
     ...shape,
-    speedKmh: shape.speedKmh * random.getUniform(0.88, 1.12),
-    backliftDeg: shape.backliftDeg * random.getUniform(0.92, 1.08),
-    planeTiltDeg: shape.planeTiltDeg + random.getUniform(-5, 5),
-    impactArcDeg: shape.impactArcDeg + random.getUniform(-7, 7),
-    faceAngleDeg: random.getNormal(shape.faceAngleDeg, 11),
-    followThroughDeg: shape.followThroughDeg * random.getUniform(0.88, 1.12),
+    speedKmh: Math.max(
+      shape.speedKmh * batScale * varyValue(1, 0.08),
+      Math.min(shape.speedKmh, MIN_SHOT_SPEED_KMH),
+    ),
+    backliftDeg: shape.backliftDeg * varyValue(1, 0.05),
+    backliftHeadingDeg: varyValue(shape.backliftHeadingDeg, 6),
+    backliftS: shape.backliftS * varyValue(1, 0.1),
+    downswingS: shape.downswingS * varyValue(1, 0.1),
+    planeTiltDeg: varyValue(shape.planeTiltDeg, 3),
+    impactArcDeg: varyValue(shape.impactArcDeg, 5),
+    faceAngleDeg: varyValue(shape.faceAngleDeg, 11),
+    speedLossShare: shape.speedLossShare * varyValue(1, 0.12),
+    followThroughDeg: shape.followThroughDeg * varyValue(1, 0.09),
   };
-}
-
-function getSpecificForce(before: BatPose, pose: BatPose, after: BatPose): Vector {
-  const secondDifference = addScaledVector(
-    addVectors(before.position, after.position),
-    pose.position,
-    -2,
-  );
-  const acceleration = scaleVector(secondDifference, 1 / HALF_INTERVAL_S ** 2);
-  return rotateVector(
-    invertRotation(pose.orientation),
-    addScaledVector(acceleration, Z_AXIS, STANDARD_GRAVITY),
-  );
-}
-
-function getAngularVelocity(before: BatPose, after: BatPose): Vector {
-  const rotation = multiplyQuaternions(invertRotation(before.orientation), after.orientation);
-  return scaleVector(toRotationVector(rotation), 1 / SAMPLE_INTERVAL_S);
-}
-
-function getVibration(timeSinceImpactS: number, speedKmh: number): number {
-  if (timeSinceImpactS < 0) return 0;
-  const amplitude =
-    VIBRATION.forcePerKmh * speedKmh * Math.exp(-timeSinceImpactS / VIBRATION.decayS);
-  return amplitude * Math.cos(2 * Math.PI * VIBRATION.frequencyHz * timeSinceImpactS);
-}
-
-function addNoise({ x, y, z }: Vector, noise: number, random: Random): Vector {
-  return {
-    x: random.getNormal(x, noise),
-    y: random.getNormal(y, noise),
-    z: random.getNormal(z, noise),
-  };
-}
-
-function quantizeVector({ x, y, z }: Vector, range: number): Vector {
-  const toInteger = (value: number): number => Math.round(clamp(value, -range, range)) | 0;
-  return { x: toInteger(x), y: toInteger(y), z: toInteger(z) };
 }

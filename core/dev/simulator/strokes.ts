@@ -5,6 +5,11 @@ export interface StrokeShape {
   label: string;
   speedKmh: number;
   backliftDeg: number;
+  /** How far the swing plane is turned towards the slips at the top. */
+  backliftHeadingDeg: number;
+  backliftS: number;
+  /** From the top to impact. A stroke that is too slow for it takes longer. */
+  downswingS: number;
   /** Tilt of the swing plane at impact: 0 is a straight bat, 90 a cross bat. */
   planeTiltDeg: number;
   /** How far the bat has swung past the plane's lowest point at impact. */
@@ -12,6 +17,8 @@ export interface StrokeShape {
   /** Rotation about the handle at impact. */
   twistDeg: number;
   faceAngleDeg: number;
+  /** The share of the swing rate that the ball takes. */
+  speedLossShare: number;
   followThroughDeg: number;
   handsAtImpact: Vector;
   handsAtFinish: Vector;
@@ -20,12 +27,16 @@ export interface StrokeShape {
 const STRAIGHT_DRIVE: StrokeShape = {
   label: 'Straight drive',
   speedKmh: 84,
-  backliftDeg: 138,
+  backliftDeg: 140,
+  backliftHeadingDeg: 25,
+  backliftS: 0.62,
+  downswingS: 0.31,
   planeTiltDeg: 7,
   impactArcDeg: -6,
   twistDeg: 0,
   faceAngleDeg: 0,
-  followThroughDeg: 138,
+  speedLossShare: 0.32,
+  followThroughDeg: 142,
   handsAtImpact: { x: 0.5, y: -0.03, z: 0.05 },
   handsAtFinish: { x: 0.8, y: 0.02, z: 0.38 },
 };
@@ -52,10 +63,10 @@ export const STROKES = {
   loftedDrive: {
     ...STRAIGHT_DRIVE,
     label: 'Lofted drive',
-    speedKmh: 102,
+    speedKmh: 97,
     backliftDeg: 152,
     planeTiltDeg: 15,
-    impactArcDeg: 23,
+    impactArcDeg: 28,
     faceAngleDeg: -10,
     followThroughDeg: 185,
     handsAtImpact: { x: 0.45, y: -0.05, z: 0.08 },
@@ -64,8 +75,9 @@ export const STROKES = {
   defence: {
     ...STRAIGHT_DRIVE,
     label: 'Defence',
-    speedKmh: 28,
+    speedKmh: 29,
     backliftDeg: 105,
+    downswingS: 0.42,
     impactArcDeg: -22,
     faceAngleDeg: 9,
     followThroughDeg: 17,
@@ -73,7 +85,10 @@ export const STROKES = {
     handsAtFinish: { x: 0.58, y: -0.04, z: 0.01 },
   },
   pull: {
+    ...STRAIGHT_DRIVE,
     label: 'Pull',
+    backliftHeadingDeg: 14,
+    downswingS: 0.38,
     speedKmh: 94,
     backliftDeg: 146,
     planeTiltDeg: 80,
@@ -85,11 +100,14 @@ export const STROKES = {
     handsAtFinish: { x: 0.11, y: 0.5, z: 0.46 },
   },
   cut: {
+    ...STRAIGHT_DRIVE,
     label: 'Cut',
+    backliftHeadingDeg: 12,
+    downswingS: 0.27,
     speedKmh: 78,
     backliftDeg: 150,
     planeTiltDeg: 64,
-    impactArcDeg: -62,
+    impactArcDeg: -48,
     twistDeg: -14,
     faceAngleDeg: 88,
     followThroughDeg: 165,
@@ -97,13 +115,15 @@ export const STROKES = {
     handsAtFinish: { x: 0, y: -0.44, z: 0.34 },
   },
   sweep: {
+    ...STRAIGHT_DRIVE,
     label: 'Sweep',
+    downswingS: 0.44,
     speedKmh: 72,
     backliftDeg: 138,
     planeTiltDeg: 66,
     impactArcDeg: 58,
-    twistDeg: 8,
-    faceAngleDeg: -96,
+    twistDeg: -2,
+    faceAngleDeg: -88,
     followThroughDeg: 112,
     handsAtImpact: { x: 0.53, y: 0.08, z: -0.35 },
     handsAtFinish: { x: 0.45, y: 0.44, z: -0.15 },

@@ -19,3 +19,11 @@ export function getAngleDifference(fromDeg: number, toDeg: number): number {
   'worklet';
   return wrapDegrees(toDeg - fromDeg + 180) - 180;
 }
+
+/** Returns the direction of the sum of the angles' unit vectors, in [-180, 180]. */
+export function getCircularMean(anglesDeg: number[]): number {
+  const anglesRad = anglesDeg.map(toRadians);
+  const sineSum = anglesRad.reduce((sum, angle) => sum + Math.sin(angle), 0);
+  const cosineSum = anglesRad.reduce((sum, angle) => sum + Math.cos(angle), 0);
+  return toDegrees(Math.atan2(sineSum, cosineSum));
+}

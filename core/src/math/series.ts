@@ -64,3 +64,12 @@ export function sampleSeries<Value>(
   const index = clamp(fractionalIndex, 0, values.length - 1);
   return interpolate(values[Math.floor(index)], values[Math.ceil(index)], index % 1);
 }
+
+/** Returns the mean of the values from `firstIndex` to `lastIndex`, both clamped. */
+export function getRangeMean(values: number[], firstIndex: number, lastIndex: number): number {
+  const startIndex = clamp(firstIndex, 0, values.length - 1);
+  const endIndex = clamp(lastIndex, 0, values.length - 1);
+  let sum = 0;
+  for (let index = startIndex; index <= endIndex; index++) sum += values[index];
+  return sum / (endIndex - startIndex + 1);
+}

@@ -2,9 +2,9 @@ import type { Calibration } from '../contracts/session';
 import type { BattingHand } from '../contracts/user';
 import { toRadians } from '../math/angles';
 import { fromAxisAngle, rotateVector } from '../math/quaternion';
-import { scaleVector, Z_AXIS, type Vector } from '../math/vector';
-import { SAMPLE_INTERVAL_MS, type SensorSample } from '../sensor/sensorMessage';
-import { STANDARD_GRAVITY } from './units';
+import { Z_AXIS, type Vector } from '../math/vector';
+import { SAMPLE_INTERVAL_MS } from '../sensor/sensorMessage';
+import type { Readings } from './readings';
 
 export const SAMPLE_INTERVAL_S = SAMPLE_INTERVAL_MS / 1000;
 
@@ -23,33 +23,19 @@ export interface BatSetup {
   calibration: Calibration;
 }
 
-/** One entry per sample, in the bat frame of a right-hander. */
-export interface BatReadings {
-  /** Specific force in m/s². */
-  forces: Vector[];
-  /** In rad/s. */
-  angularVelocities: Vector[];
-}
-
-export function toBatReadings(
-  samples: SensorSample[],
-  { battingHand, calibration }: BatSetup,
-): BatReadings {
+/** Rotates readings from the sensor's axes into the bat frame, and mirrors those of a left-hander. */
+export function toBatFrame(readings: Readings, { battingHand, calibration }: BatSetup): Readings {
   const mount = fromAxisAngle(Z_AXIS, toRadians(calibration.mountAngleDeg));
-  const mirrorSign = battingHand === 'left' ? -1 : 1;
-  return {
-    forces: samples.map(({ accelerometer }) => {
-      const { x, y, z } = rotateVector(mount, accelerometer);
-      return scaleVector({ x, y: mirrorSign * y, z }, STANDARD_GRAVITY / 1000);
-    }),
-    angularVelocities: samples.map(({ gyroscope }) => {
-      const { x, y, z } = rotateVector(mount, gyroscope);
-      return scaleVector({ x: mirrorSign * x, y, z: mirrorSign * z }, toRadians(0.1));
-    }),
+  const rotated = {
+    forces: readings.forces.map((force) => rotateVector(mount, force)),
+    angularVelocities: readings.angularVelocities.map((velocity) => rotateVector(mount, velocity)),
   };
+  return battingHand === 'left' ? mirrorReadings(rotated) : rotated;
 }
 
-/** Returns the angular speed of the toe in rad/s, which leaves out twist about the handle. */
-export function getSwingRate({ x, y }: Vector): number {
-  return Math.sqrt(x * x + y * y);
+export function mirrorReadings({ forces, angularVelocities }: Readings): Readings {
+  return {
+    forces: forces.map(({ x, y, z }) => ({ x, y: -y, z })),
+    angularVelocities: angularVelocities.map(({ x, y, z }) => ({ x: -x, y, z: -z })),
+  };
 }

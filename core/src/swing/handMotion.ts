@@ -1,100 +1,171 @@
-import { solveLeastSquares, type LinearEquation } from '../math/leastSquares';
+import { LeastSquares, solveLinearSystem } from '../math/leastSquares';
+import { invertRotation, rotateVector } from '../math/quaternion';
 import {
   addScaledVector,
   addVectors,
+  getCrossProduct,
   getDistance,
   getLength,
+  normalizeVector,
   scaleVector,
   subtractVectors,
+  X_AXIS,
+  Y_AXIS,
+  Z_AXIS,
   ZERO_VECTOR,
   type Vector,
 } from '../math/vector';
 import { SAMPLE_INTERVAL_S } from './batFrame';
+import { integrateSeries } from './integrateSeries';
+import { selectMotionPoints, type MotionPoint, type MotionSeries } from './motionPoints';
+import { STANDARD_GRAVITY } from './units';
 
-/** Standard deviations of the priors, in SI units. */
+/** Standard deviations of what is assumed about the hands, in SI units. */
 const PRIORS = {
-  /** The hands are slow while the bat turns slowly and the force is steady. */
-  velocityPerAngularRate: 0.33,
-  velocityPerForceChange: 0.3,
-  minVelocity: 0.02,
-  /** Before contact, the hands stay near their mean position. */
-  position: 0.65,
-  /** The integration error that the contact shock leaves, and its growth per second. */
-  velocityStep: 0.13,
-  velocitySlope: 0.3,
+  /** They accelerate little while the force is steady. */
+  minAcceleration: 0.5,
+  accelerationPerForceChange: 5.5,
+  /** They are slow while the bat turns slowly, unless the previous pass found them moving. */
+  minVelocity: 0.15,
+  velocityPerAngularRate: 0.18,
+  velocityPerResidual: 2,
+  /** Before contact, they stay near their mean position. */
+  position: 1.4,
+  /** The bat turns about a point near the sensor: a wrist, or between the hands. */
+  pivotOffset: 0.2,
+  /** The integration error that the contact shock leaves. */
+  velocityStep: 0.45,
+  /** The accelerometer's error in the strength of gravity. */
+  gravity: 0.1,
 };
+const PASS_COUNT = 3;
+const AXES = [X_AXIS, Y_AXIS, Z_AXIS];
 
 export interface HandMotion {
-  /** The force that the sensor reads at rest: it points up. */
+  /** The force at rest, which points up. Its length is fitted freely, as a check on the readings. */
   gravity: Vector;
   velocities: Vector[];
 }
 
-/** Cumulative trapezoidal integral over time, starting at zero. */
-export function integrateSeries(values: Vector[]): Vector[] {
-  const integrals = [ZERO_VECTOR];
-  for (let index = 1; index < values.length; index++) {
-    const sum = addVectors(values[index - 1], values[index]);
-    integrals.push(addScaledVector(integrals[index - 1], sum, SAMPLE_INTERVAL_S / 2));
-  }
-  return integrals;
+/** The integration constants that turn a raw velocity into the hands' velocity. */
+interface Corrections {
+  freeGravity: Vector;
+  gravity: Vector;
+  initialVelocity: Vector;
+  velocityStep: Vector;
 }
 
-/**
- * Fits four unknowns: gravity, the initial velocity, and a velocity step and slope after contact.
- * `forces` and the result are in the first sample's bat frame. Without contact, `contactIndex` is
- * the sample count.
- */
-export function fitHandMotion(
-  forces: Vector[],
-  angularVelocities: Vector[],
-  contactIndex: number,
-): HandMotion {
-  const forceIntegrals = integrateSeries(forces);
-  const velocityEquations = forceIntegrals.map((forceIntegral, index) => ({
-    coefficients: getVelocityCoefficients(index, contactIndex),
-    target: scaleVector(forceIntegral, -1),
-    standardDeviation:
-      PRIORS.minVelocity +
-      PRIORS.velocityPerAngularRate * getLength(angularVelocities[index]) +
-      PRIORS.velocityPerForceChange * getForceChange(forces, index),
-  }));
-  const unknowns = solveLeastSquares([
-    ...velocityEquations,
-    ...getPositionEquations(forceIntegrals.slice(0, Math.ceil(contactIndex))),
-    { coefficients: [0, 0, 1, 0], target: ZERO_VECTOR, standardDeviation: PRIORS.velocityStep },
-    { coefficients: [0, 0, 0, 1], target: ZERO_VECTOR, standardDeviation: PRIORS.velocitySlope },
-  ]);
-  const velocities = velocityEquations.map(({ coefficients }, index) =>
-    unknowns.reduce(
-      (sum, unknown, column) => addScaledVector(sum, unknown, coefficients[column]),
-      forceIntegrals[index],
+interface VelocityPrior {
+  mean: Vector;
+  standardDeviation: number;
+}
+
+/** Separates gravity from the hands' motion by iteratively reweighted least squares. */
+export function fitHandMotion(series: MotionSeries): HandMotion {
+  const rawVelocities = integrateSeries(series.forces);
+  const points = selectMotionPoints(series, rawVelocities);
+
+  let priors = points.map((point) => createVelocityPrior(point, ZERO_VECTOR, 0));
+  let corrections = fitCorrections(points, priors);
+  for (let pass = 1; pass < PASS_COUNT; pass++) {
+    priors = refineVelocityPriors(points, priors, corrections);
+    corrections = fitCorrections(points, priors);
+  }
+
+  const lastCleanIndex = series.contact?.lastCleanIndex ?? Infinity;
+  const velocities = rawVelocities.map((rawVelocity, index) =>
+    correctVelocity(
+      { rawVelocity, timeS: index * SAMPLE_INTERVAL_S, isAfterContact: index > lastCleanIndex },
+      corrections,
     ),
   );
-  return { gravity: unknowns[0], velocities };
+  return { gravity: corrections.freeGravity, velocities };
 }
 
-function getForceChange(forces: Vector[], index: number): number {
-  const neighborIndex = index > 0 ? index - 1 : Math.min(1, forces.length - 1);
-  return getDistance(forces[index], forces[neighborIndex]);
+function correctVelocity(
+  point: Pick<MotionPoint, 'rawVelocity' | 'timeS' | 'isAfterContact'>,
+  { gravity, initialVelocity, velocityStep }: Corrections,
+): Vector {
+  const velocity = addScaledVector(
+    addVectors(point.rawVelocity, initialVelocity),
+    gravity,
+    -point.timeS,
+  );
+  return point.isAfterContact ? addVectors(velocity, velocityStep) : velocity;
 }
 
-function getVelocityCoefficients(index: number, contactIndex: number): number[] {
-  const timeS = index * SAMPLE_INTERVAL_S;
-  if (index <= contactIndex) return [-timeS, 1, 0, 0];
-  return [-timeS, 1, 1, (index - contactIndex) * SAMPLE_INTERVAL_S];
+/** The unknowns are, in order: gravity, initial velocity, velocity step and mean position. */
+function fitCorrections(points: MotionPoint[], velocityPriors: VelocityPrior[]): Corrections {
+  const problem = new LeastSquares(4);
+  points.forEach((point, index) => {
+    const { timeS, isAfterContact } = point;
+    const { mean, standardDeviation } = velocityPriors[index];
+    problem.addEquation(
+      [1, 0, 0, 0],
+      point.meanForce,
+      PRIORS.minAcceleration + PRIORS.accelerationPerForceChange * point.forceChange,
+    );
+    problem.addEquation(
+      [timeS, -1, isAfterContact ? -1 : 0, 0],
+      subtractVectors(point.rawVelocity, mean),
+      standardDeviation,
+    );
+    if (!isAfterContact) {
+      problem.addEquation([timeS ** 2 / 2, -timeS, 0, 1], point.rawPosition, PRIORS.position);
+    }
+  });
+  problem.addEquation([0, 0, 1, 0], ZERO_VECTOR, PRIORS.velocityStep);
+
+  const [freeGravity] = problem.solveUnknowns();
+  const standardGravity = scaleVector(normalizeVector(freeGravity), STANDARD_GRAVITY);
+  problem.addEquation([1, 0, 0, 0], standardGravity, PRIORS.gravity);
+  const [gravity, initialVelocity, velocityStep] = problem.solveUnknowns();
+  return { freeGravity, gravity, initialVelocity, velocityStep };
 }
 
-function getPositionEquations(forceIntegrals: Vector[]): LinearEquation[] {
-  const displacements = integrateSeries(forceIntegrals);
-  const sampleCount = displacements.length;
-  const timesS = displacements.map((_, index) => index * SAMPLE_INTERVAL_S);
-  const meanTimeS = timesS[sampleCount - 1] / 2;
-  const meanSquaredTime = timesS.reduce((sum, timeS) => sum + timeS * timeS, 0) / sampleCount;
-  const meanDisplacement = scaleVector(displacements.reduce(addVectors), 1 / sampleCount);
-  return timesS.map((timeS, index) => ({
-    coefficients: [(meanSquaredTime - timeS * timeS) / 2, timeS - meanTimeS, 0, 0],
-    target: subtractVectors(meanDisplacement, displacements[index]),
-    standardDeviation: PRIORS.position,
-  }));
+function createVelocityPrior(point: MotionPoint, mean: Vector, residual: number): VelocityPrior {
+  const expectedSpeed =
+    PRIORS.minVelocity + PRIORS.velocityPerAngularRate * getLength(point.angularVelocity);
+  return {
+    mean,
+    standardDeviation: Math.hypot(expectedSpeed, PRIORS.velocityPerResidual * residual),
+  };
+}
+
+function refineVelocityPriors(
+  points: MotionPoint[],
+  priors: VelocityPrior[],
+  corrections: Corrections,
+): VelocityPrior[] {
+  const velocities = points.map((point) => correctVelocity(point, corrections));
+  const pivotOffset = fitPivotOffset(points, velocities, priors);
+  return points.map((point, index) => {
+    const mean = rotateVector(
+      point.orientation,
+      getCrossProduct(point.angularVelocity, pivotOffset),
+    );
+    return createVelocityPrior(point, mean, getDistance(velocities[index], mean));
+  });
+}
+
+/** Returns the bat-frame offset from pivot to sensor for which `angularVelocity × offset` fits `velocities` best. */
+function fitPivotOffset(
+  points: MotionPoint[],
+  velocities: Vector[],
+  priors: VelocityPrior[],
+): Vector {
+  let columns = AXES.map((axis) => scaleVector(axis, 1 / PRIORS.pivotOffset ** 2));
+  let target = ZERO_VECTOR;
+  points.forEach(({ orientation, angularVelocity }, index) => {
+    const weightedRate = scaleVector(angularVelocity, 1 / priors[index].standardDeviation ** 2);
+    const batFrameVelocity = rotateVector(invertRotation(orientation), velocities[index]);
+    target = addVectors(target, getCrossProduct(batFrameVelocity, weightedRate));
+    columns = AXES.map((axis, column) =>
+      addVectors(
+        columns[column],
+        getCrossProduct(getCrossProduct(angularVelocity, axis), weightedRate),
+      ),
+    );
+  });
+  return solveLinearSystem(columns, target);
 }

@@ -9,12 +9,10 @@ import {
 } from '../math/quaternion';
 import {
   addScaledVector,
-  addVectors,
   getAngleBetween,
   getCrossProduct,
   getLength,
   normalizeVector,
-  scaleVector,
   Y_AXIS,
   Z_AXIS,
   type Vector,
@@ -27,7 +25,11 @@ export function integrateOrientations(angularVelocities: Vector[]): Quaternion[]
   for (let index = 1; index < angularVelocities.length; index++) {
     const previous = angularVelocities[index - 1];
     const current = angularVelocities[index];
-    const meanRotation = scaleVector(addVectors(previous, current), SAMPLE_INTERVAL_S / 2);
+    const meanRotation = integrateInterval(
+      angularVelocities[Math.max(0, index - 2)],
+      previous,
+      current,
+    );
     // Coning correction: the rotation axis itself turns between two samples.
     const rotation = addScaledVector(
       meanRotation,
@@ -37,6 +39,19 @@ export function integrateOrientations(angularVelocities: Vector[]): Quaternion[]
     orientations.push(multiplyQuaternions(orientations[index - 1], fromRotationVector(rotation)));
   }
   return orientations;
+}
+
+/**
+ * Integrates the parabola through three samples from `previous` to `current`. It reads no later
+ * sample, so contact cannot disturb an orientation before it.
+ */
+function integrateInterval(earlier: Vector, previous: Vector, current: Vector): Vector {
+  const factor = SAMPLE_INTERVAL_S / 12;
+  return {
+    x: factor * (5 * current.x + 8 * previous.x - earlier.x),
+    y: factor * (5 * current.y + 8 * previous.y - earlier.y),
+    z: factor * (5 * current.z + 8 * previous.z - earlier.z),
+  };
 }
 
 /** Returns the pitch-frame orientation of the first sample. `up` is in that sample's bat frame. */

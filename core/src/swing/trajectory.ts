@@ -4,10 +4,12 @@ import { multiplyQuaternions, rotateVector, type Quaternion } from '../math/quat
 import { roundToDecimals } from '../math/scalar';
 import { addVectors, getCrossProduct, getLength, scaleVector, type Vector } from '../math/vector';
 import { SAMPLE_INTERVAL_MS } from '../sensor/sensorMessage';
-import { getSwingRate, TOE_DIRECTION, type BatReadings } from './batFrame';
-import { detectContact, removeVibration, type Contact } from './contact';
-import { fitHandMotion, integrateSeries } from './handMotion';
+import { TOE_DIRECTION } from './batFrame';
+import { removeVibration, type Contact } from './contact';
+import { fitHandMotion } from './handMotion';
+import { integrateSeries } from './integrateSeries';
 import { getInitialOrientation, integrateOrientations } from './orientation';
+import { getSwingRate, type Readings } from './readings';
 
 const PATH_DECIMAL_COUNT = 4;
 
@@ -15,25 +17,29 @@ const PATH_DECIMAL_COUNT = 4;
 export interface Trajectory {
   orientations: Quaternion[];
   handPositions: Vector[];
+  handVelocities: Vector[];
   toeDirections: Vector[];
   sweetSpotSpeeds: number[];
   swingRates: number[];
   fittedGravity: number;
-  contact: Contact | null;
 }
 
-export function estimateTrajectory(readings: BatReadings, calibration: Calibration): Trajectory {
+export function estimateTrajectory(
+  readings: Readings,
+  contact: Contact | null,
+  calibration: Calibration,
+): Trajectory {
   const { angularVelocities } = readings;
-  const swingRates = angularVelocities.map(getSwingRate);
-  const contact = detectContact(readings, swingRates);
-
   const relativeOrientations = integrateOrientations(angularVelocities);
-  const forces = readings.forces.map((force, index) =>
+  const rotatedForces = readings.forces.map((force, index) =>
     rotateVector(relativeOrientations[index], force),
   );
-  const handMotion = contact
-    ? fitHandMotion(removeVibration(forces, contact), angularVelocities, contact.impactIndex)
-    : fitHandMotion(forces, angularVelocities, forces.length);
+  const handMotion = fitHandMotion({
+    forces: contact ? removeVibration(rotatedForces, contact) : rotatedForces,
+    angularVelocities,
+    orientations: relativeOrientations,
+    contact,
+  });
 
   const initialOrientation = getInitialOrientation(handMotion.gravity, calibration.stanceAngleDeg);
   const orientations = relativeOrientations.map((rotation) =>
@@ -46,6 +52,7 @@ export function estimateTrajectory(readings: BatReadings, calibration: Calibrati
   return {
     orientations,
     handPositions: integrateSeries(handVelocities),
+    handVelocities,
     toeDirections: orientations.map((orientation) => rotateVector(orientation, TOE_DIRECTION)),
     sweetSpotSpeeds: orientations.map((orientation, index) => {
       const rotationVelocity = rotateVector(
@@ -54,9 +61,8 @@ export function estimateTrajectory(readings: BatReadings, calibration: Calibrati
       );
       return getLength(addVectors(handVelocities[index], rotationVelocity));
     }),
-    swingRates,
+    swingRates: angularVelocities.map(getSwingRate),
     fittedGravity: getLength(handMotion.gravity),
-    contact,
   };
 }
 
