@@ -11,7 +11,9 @@ import {
   addScaledVector,
   addVectors,
   scaleVector,
+  Y_AXIS,
   Z_AXIS,
+  ZERO_VECTOR,
   type Vector,
 } from '../../src/math/vector';
 import type { SensorSample } from '../../src/sensor/sensorMessage';
@@ -72,21 +74,26 @@ function getAngularVelocity([before, , after]: BatPose[]): Vector {
 }
 
 export function addVibration({ forces, angularVelocities }: Readings, shock: Shock): Readings {
-  const amplitudes = forces.map((_, index) => {
-    // The first sample to show the shock is the one whose interval contains it.
-    const timeS = index * SAMPLE_INTERVAL_S + HALF_INTERVAL_S - shock.timeS;
-    if (timeS < 0) return 0;
-    return (
-      Math.exp(-timeS / VIBRATION.decayS) * Math.cos(2 * Math.PI * VIBRATION.frequencyHz * timeS)
-    );
-  });
-  const bendingRate = { x: 0, y: VIBRATION.ratePerForce * shock.force.x, z: 0 };
+  // The first sample to show the shock is the one whose interval contains it.
+  const vibrations = forces.map((_, index) =>
+    getVibration(shock.force, index * SAMPLE_INTERVAL_S + HALF_INTERVAL_S - shock.timeS),
+  );
   return {
-    forces: forces.map((force, index) => addScaledVector(force, shock.force, amplitudes[index])),
+    forces: forces.map((force, index) => addVectors(force, vibrations[index])),
     angularVelocities: angularVelocities.map((velocity, index) =>
-      addScaledVector(velocity, bendingRate, amplitudes[index]),
+      addScaledVector(velocity, Y_AXIS, VIBRATION.ratePerForce * vibrations[index].x),
     ),
   };
+}
+
+/** The bat rings across its face a quarter of a cycle later than through it. */
+function getVibration(force: Vector, timeSinceShockS: number): Vector {
+  if (timeSinceShockS < 0) return ZERO_VECTOR;
+  const phase = 2 * Math.PI * VIBRATION.frequencyHz * timeSinceShockS;
+  return scaleVector(
+    { x: force.x * Math.cos(phase), y: force.y * Math.sin(phase), z: force.z * Math.cos(phase) },
+    Math.exp(-timeSinceShockS / VIBRATION.decayS),
+  );
 }
 
 /** Mounts the sensor, then adds its noise, clipping and rounding. */
