@@ -26,8 +26,7 @@ export function AccountErasure(): ReactNode {
       <Banner
         icon={TriangleAlert}
         title="Account deleted"
-        message="Some of its data is still on this phone."
-        action={{ title: 'Retry', onPress: startErasure }}
+        message="Some of its data is still on this phone. Restart the app to remove it."
       />
     );
   }

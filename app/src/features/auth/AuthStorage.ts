@@ -22,7 +22,7 @@ const authStateSchema = z.object({
 
 export type AuthState = z.infer<typeof authStateSchema>;
 
-/** Keeps `AuthState` in one keychain item, so each change is stored whole or not at all. */
+/** Keeps `AuthState` in one keychain item, so the fields of one update are stored together. */
 export class AuthStorage {
   readonly store = createStore<AuthState>(() => authStateSchema.parse({}));
   private lastUpdate: Promise<unknown> = Promise.resolve();

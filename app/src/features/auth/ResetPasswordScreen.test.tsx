@@ -1,0 +1,85 @@
+import { DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createAccountsBackend } from '../../../test/createAccountsBackend';
+import { createMemorySecureStore } from '../../../test/memoryStorage';
+import { renderComponent } from '../../../test/renderComponent';
+import { DeviceContext } from '../../lifecycle/Device';
+import { createUnavailableError } from '../../services/ApiTransport';
+import { AuthManager } from './AuthManager';
+import { ResetPasswordScreen } from './ResetPasswordScreen';
+
+const CODE_LABEL = '6-digit code';
+
+let sentCodes;
+let backend;
+let auth;
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  sentCodes = [];
+  backend = createAccountsBackend({
+    sendMail: async ({ text }) => sentCodes.push(text.match(/\d{6}/)[0]),
+  });
+  auth = new AuthManager({ apiTransport: backend, secureStore: createMemorySecureStore() });
+  renderComponent(
+    <DeviceContext value={{ auth }}>
+      <ResetPasswordScreen route={{ params: { email: DEMO_PLAYER.email } }} />
+    </DeviceContext>,
+  );
+});
+
+afterEach(() => jest.useRealTimers());
+
+const pressButton = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const fillField = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
+
+test('explains why no code can be requested offline', async () => {
+  jest.spyOn(backend, 'sendRequest').mockRejectedValue(createUnavailableError());
+
+  pressButton('Send code');
+
+  expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
+});
+
+describe('after a code was requested', () => {
+  beforeEach(async () => {
+    pressButton('Send code');
+    await screen.findByText('Check your e-mail');
+  });
+
+  test('signs in with the code', async () => {
+    fillField(CODE_LABEL, sentCodes[0]);
+    fillField('New password', 'new password');
+
+    pressButton('Save and sign in');
+
+    await waitFor(() => expect(auth.store.getState().credentials?.user).toEqual(DEMO_PLAYER));
+  });
+
+  test('keeps only the digits of pasted text', () => {
+    fillField(CODE_LABEL, 'Your code is 042 137');
+
+    expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('042137');
+  });
+
+  test('offers no new code for 30 s', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(29_000));
+
+    expect(screen.getByText('You can ask for another code in 1 s')).toBeOnTheScreen();
+  });
+
+  test('sends a new code after 30 s', async () => {
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    pressButton('Send a new code');
+    await screen.findByText('You can ask for another code in 30 s');
+
+    expect(sentCodes).toHaveLength(2);
+  });
+
+  test('lets the user correct the address', () => {
+    pressButton('Use another e-mail');
+
+    expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(DEMO_PLAYER.email);
+  });
+});

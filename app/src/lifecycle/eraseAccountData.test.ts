@@ -1,0 +1,67 @@
+import { DEMO_COACH, DEMO_PASSWORD, DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
+import { createAccountsBackend } from '../../test/createAccountsBackend';
+import { createMemoryAdapter, createMemorySecureStore } from '../../test/memoryStorage';
+import { insertUserIfMissing, usersTable } from '../database/users';
+import { openDevice } from './Device';
+import { eraseDeletedAccounts } from './eraseAccountData';
+
+let services;
+let device;
+
+beforeEach(async () => {
+  const adaptersByName = {};
+  services = {
+    apiTransport: createAccountsBackend(),
+    secureStore: createMemorySecureStore(),
+    createDatabaseAdapter: (options) =>
+      (adaptersByName[options.dbName] ??= createMemoryAdapter(options)),
+  };
+  device = await openDevice(services);
+  for (const user of [DEMO_PLAYER, DEMO_COACH])
+    await insertUserIfMissing(device.getAccountDatabase(user.id), user);
+  await device.auth.signIn({ email: DEMO_PLAYER.email, password: DEMO_PASSWORD });
+});
+
+const getStoredRows = ({ id }) => usersTable.getRows(device.getAccountDatabase(id));
+
+test('keeps the data of an account that signed out', async () => {
+  await device.auth.signOut();
+
+  await eraseDeletedAccounts(device);
+
+  expect(await getStoredRows(DEMO_PLAYER)).toHaveLength(1);
+});
+
+describe('after a deletion', () => {
+  beforeEach(() => device.auth.deleteAccount(DEMO_PASSWORD));
+
+  test('erases the data of the deleted account', async () => {
+    await eraseDeletedAccounts(device);
+
+    expect(await getStoredRows(DEMO_PLAYER)).toEqual([]);
+  });
+
+  test('keeps the data of another account', async () => {
+    await eraseDeletedAccounts(device);
+
+    expect(await getStoredRows(DEMO_COACH)).toHaveLength(1);
+  });
+
+  test('leaves no trace of the user in the keychain', async () => {
+    await eraseDeletedAccounts(device);
+
+    expect(await services.secureStore.readSecret()).not.toContain(DEMO_PLAYER.id);
+  });
+
+  test('finishes an interrupted erasure after a relaunch', async () => {
+    jest
+      .spyOn(device.getAccountDatabase(DEMO_PLAYER.id), 'unsafeResetDatabase')
+      .mockRejectedValue(new Error('interrupted'));
+    await expect(eraseDeletedAccounts(device)).rejects.toThrow('interrupted');
+
+    device = await openDevice(services);
+    await eraseDeletedAccounts(device);
+
+    expect(await getStoredRows(DEMO_PLAYER)).toEqual([]);
+  });
+});
