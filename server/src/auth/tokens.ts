@@ -124,13 +124,13 @@ export async function revokeSignIn(database: QueryExecutor, refreshToken: string
   await database.delete(signIns).where(eq(signIns.id, hashSecret(getSignInKey(refreshToken))));
 }
 
-/** Returns the id of the user who owns `accessToken`, or throws `unauthorized`. */
-export async function authenticateUser(
+/** Returns the sign-in that `accessToken` belongs to, or throws `unauthorized`. */
+export async function authenticateSignIn(
   { database, getTime }: Dependencies,
   accessToken: string,
-): Promise<string> {
+): Promise<{ userId: string; signInId: string }> {
   const [signIn] = await database
-    .select({ userId: signIns.userId })
+    .select({ userId: signIns.userId, signInId: signIns.id })
     .from(tokenPairs)
     .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
     .where(
@@ -140,5 +140,13 @@ export async function authenticateUser(
       ),
     );
   if (!signIn) throw new ApiError('unauthorized', AUTH_MESSAGES.signedOut);
-  return signIn.userId;
+  return signIn;
+}
+
+/** Returns the id of the user who owns `accessToken`, or throws `unauthorized`. */
+export async function authenticateUser(
+  dependencies: Dependencies,
+  accessToken: string,
+): Promise<string> {
+  return (await authenticateSignIn(dependencies, accessToken)).userId;
 }

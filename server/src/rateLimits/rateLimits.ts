@@ -17,6 +17,8 @@ export const RATE_LIMITS = {
   resetPerNetwork: { maxAttemptCount: 60, windowMinutes: 60 },
   passwordPerEmail: { maxAttemptCount: 10, windowMinutes: 15 },
   resetCodePerEmail: { maxAttemptCount: 10, windowMinutes: 24 * 60 },
+  inviteCodePerUser: { maxAttemptCount: 20, windowMinutes: 60 },
+  inviteCodePerNetwork: { maxAttemptCount: 200, windowMinutes: 60 },
 } satisfies Record<string, RateLimit>;
 
 type RateLimitName = keyof typeof RATE_LIMITS;
