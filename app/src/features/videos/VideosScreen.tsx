@@ -1,17 +1,138 @@
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import Video from 'lucide-react-native/icons/video';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDatabaseQuery } from '../../database/useDatabaseQuery';
+import { useStackNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { TabHeader } from '../../ui/Header';
+import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { SegmentedControl } from '../../ui/SegmentedControl';
+import { Column } from '../../ui/Stack';
+import { GUTTER, SPACING } from '../../ui/theme';
+import { ClipList } from './library/ClipList';
+import { observeVideoLibrary, type VideoLibrary } from './library/observeVideoLibrary';
+import { RecordingList } from './library/RecordingList';
+import { useClipSelection } from './library/useClipSelection';
+import type { ShotReference } from './videoRoutes';
+
+const PAGE_SESSION_COUNT = 10;
+const VIEW_OPTIONS = [
+  { value: 'clips', title: 'Clips' },
+  { value: 'recordings', title: 'Full recordings' },
+] as const;
+/** Indexed by the number of selected clips. */
+const COMPARE_BUTTON_TITLES = ['Pick 2 clips', 'Pick 1 more clip', 'Compare 2 clips'];
 
 export function VideosScreen(): ReactNode {
+  const navigation = useStackNavigation();
+  const [sessionCount, setSessionCount] = useState(PAGE_SESSION_COUNT);
+  const query = useDatabaseQuery(observeVideoLibrary, sessionCount);
+
+  if (query.data?.sessions.length)
+    return (
+      <LibraryScreen
+        library={query.data}
+        onLoadNextPage={() => setSessionCount(sessionCount + PAGE_SESSION_COUNT)}
+      />
+    );
   return (
     <Screen header={<TabHeader title="Videos" />}>
-      <EmptyState
-        icon={Video}
-        title="Not in this version"
-        message="This version doesn’t record video."
-      />
+      <QueryView query={query}>
+        {() => (
+          <EmptyState
+            icon={Video}
+            title="No videos yet"
+            message="Switch on “Record video” when you start a session. Every shot is cut into a clip that you can slow down and compare."
+            action={{
+              title: 'Go to Sessions',
+              onPress: () => navigation.navigate('Home', { screen: 'Sessions' }),
+            }}
+          />
+        )}
+      </QueryView>
     </Screen>
   );
 }
+
+interface LibraryScreenProps {
+  library: VideoLibrary;
+  onLoadNextPage: () => void;
+}
+
+function LibraryScreen({ library, onLoadNextPage }: LibraryScreenProps): ReactNode {
+  const navigation = useStackNavigation();
+  const [view, setView] = useState<(typeof VIEW_OPTIONS)[number]['value']>('clips');
+  const { selection, startSelection, cancelSelection, toggleShot } = useClipSelection();
+  const canCompare = view === 'clips' && library.sessions.flatMap(({ clips }) => clips).length >= 2;
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader title="Videos">
+          {selection && (
+            <Button
+              variant="quiet"
+              title="Cancel"
+              onPress={cancelSelection}
+              style={styles.action}
+            />
+          )}
+          {!selection && canCompare && (
+            <Button
+              variant="link"
+              title="Compare"
+              icon={Columns2}
+              onPress={startSelection}
+              style={styles.action}
+            />
+          )}
+        </TabHeader>
+      }
+      footer={selection && <CompareButton selection={selection} />}
+    >
+      <Column style={styles.viewControl}>
+        <SegmentedControl
+          label="Show"
+          options={VIEW_OPTIONS}
+          value={view}
+          onChange={(value) => {
+            setView(value);
+            cancelSelection();
+          }}
+        />
+      </Column>
+      {view === 'clips' ? (
+        <ClipList
+          library={library}
+          selection={selection}
+          onPressClip={selection ? toggleShot : (shot) => navigation.navigate('VideoPlayer', shot)}
+          onLoadNextPage={onLoadNextPage}
+        />
+      ) : (
+        <RecordingList library={library} onLoadNextPage={onLoadNextPage} />
+      )}
+    </Screen>
+  );
+}
+
+function CompareButton({ selection }: { selection: ShotReference[] }): ReactNode {
+  const navigation = useStackNavigation();
+  const [first, second] = selection;
+  return (
+    <Button
+      title={COMPARE_BUTTON_TITLES[selection.length]}
+      icon={Columns2}
+      isDisabled={selection.length < 2}
+      onPress={() => navigation.navigate('CompareClips', { first, second })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { paddingHorizontal: 0 },
+  viewControl: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
+});

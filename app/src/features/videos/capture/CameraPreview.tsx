@@ -1,0 +1,114 @@
+import SwitchCamera from 'lucide-react-native/icons/switch-camera';
+import VideoOff from 'lucide-react-native/icons/video-off';
+import { useEffect, useState, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+import type { CameraPosition } from '../../../services/Camera';
+import { Icon } from '../../../ui/Icon';
+import { IconButton } from '../../../ui/IconButton';
+import { LiveBadge } from '../../../ui/LiveBadge';
+import { Column } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { RADII, SPACING } from '../../../ui/theme';
+import { Touchable } from '../../../ui/Touchable';
+import { OVERLAY_COLORS, OverlayTheme } from '../OverlayTheme';
+import { useIsInBackground } from '../useIsInBackground';
+import { useVideoRecorder } from '../VideoProvider';
+import { RecordingCamera } from './RecordingCamera';
+
+const EXPANDED_HEIGHT_SHARE = 0.3;
+
+interface CameraPreviewProps {
+  sessionId: string;
+  hasAudio: boolean;
+  isExpanded: boolean;
+  onPress: () => void;
+}
+
+export function CameraPreview({
+  sessionId,
+  hasAudio,
+  isExpanded,
+  onPress,
+}: CameraPreviewProps): ReactNode {
+  const recorder = useVideoRecorder();
+  const isInBackground = useIsInBackground();
+  const expandedHeight = EXPANDED_HEIGHT_SHARE * useWindowDimensions().height;
+  const [position, setPosition] = useState<CameraPosition>('back');
+  const otherPosition = position === 'back' ? 'front' : 'back';
+
+  useEffect(() => {
+    if (isInBackground) recorder.setProblem('interrupted');
+  }, [recorder, isInBackground]);
+  useEffect(() => () => recorder.setProblem(null), [recorder]);
+
+  return (
+    <View style={[styles.frame, isExpanded && { width: '100%', height: expandedHeight }]}>
+      {!isInBackground && (
+        <RecordingCamera
+          key={`${position}-${hasAudio}`}
+          sessionId={sessionId}
+          position={position}
+          hasAudio={hasAudio}
+        />
+      )}
+      <OverlayTheme>
+        <RecordingStatus />
+        <Touchable
+          label={isExpanded ? 'Shrink camera preview' : 'Enlarge camera preview'}
+          onPress={onPress}
+          style={styles.target}
+        >
+          {isExpanded && (
+            <Text variant="captionStrong" align="center" style={styles.hint}>
+              Keep the batter and a raised bat in view
+            </Text>
+          )}
+        </Touchable>
+        {isExpanded && (
+          <View style={styles.switchButton}>
+            <IconButton
+              icon={SwitchCamera}
+              label={`Use ${otherPosition} camera`}
+              background="scrim"
+              onPress={() => setPosition(otherPosition)}
+            />
+          </View>
+        )}
+      </OverlayTheme>
+    </View>
+  );
+}
+
+function RecordingStatus(): ReactNode {
+  const { isRecording, problem } = useStore(useVideoRecorder().store);
+  if (isRecording)
+    return (
+      <View style={styles.badge}>
+        <LiveBadge text="Rec" />
+      </View>
+    );
+  return (
+    <Column align="center" justify="center" style={[StyleSheet.absoluteFill, styles.scrim]}>
+      {problem ? (
+        <Icon source={VideoOff} />
+      ) : (
+        <ActivityIndicator aria-label="Starting camera" color={OVERLAY_COLORS.textPrimary} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: 104,
+    borderRadius: RADII.control,
+    overflow: 'hidden',
+    backgroundColor: OVERLAY_COLORS.surfaceRaised,
+  },
+  target: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
+  hint: { padding: 6, backgroundColor: OVERLAY_COLORS.scrim },
+  scrim: { backgroundColor: OVERLAY_COLORS.scrim },
+  badge: { position: 'absolute', top: 6, left: 6 },
+  switchButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+});

@@ -1,0 +1,44 @@
+import { formatValueWithUnit } from '@cricket/core/swing/units';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatClock } from '../../../ui/format';
+import { Text } from '../../../ui/Text';
+import { RADII, SPACING } from '../../../ui/theme';
+import { useUser } from '../../profile/useUser';
+import { RunsBadge } from '../../shots/RunsBadge';
+import { getClipTitle } from '../videoText';
+import { ClipTarget, SelectionMark, type ClipTileProps } from './ClipTarget';
+import { Thumbnail } from './Thumbnail';
+
+export function ClipTile(props: ClipTileProps): ReactNode {
+  const { session, clip, clipShot, selectionIndex } = props;
+  const { speedUnit } = useUser();
+  const detail =
+    clip.shots.length === 1
+      ? formatValueWithUnit('maxBatSpeed', clipShot.shot.params.maxBatSpeed, speedUnit)
+      : formatClock(clip.endMs - clip.startMs);
+  return (
+    <ClipTarget {...props}>
+      <Thumbnail video={clip.video} timeMs={clipShot.offsetMs} style={styles.picture}>
+        {session.scoringOn && (
+          <View style={styles.badge}>
+            <RunsBadge score={clipShot.shot} size={24} />
+          </View>
+        )}
+        {selectionIndex !== null && (
+          <SelectionMark selectionIndex={selectionIndex} borderRadius={RADII.thumbnail} />
+        )}
+      </Thumbnail>
+      <Text variant="labelStrong" style={styles.caption}>
+        {getClipTitle(clip.shots)}
+        <Text variant="label" color="textSecondary">{` · ${detail}`}</Text>
+      </Text>
+    </ClipTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 1.05, borderRadius: RADII.thumbnail },
+  badge: { position: 'absolute', top: 6, left: 6 },
+  caption: { paddingTop: SPACING.xs, paddingLeft: 2 },
+});

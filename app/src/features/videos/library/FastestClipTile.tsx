@@ -1,0 +1,97 @@
+import { formatValue, SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
+import Play from 'lucide-react-native/icons/play';
+import { useId, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Icon } from '../../../ui/Icon';
+import { Numeral } from '../../../ui/Numeral';
+import { Column } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { MIN_TARGET_SIZE, RADII, SPACING } from '../../../ui/theme';
+import { useUser } from '../../profile/useUser';
+import { RunsBadge } from '../../shots/RunsBadge';
+import { OVERLAY_COLORS, OverlayTheme } from '../OverlayTheme';
+import { ClipTarget, SelectionMark, type ClipTileProps } from './ClipTarget';
+import { Thumbnail } from './Thumbnail';
+
+export function FastestClipTile(props: ClipTileProps): ReactNode {
+  const { session, clip, clipShot, selectionIndex } = props;
+  const { speedUnit } = useUser();
+  return (
+    <ClipTarget {...props}>
+      <OverlayTheme>
+        <Column justify="space-between" gap={SPACING.sm} style={styles.card}>
+          <Thumbnail video={clip.video} timeMs={clipShot.offsetMs} style={styles.picture}>
+            <PictureFade />
+          </Thumbnail>
+          <View>
+            <Text variant="overline" color="secondary" maxFontSizeMultiplier={1.25}>
+              Fastest · Shot {clipShot.shotNumber}
+            </Text>
+            <Numeral
+              size="smallCard"
+              value={formatValue('maxBatSpeed', clipShot.shot.params.maxBatSpeed, speedUnit)}
+              unit={SPEED_UNIT_LABELS[speedUnit]}
+            />
+            {clip.shots.length > 1 && (
+              <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.25}>
+                {clip.shots.length} shots in this clip
+              </Text>
+            )}
+          </View>
+          {selectionIndex === null ? (
+            <>
+              <Column align="center" justify="center" style={styles.playDisc}>
+                <Icon source={Play} size={20} color="onAccent" isFilled />
+              </Column>
+              <View style={styles.badge}>
+                {session.scoringOn && <RunsBadge score={clipShot.shot} />}
+              </View>
+            </>
+          ) : (
+            <>
+              {session.scoringOn && <RunsBadge score={clipShot.shot} />}
+              <SelectionMark selectionIndex={selectionIndex} borderRadius={RADII.card} />
+            </>
+          )}
+        </Column>
+      </OverlayTheme>
+    </ClipTarget>
+  );
+}
+
+/** Fades the left of the picture into the card, behind the text. */
+function PictureFade(): ReactNode {
+  const gradientId = useId();
+  return (
+    <Svg width="100%" height="100%" style={styles.fade}>
+      <Defs>
+        <LinearGradient id={gradientId}>
+          <Stop offset={0.02} stopColor={OVERLAY_COLORS.surface} />
+          <Stop offset={0.18} stopColor={OVERLAY_COLORS.surface} stopOpacity={0.8} />
+          <Stop offset={0.5} stopColor={OVERLAY_COLORS.surface} stopOpacity={0} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    minHeight: 176,
+    padding: 14,
+    borderRadius: RADII.card,
+    overflow: 'hidden',
+    backgroundColor: OVERLAY_COLORS.surface,
+  },
+  picture: { position: 'absolute', top: 0, right: 0, bottom: 0, left: '28%' },
+  fade: { position: 'absolute', top: 0, left: -1 },
+  playDisc: {
+    width: MIN_TARGET_SIZE,
+    height: MIN_TARGET_SIZE,
+    borderRadius: RADII.full,
+    backgroundColor: OVERLAY_COLORS.accent,
+  },
+  badge: { position: 'absolute', top: 10, right: 10 },
+});

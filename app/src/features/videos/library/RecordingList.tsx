@@ -1,0 +1,62 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../../services/Services';
+import { formatCount } from '../../../ui/format';
+import { List } from '../../../ui/List';
+import { Row } from '../../../ui/Stack';
+import { Statistic } from '../../../ui/Statistic';
+import { SPACING } from '../../../ui/theme';
+import { formatByteCount } from '../videoText';
+import type { VideoLibrary } from './observeVideoLibrary';
+import { RecordingRow } from './RecordingRow';
+import { SessionHeading } from './SessionHeading';
+
+interface RecordingListProps {
+  library: VideoLibrary;
+  onLoadNextPage: () => void;
+}
+
+export function RecordingList({ library, onLoadNextPage }: RecordingListProps): ReactNode {
+  return (
+    <List
+      data={library.sessions}
+      keyExtractor={({ session }) => session.id}
+      ListHeaderComponent={<StorageUsage usedByteCount={library.byteCount} />}
+      onEndReached={library.hasNextPage ? onLoadNextPage : undefined}
+      renderItem={({ item: { session, recordings } }) => (
+        <View>
+          <SessionHeading session={session} detail={formatCount(recordings.length, 'recording')} />
+          {recordings.map(({ video, shots }) => (
+            <RecordingRow key={video.id} video={video} shots={shots} />
+          ))}
+        </View>
+      )}
+    />
+  );
+}
+
+function StorageUsage({ usedByteCount }: { usedByteCount: number }): ReactNode {
+  const { files } = useServices().video;
+  const { data: freeByteCount } = useQuery({
+    queryKey: ['freeByteCount', usedByteCount],
+    queryFn: () => files.getFreeByteCount(),
+  });
+  return (
+    <Row isWrapping style={styles.usage}>
+      <ByteStatistic label="Videos on this phone" byteCount={usedByteCount} />
+      {freeByteCount !== undefined && (
+        <ByteStatistic label="Free space" byteCount={freeByteCount} />
+      )}
+    </Row>
+  );
+}
+
+function ByteStatistic({ label, byteCount }: { label: string; byteCount: number }): ReactNode {
+  const [value, unit] = formatByteCount(byteCount).split(' ');
+  return <Statistic label={label} value={value} unit={unit} />;
+}
+
+const styles = StyleSheet.create({
+  usage: { columnGap: 2 * SPACING.lg, paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import type { ShotReference } from '../videoRoutes';
+
+interface ClipSelection {
+  /** At most two shots. Null outside selection mode. */
+  selection: ShotReference[] | null;
+  startSelection: () => void;
+  cancelSelection: () => void;
+  /** A third shot replaces the second, so one shot can be compared with several in turn. */
+  toggleShot: (shot: ShotReference) => void;
+}
+
+export function useClipSelection(): ClipSelection {
+  const [selection, setSelection] = useState<ShotReference[] | null>(null);
+
+  function toggleShot(shot: ShotReference): void {
+    const selectedShots = selection ?? [];
+    const otherShots = selectedShots.filter(({ shotId }) => shotId !== shot.shotId);
+    const wasSelected = otherShots.length < selectedShots.length;
+    setSelection(wasSelected ? otherShots : [...selectedShots.slice(0, 1), shot]);
+  }
+
+  return {
+    selection,
+    startSelection: () => setSelection([]),
+    cancelSelection: () => setSelection(null),
+    toggleShot,
+  };
+}

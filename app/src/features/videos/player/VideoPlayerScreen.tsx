@@ -1,0 +1,16 @@
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../../navigation/routes';
+import { SessionFallbackScreen } from '../../sessions/SessionFallbackScreen';
+import { useSessionFootage } from '../useSessionFootage';
+import { ClipPlayer } from './ClipPlayer';
+import { createPlaylist } from './playlist';
+
+export function VideoPlayerScreen({ route }: ScreenProps<'VideoPlayer'>): ReactNode {
+  const query = useSessionFootage(route.params);
+  const playlist = query.data && createPlaylist(query.data, route.params);
+  if (!playlist) return <SessionFallbackScreen title="Video" query={query} />;
+
+  // A shot that arrives late or is deleted changes the clips, and the player then starts again.
+  const rangesKey = playlist.clips.map(({ startMs, endMs }) => `${startMs}-${endMs}`).join();
+  return <ClipPlayer key={rangesKey} playlist={playlist} />;
+}

@@ -1,0 +1,69 @@
+import type { Session } from '@cricket/core/contracts/session';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { firstValueFrom } from 'rxjs';
+import { useDatabase } from '../../database/useDatabaseQuery';
+import { observeSessionVideos } from '../../database/videoReads';
+import { useServices } from '../../services/Services';
+import type { QueryState } from '../../ui/QueryView';
+import { useSessionWithShots } from '../sessions/useSessionWithShots';
+import { getAutoCutClips, getFullClip, type Clip } from './clips';
+
+export interface PlayableVideo {
+  id: string;
+  /** A player whose `uri` changes continues at the same position. */
+  uri: string;
+  fps: number;
+  durationMs: number;
+}
+
+export type PlayableClip = Clip<PlayableVideo>;
+
+export interface SessionFootage {
+  session: Session;
+  /** Each video in full, oldest first. */
+  recordings: PlayableClip[];
+  /** In the order played. */
+  clips: PlayableClip[];
+}
+
+type SessionSource = Parameters<typeof useSessionWithShots>[0];
+
+function usePlayableVideos({ sessionId }: SessionSource): QueryState<PlayableVideo[]> {
+  const database = useDatabase();
+  const { files } = useServices().video;
+  return useQuery({
+    queryKey: ['playableVideos', sessionId],
+    gcTime: 0,
+    async queryFn() {
+      const videos = await firstValueFrom(observeSessionVideos(database, sessionId));
+      return Promise.all(
+        videos.map(async ({ id, fps, durationMs, localPath }) => ({
+          id,
+          fps,
+          durationMs,
+          uri: await files.getPlaybackUri(localPath),
+        })),
+      );
+    },
+  });
+}
+
+/** The only source of what the player and Compare show. `data` is null for a deleted session. */
+export function useSessionFootage(source: SessionSource): QueryState<SessionFootage | null> {
+  const sessionQuery = useSessionWithShots(source);
+  const videosQuery = usePlayableVideos(source);
+
+  const data = useMemo(() => {
+    if (!sessionQuery.data) return sessionQuery.data;
+    const { session, shots } = sessionQuery.data;
+    const recordings = videosQuery.data?.map((video) => getFullClip(video, shots));
+    return recordings && { session, recordings, clips: recordings.flatMap(getAutoCutClips) };
+  }, [sessionQuery.data, videosQuery.data]);
+
+  return {
+    data,
+    error: sessionQuery.error ?? videosQuery.error,
+    refetch: () => Promise.all([sessionQuery.refetch(), videosQuery.refetch()]),
+  };
+}
