@@ -9,9 +9,11 @@ import { createFakeNetwork, createNetworkControls, routeThroughNetwork } from '.
 import { FakeBluetooth } from '../sensor/FakeBluetooth';
 import { createSensorControls } from '../sensor/sensorControls';
 import type { ControlGroup } from '../SimulatorPanel';
+import { createCameraControls } from '../video/cameraControls';
 import { browserShareSheet } from './browserShareSheet';
 import { createBrowserSpeech } from './browserSpeech';
 import { createBrowserStorage } from './browserStorage';
+import { createBrowserVideoServices } from './video/createBrowserVideoServices';
 
 declare global {
   interface Window {
@@ -25,6 +27,7 @@ const phoneName = new URLSearchParams(location.search).get('phone') ?? 'phone';
 const bluetooth = new FakeBluetooth();
 const network = createFakeNetwork();
 const backend = isBackendFake ? createFakeBackend() : createHttpTransport(`${location.origin}/api`);
+const video = createBrowserVideoServices(phoneName, bluetooth.swings);
 
 const services: Services = {
   // A reload resets the fake backend, so its phone starts as a fresh install too.
@@ -34,6 +37,7 @@ const services: Services = {
   apiTransport: routeThroughNetwork(backend, network),
   network,
   bluetooth,
+  video,
   keepAwake: createFakeKeepAwake(),
   shareSheet: browserShareSheet,
   speech: createBrowserSpeech(),
@@ -42,6 +46,10 @@ const services: Services = {
 createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
 window.simulator = {
   services,
-  controlGroups: [...createSensorControls(bluetooth), createNetworkControls(network)],
+  controlGroups: [
+    ...createSensorControls(bluetooth),
+    createCameraControls(video),
+    createNetworkControls(network),
+  ],
 };
 window.parent.dispatchEvent(new Event('simulatorReady'));

@@ -7,6 +7,7 @@ import { nativeShareSheet } from './nativeShareSheet';
 import { nativeSpeech } from './nativeSpeech';
 import { createNetInfoNetwork } from './netInfoNetwork';
 import { createSqliteAdapter } from './sqliteAdapter';
+import { createPhoneVideoServices } from './video/createPhoneVideoServices';
 
 export function createPhoneServices(serverUrl: string): Services {
   return {
@@ -18,5 +19,6 @@ export function createPhoneServices(serverUrl: string): Services {
     secureStore: keychainSecureStore,
     shareSheet: nativeShareSheet,
     speech: nativeSpeech,
+    video: createPhoneVideoServices(),
   };
 }

@@ -4,6 +4,7 @@ import { SENSOR_TABLES } from './sensors';
 import { sessionsTable, shotMotionsTable, shotsTable } from './sessionTables';
 import { SYNC_TABLES } from './syncTables';
 import { usersTable } from './users';
+import { VIDEO_TABLES } from './videoTables';
 
 export const ACCOUNT_TABLES = [
   usersTable,
@@ -13,6 +14,7 @@ export const ACCOUNT_TABLES = [
   shotMotionsTable,
   ...SENSOR_TABLES,
   ...SYNC_TABLES,
+  ...VIDEO_TABLES,
 ];
 
 export const ACCOUNT_MIGRATIONS = schemaMigrations({ migrations: [] });

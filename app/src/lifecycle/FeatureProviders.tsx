@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { CoachingRefresher } from '../features/coaching/CoachingRefresher';
 import { RecordingProvider } from '../features/recording/RecordingProvider';
+import { VideoProvider } from '../features/videos/VideoProvider';
 import { SyncProvider } from '../sync/SyncProvider';
 
 /** Starts what runs for as long as an account is signed in. */
@@ -8,7 +9,9 @@ export function FeatureProviders({ children }: PropsWithChildren): ReactNode {
   return (
     <SyncProvider>
       <CoachingRefresher />
-      <RecordingProvider>{children}</RecordingProvider>
+      <RecordingProvider>
+        <VideoProvider>{children}</VideoProvider>
+      </RecordingProvider>
     </SyncProvider>
   );
 }

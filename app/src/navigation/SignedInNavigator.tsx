@@ -9,6 +9,8 @@ import { PairSensorScreen } from '../features/pairing/PairSensorScreen';
 import { useRecorder } from '../features/recording/RecordingProvider';
 import { SessionSummaryScreen } from '../features/sessions/SessionSummaryScreen';
 import { ShotDetailScreen } from '../features/shotDetail/ShotDetailScreen';
+import { CompareClipsScreen } from '../features/videos/compare/CompareClipsScreen';
+import { VideoPlayerScreen } from '../features/videos/player/VideoPlayerScreen';
 import { HomeTabs } from './HomeTabs';
 import { Stack, StackNavigator } from './StackNavigator';
 
@@ -38,6 +40,8 @@ export function SignedInNavigator(): ReactNode {
       <Stack.Screen name="Player" component={PlayerScreen} />
       <Stack.Screen name="Invites" component={InvitesScreen} />
       <Stack.Screen name="OwnCoach" component={OwnCoachScreen} />
+      <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
+      <Stack.Screen name="CompareClips" component={CompareClipsScreen} />
     </StackNavigator>
   );
 }

@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { VideoRoutes } from '../features/videos/videoRoutes';
 
 export type TabRoutes = {
   Sessions: undefined;
@@ -12,7 +13,7 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
-export type StackRoutes = {
+export type StackRoutes = VideoRoutes & {
   SignIn: undefined;
   SignUp: undefined;
   ResetPassword: { email: string };

@@ -7,6 +7,7 @@ import type { Network } from './Network';
 import type { SecureStore } from './SecureStore';
 import type { ShareSheet } from './ShareSheet';
 import type { Speech } from './Speech';
+import type { VideoServices } from './VideoServices';
 
 /** Everything outside the app's own code. An entry point hands in real adapters or stand-ins. */
 export interface Services {
@@ -18,6 +19,7 @@ export interface Services {
   secureStore: SecureStore;
   shareSheet: ShareSheet;
   speech: Speech;
+  video: VideoServices;
 }
 
 export const [ServicesContext, useServices] = createRequiredContext<Services>('ServicesContext');

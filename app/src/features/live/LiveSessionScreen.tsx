@@ -16,6 +16,7 @@ import { HandsFree } from '../handsFree/HandsFree';
 import { useRecorder } from '../recording/RecordingProvider';
 import { SessionFallbackScreen } from '../sessions/SessionFallbackScreen';
 import { useSessionWithShots } from '../sessions/useSessionWithShots';
+import { LiveCamera } from '../videos/capture/LiveCamera';
 import { LatestShot } from './LatestShot';
 import { LiveHeader } from './LiveHeader';
 
@@ -46,14 +47,16 @@ export function LiveSessionScreen({ navigation, route }: ScreenProps<'LiveSessio
           <ErrorText
             message={getErrorMessage(stop.error, 'The session couldn’t be stopped. Try again.')}
           />
-          <Button
-            variant="secondary"
-            title="Stop session"
-            icon={Square}
-            isIconFilled
-            isBusy={stop.isPending}
-            onPress={stop.mutate}
-          />
+          <LiveCamera session={session}>
+            <Button
+              variant="secondary"
+              title="Stop session"
+              icon={Square}
+              isIconFilled
+              isBusy={stop.isPending}
+              onPress={stop.mutate}
+            />
+          </LiveCamera>
         </>
       }
     >

@@ -22,6 +22,7 @@ import { SensorStatusPill } from '../pairing/SensorStatusPill';
 import { useUser } from '../profile/useUser';
 import { useRecorder, useSensorLink } from '../recording/RecordingProvider';
 import { DEFAULT_SESSION_TITLE } from '../sessions/sessionText';
+import { RecordVideoRow } from '../videos/capture/RecordVideoRow';
 
 export function NewSessionScreen({ navigation }: ScreenProps<'NewSession'>): ReactNode {
   const user = useUser();
@@ -34,6 +35,7 @@ export function NewSessionScreen({ navigation }: ScreenProps<'NewSession'>): Rea
   const { field: scoringOn } = useController({ control, name: 'scoringOn' });
   const { field: fieldSetupId } = useController({ control, name: 'fieldSetupId' });
   const { field: chase } = useController({ control, name: 'chase' });
+  const { field: videoOn } = useController({ control, name: 'videoOn' });
   const start = useMutation({
     mutationFn: (options: SessionOptions) =>
       recorder.startSession(user, { ...options, chase: options.scoringOn ? options.chase : null }),
@@ -96,6 +98,7 @@ export function NewSessionScreen({ navigation }: ScreenProps<'NewSession'>): Rea
               onChange={chase.onChange}
             />
           )}
+          <RecordVideoRow isOn={videoOn.value} onChange={videoOn.onChange} />
         </Column>
       </Column>
     </Screen>
