@@ -7,6 +7,9 @@ import type { ShareSheet } from '../services/ShareSheet';
 declare const TextEncoder: new () => { encode(text: string): Uint8Array };
 
 export const nativeShareSheet: ShareSheet = {
+  async shareText(text) {
+    await Share.open({ message: text, failOnCancel: false });
+  },
   async shareFile({ fileName, mimeType, text }) {
     const { fs } = BlobUtil;
     // The cache is the only private directory that react-native-share's Android FileProvider serves.
