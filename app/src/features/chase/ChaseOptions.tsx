@@ -44,7 +44,11 @@ export function ChaseOptions({ fieldSetupId, chase, onChange }: ChaseOptionsProp
       <SwitchRow
         icon={Flag}
         title="Chase a target"
-        subtitle="Every shot is one ball"
+        subtitle={
+          chase
+            ? `${chase.targetRuns} to win in ${formatCount(chase.overs, 'over')}, ${formatCount(chase.wickets, 'wicket')}`
+            : 'Every shot is one ball'
+        }
         isOn={chase !== null}
         onChange={(isOn) =>
           onChange(isOn ? { ...DEFAULT_FORMAT, targetRuns: suggestedRuns } : null)

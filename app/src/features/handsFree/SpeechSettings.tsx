@@ -16,7 +16,7 @@ export function SpeechSettings(): ReactNode {
       <SwitchRow
         icon={Volume2}
         title="Voice"
-        subtitle="Calls out each shot and your coach’s messages"
+        subtitle="Calls out shots and coach’s messages"
         isOn={!isMuted}
         onChange={(isOn) => updatePreferences({ isMuted: !isOn })}
       />

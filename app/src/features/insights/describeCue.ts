@@ -8,9 +8,9 @@ import type { Finding } from './FindingCard';
 function describeRealChanges(changes: Record<ParameterName, ParameterChange>): string {
   const names = PARAMETER_NAMES.filter((name) => changes[name].isReal);
   if (names.length === 0) return '';
-  if (names.length > 1) return `${names.length} numbers changed`;
   const { averageBefore, averageAfter } = changes[names[0]];
-  return `${PARAMETERS[names[0]].label} went ${averageAfter > averageBefore ? 'up' : 'down'}`;
+  const firstChange = `${PARAMETERS[names[0]].label} went ${averageAfter > averageBefore ? 'up' : 'down'}`;
+  return names.length === 1 ? firstChange : `${firstChange}, and ${names.length - 1} more changed`;
 }
 
 export function describeCue(assessment: CueAssessment): Finding {
