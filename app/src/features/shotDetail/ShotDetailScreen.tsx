@@ -1,28 +1,30 @@
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
-import { StackHeader } from '../../ui/Header';
-import { Screen } from '../../ui/Screen';
-import { ShotHeadline } from '../live/ShotHeadline';
 import { SessionFallbackScreen } from '../sessions/SessionFallbackScreen';
 import { useSessionWithShots } from '../sessions/useSessionWithShots';
-import { ParameterGrid } from '../shots/ParameterGrid';
-import { describeShot } from '../shots/ShotRow';
+import { DeleteShotButton } from './DeleteShotButton';
+import { ShotDetail } from './ShotDetail';
+import { usePersonalBest, useShotWithMotion } from './shotQueries';
 
-export function ShotDetailScreen({ route }: ScreenProps<'ShotDetail'>): ReactNode {
-  const query = useSessionWithShots(route.params);
-  const shotIndex = query.data?.shots.findIndex(({ id }) => id === route.params.shotId) ?? -1;
-  if (!query.data || shotIndex === -1) return <SessionFallbackScreen title="Shot" query={query} />;
+export function ShotDetailScreen({ navigation, route }: ScreenProps<'ShotDetail'>): ReactNode {
+  const sessionQuery = useSessionWithShots(route.params);
+  const shotQuery = useShotWithMotion(route.params);
+  const personalBest = usePersonalBest();
+  if (!sessionQuery.data) return <SessionFallbackScreen title="Shot" query={sessionQuery} />;
 
-  const { session, shots } = query.data;
-  const shot = shots[shotIndex];
+  const shotIndex = sessionQuery.data.shots.findIndex(({ id }) => id === shotQuery.data?.shot.id);
+  if (!shotQuery.data || shotIndex === -1)
+    return <SessionFallbackScreen title="Shot" query={shotQuery} />;
+
   return (
-    <Screen
-      header={
-        <StackHeader title={`Shot ${shotIndex + 1}`} subtitle={describeShot(shot, session)} />
-      }
+    <ShotDetail
+      {...sessionQuery.data}
+      {...shotQuery.data}
+      shotIndex={shotIndex}
+      personalBest={personalBest}
+      onSelectShot={(shotId) => navigation.setParams({ shotId })}
     >
-      <ShotHeadline session={session} shot={shot} shotNumber={shotIndex + 1} />
-      <ParameterGrid params={shot.params} />
-    </Screen>
+      <DeleteShotButton shot={shotQuery.data.shot} shotNumber={shotIndex + 1} />
+    </ShotDetail>
   );
 }

@@ -1,5 +1,5 @@
 import type { Session } from '@cricket/core/contracts/session';
-import type { ShotWithMotion } from '@cricket/core/contracts/shot';
+import type { Shot, ShotWithMotion } from '@cricket/core/contracts/shot';
 import type { Database } from '@nozbe/watermelondb';
 import { combineLatest, map, of, switchMap, type Observable } from 'rxjs';
 import { observeFastestSession, observeShots } from '../../database/sessionReads';
@@ -7,8 +7,9 @@ import { shotMotionsTable, shotsTable } from '../../database/sessionTables';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import type { QueryState } from '../../ui/QueryView';
 
-export interface SessionShot extends ShotWithMotion {
+export interface SessionShot {
   session: Session;
+  shot: Shot;
 }
 
 function observeShotWithMotion(
@@ -26,8 +27,7 @@ function observeFastestShot(database: Database, session: Session): Observable<Se
   const bestSpeed = session.summary.parameters.maxBatSpeed.best;
   return observeShots(database, session.id).pipe(
     map((shots) => shots.find(({ params }) => params.maxBatSpeed === bestSpeed)),
-    switchMap((shot) => observeShotWithMotion(database, shot?.id ?? null)),
-    map((fastest) => fastest && { ...fastest, session }),
+    map((shot) => (shot ? { session, shot } : null)),
   );
 }
 

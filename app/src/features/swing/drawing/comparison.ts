@@ -1,5 +1,4 @@
 import { addVectors, subtractVectors, type Vector } from '@cricket/core/math/vector';
-import { getSweetSpot } from '../model/batTrack';
 import { translateFrame } from '../model/geometry';
 import { getPose, type Scene } from '../model/scene';
 import { composeGhostBats } from './bat';
@@ -16,13 +15,10 @@ const BAT_OPACITY = { still: 0.4, moving: 1 };
 /** One outlined bat stands at every multiple of this ribbon index. */
 const BAT_SPACING = 12;
 
-/** The horizontal translation that brings the two sweet spots together at impact. */
+/** The horizontal translation that brings the two handles together at impact. */
 function getAlignment(scene: Scene, comparison: Scene): Vector {
   'worklet';
-  const { x, y } = subtractVectors(
-    getSweetSpot(scene.markedBats[1]),
-    getSweetSpot(comparison.markedBats[1]),
-  );
+  const { x, y } = subtractVectors(scene.markedBats[1].origin, comparison.markedBats[1].origin);
   return { x, y, z: 0 };
 }
 

@@ -80,3 +80,8 @@ const LIGHT_PALETTE: Palette = {
 export function getPalette({ isDark }: Pick<Theme, 'isDark'>): Palette {
   return isDark ? DARK_PALETTE : LIGHT_PALETTE;
 }
+
+export function getSpeedColor({ speedColors }: Palette, speedShare: number): string {
+  'worklet';
+  return speedColors[Math.round(speedShare * (speedColors.length - 1))];
+}

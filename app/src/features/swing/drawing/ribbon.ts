@@ -3,7 +3,7 @@ import { addScaledVector } from '@cricket/core/math/vector';
 import { getToe } from '../model/batTrack';
 import type { RibbonSample, Scene } from '../model/scene';
 import { getDepth, projectPoint, type Camera } from './camera';
-import type { Palette } from './palette';
+import { getSpeedColor, type Palette } from './palette';
 import {
   createLinearGradient,
   strokeContours,
@@ -24,11 +24,6 @@ const SPEED_PROFILE = [
   { inset: 0.18, opacity: 0.11 },
   { inset: 0.3, opacity: 0 },
 ];
-
-function getSpeedColor({ speedColors }: Palette, speedShare: number): string {
-  'worklet';
-  return speedColors[Math.round(speedShare * (speedColors.length - 1))];
-}
 
 /** Returns one row of mesh vertices, from the toe towards the handle. */
 export function projectRibbonRow(

@@ -25,7 +25,7 @@ const ARC_SAMPLE_COUNT = 100;
 const SPEED_SAMPLE_COUNT = 80;
 const SPEED_WINDOW_MS = 20;
 const WORLD_SCALE = { min: 0.95, max: 1.4 };
-const PLAYBACK = { maxBackliftMs: 400, minFollowThroughMs: 300 };
+const PLAYBACK = { maxBackliftMs: 200, minFollowThroughMs: 300 };
 const HELMET_TOP = 0.15;
 
 /** The plain data from which a shot is drawn. */

@@ -1,0 +1,100 @@
+import type { ShotWithMotion } from '@cricket/core/contracts/shot';
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { GUTTER, SPACING } from '../../ui/theme';
+import type { SessionWithShots } from '../sessions/useSessionWithShots';
+import { ParameterGrid } from '../shots/ParameterGrid';
+import { SwingControls } from '../swing/SwingControls';
+import { useOrbit } from '../swing/useOrbit';
+import { usePlayback } from '../swing/usePlayback';
+import { useScene } from '../swing/useScene';
+import { CompareShotRow } from './CompareShotRow';
+import { OtherFields } from './OtherFields';
+import { ShotHeader } from './ShotHeader';
+import { ShotPager } from './ShotPager';
+import type { SessionShot } from './shotQueries';
+import { ShotScene } from './ShotScene';
+import { TimingRow } from './TimingRow';
+import { useComparison } from './useComparison';
+
+interface ShotDetailProps extends SessionWithShots, ShotWithMotion {
+  shotIndex: number;
+  personalBest: SessionShot | null;
+  onSelectShot: (shotId: string) => void;
+  /** Actions, shown last. */
+  children?: ReactNode;
+}
+
+export function ShotDetail(props: ShotDetailProps): ReactNode {
+  const { session, shots, shot, motion, shotIndex, personalBest, onSelectShot, children } = props;
+  const scene = useScene({ ...session, motion, hasContact: shot.hasContact });
+  const playback = usePlayback(scene);
+  const orbitControl = useOrbit(scene);
+  const { comparison, compareWith } = useComparison({ session, shots }, shot, personalBest);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function showComparison(shotId: string): void {
+    compareWith(shotId);
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ShotHeader
+          session={session}
+          shot={shot}
+          shotNumber={shotIndex + 1}
+          bestShotId={personalBest?.shot.id}
+          comparison={comparison}
+          compareWith={compareWith}
+        />
+      }
+    >
+      <ScrollView ref={scrollViewRef}>
+        <ShotScene
+          scene={scene}
+          params={shot.params}
+          comparison={comparison}
+          orbitControl={orbitControl}
+          timeMs={playback.timeMs}
+        />
+        <View style={styles.content}>
+          <SwingControls
+            scene={scene}
+            maxBatSpeed={shot.params.maxBatSpeed}
+            comparison={
+              comparison && { scene: comparison.scene, maxBatSpeed: comparison.params.maxBatSpeed }
+            }
+            orbitControl={orbitControl}
+            playback={playback}
+          />
+          <ParameterGrid params={shot.params} comparison={comparison} />
+          <Text variant="caption" color="textSecondary" style={styles.note}>
+            Only the bat is measured. The batter and ball illustrate it.
+          </Text>
+          <TimingRow shot={shot} />
+          <CompareShotRow
+            session={session}
+            shots={shots}
+            currentShotId={shot.id}
+            onSelectShot={showComparison}
+          />
+          {session.scoringOn && <OtherFields session={session} shot={shot} />}
+          {children}
+        </View>
+      </ScrollView>
+      {shots.length > 1 && (
+        <ShotPager shots={shots} shotIndex={shotIndex} onSelectShot={onSelectShot} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
+  note: { paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,87 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAnimatedReaction } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { IconButton } from '../../ui/IconButton';
+import { SegmentedControl, type SegmentOption } from '../../ui/SegmentedControl';
+import { Column, Row } from '../../ui/Stack';
+import { SPACING } from '../../ui/theme';
+import type { CameraPreset } from './drawing/camera';
+import type { SpeedCurveProps } from './SpeedCurve';
+import { SpeedScrubber } from './SpeedScrubber';
+import type { OrbitControl } from './useOrbit';
+import { PLAYBACK_RATES, type Playback } from './usePlayback';
+
+const PRESET_OPTIONS: SegmentOption<CameraPreset>[] = [
+  { value: 'cover', title: 'Cover' },
+  { value: 'side', title: 'Side' },
+  { value: 'bowler', title: 'Bowler' },
+  { value: 'keeper', title: 'Keeper' },
+  { value: 'above', title: 'Above' },
+];
+const RATE_OPTIONS = PLAYBACK_RATES.map((value) => ({ value, title: `${value}×` }));
+const RATE_CONTROL_WIDTH = 108;
+
+interface SwingControlsProps extends SpeedCurveProps {
+  orbitControl: OrbitControl;
+  playback: Playback;
+}
+
+export function SwingControls({
+  orbitControl,
+  playback,
+  ...curveProps
+}: SwingControlsProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Column gap={SPACING.sm} style={styles.controls}>
+      <SegmentedControl
+        label="Camera"
+        options={PRESET_OPTIONS}
+        value={orbitControl.preset}
+        onChange={orbitControl.selectPreset}
+      />
+      <Row isWrapping justify="center" gap={SPACING.md}>
+        <PlayButton {...playback} />
+        <View style={styles.scrubber}>
+          <SpeedScrubber {...curveProps} timeMs={playback.timeMs} />
+        </View>
+        <View style={{ width: RATE_CONTROL_WIDTH * Math.max(1, fontScale), maxWidth: '100%' }}>
+          <SegmentedControl
+            label="Playback speed"
+            options={RATE_OPTIONS}
+            value={playback.rate}
+            onChange={playback.changeRate}
+          />
+        </View>
+      </Row>
+    </Column>
+  );
+}
+
+function PlayButton({ isPlaying, togglePlayback }: Playback): ReactNode {
+  const [canPause, setCanPause] = useState(false);
+  useAnimatedReaction(
+    () => isPlaying.get(),
+    (current, previous) => {
+      if (current !== Boolean(previous)) scheduleOnRN(setCanPause, current);
+    },
+  );
+  return (
+    <IconButton
+      icon={canPause ? Pause : Play}
+      label={canPause ? 'Pause swing' : 'Play swing'}
+      color="onAccent"
+      background="accent"
+      isFilled
+      onPress={togglePlayback}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingBottom: SPACING.md },
+  scrubber: { flexGrow: 1, flexBasis: 130, minWidth: 0 },
+});
