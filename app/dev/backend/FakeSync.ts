@@ -47,6 +47,7 @@ function comparePositions(a: ScanPosition, b: ScanPosition): number {
 export class FakeSync {
   /** A parent table comes before its children. */
   readonly tables: FakeSyncedTable[] = [];
+  readonly changeListeners: ((change: Omit<ChangeLogEntry, 'version'>) => void)[] = [];
   private readonly changeLogsByPlayerId = new Map<string, Map<string, ChangeLogEntry>>();
   private version = 0;
 
@@ -99,6 +100,7 @@ export class FakeSync {
   private upsertEntry(entry: Omit<ChangeLogEntry, 'version'>): void {
     this.version += 1;
     this.getChangeLog(entry.playerId).set(entry.rowId, { ...entry, version: this.version });
+    for (const listener of this.changeListeners) listener(entry);
   }
 
   private pullChanges(playerId: string, request: PullRequest): PullPage {

@@ -1,6 +1,7 @@
 import { TOP_PRIORITY } from '@cricket/core/sync/priority';
 import { and, eq, inArray } from 'drizzle-orm';
 import { selectExcluded } from '../database/selectExcluded';
+import { notifyPlayerChange } from '../live/notifications';
 import { changeLog } from './tables';
 import type { PlayerWrite } from './writePlayerData';
 
@@ -26,6 +27,7 @@ async function upsertEntries(
       target: [changeLog.rowId, changeLog.playerId, changeLog.tableName],
       set: { version, isDeleted, clientId, ...selectExcluded(['priority']) },
     });
+  await notifyPlayerChange(transaction, playerId, tableName);
 }
 
 /** Makes the player's phones pull the inserted or updated `rows`. */
