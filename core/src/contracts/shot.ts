@@ -42,16 +42,36 @@ export type PathPoint = [
   qz: number,
 ];
 
-const pathPointSchema = z.tuple([
-  z.number(),
-  z.number(),
-  z.number(),
-  z.number(),
-  z.number(),
-  z.number(),
-  z.number(),
-  z.number(),
-]);
+const PATH_POINT_LENGTH = 8;
+
+function isPathPoint(value: unknown): value is PathPoint {
+  return Array.isArray(value) && value.length === PATH_POINT_LENGTH && value.every(Number.isFinite);
+}
+
+function isPath(value: unknown): value is PathPoint[] {
+  return (
+    Array.isArray(value) &&
+    value.length > 0 &&
+    value.length <= MAX_SAMPLE_COUNT &&
+    value.every(isPathPoint)
+  );
+}
+
+/** One predicate, because a schema for each of a page's 200,000 numbers would stall the phone. */
+const pathSchema = z
+  .unknown()
+  .refine(isPath)
+  .meta({
+    type: 'array',
+    minItems: 1,
+    maxItems: MAX_SAMPLE_COUNT,
+    items: {
+      type: 'array',
+      minItems: PATH_POINT_LENGTH,
+      maxItems: PATH_POINT_LENGTH,
+      items: { type: 'number' },
+    },
+  });
 
 /** Times counted from the first sample of the message. */
 const swingEventsSchema = z.object({
@@ -64,7 +84,7 @@ const swingEventsSchema = z.object({
 
 /** The large part of a shot, which lists and reports never load. */
 export const shotMotionSchema = z.object({
-  path: z.array(pathPointSchema).min(1).max(MAX_SAMPLE_COUNT),
+  path: pathSchema,
   events: swingEventsSchema,
   rawMessage: z.base64().max(4 * Math.ceil(MAX_MESSAGE_BYTE_COUNT / 3)),
 });
