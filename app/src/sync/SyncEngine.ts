@@ -19,12 +19,17 @@ interface SyncState {
   isSyncing: boolean;
   /** True until this phone has pulled the whole history once. Null until the cursor has been read. */
   isRestoring: boolean | null;
+  /** The priority that an unfinished pull has reached. */
+  scanPriority: number | null;
   /** Why the latest attempt failed. */
   error: Error | null;
 }
 
-function isFirstScan(cursor: PullCursor | null): boolean {
-  return cursor === null || (cursor.version === 0 && cursor.scan !== null);
+function getPullState(cursor: PullCursor | null): Pick<SyncState, 'isRestoring' | 'scanPriority'> {
+  return {
+    isRestoring: cursor === null || (cursor.version === 0 && cursor.scan !== null),
+    scanPriority: cursor?.scan?.priority ?? null,
+  };
 }
 
 /** Decides when to sync: after a local change, on reconnect, on request and on a timer. */
@@ -32,6 +37,7 @@ export class SyncEngine {
   readonly store = createStore<SyncState>(() => ({
     isSyncing: false,
     isRestoring: null,
+    scanPriority: null,
     error: null,
   }));
   /** Not stored, because a restored phone backup would share the id with the phone that it came from. */
@@ -102,7 +108,7 @@ export class SyncEngine {
     if (signal.aborted) return;
     clearTimeout(this.timer);
     try {
-      this.store.setState({ isRestoring: isFirstScan(await readPullCursor(this.database)) });
+      this.store.setState(getPullState(await readPullCursor(this.database)));
       if (this.network.getState().isOnline && Date.now() >= this.retryAt)
         await this.exchangeAllBatches(signal);
     } catch (error) {
@@ -117,7 +123,7 @@ export class SyncEngine {
     while (!signal.aborted) {
       const { cursor, hasMore } = await this.client.exchangeBatch(signal);
       this.failureCount = 0;
-      this.store.setState({ isRestoring: isFirstScan(cursor), error: null });
+      this.store.setState({ ...getPullState(cursor), error: null });
       if (!hasMore) return;
     }
   }

@@ -1,5 +1,6 @@
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudSync from 'lucide-react-native/icons/cloud-sync';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import Radio from 'lucide-react-native/icons/radio';
@@ -21,6 +22,7 @@ export const SYNC_STATE_LABELS: Record<SessionSyncState, Label> = {
   waiting: { text: 'Waiting to sync', icon: CloudUpload, color: 'warningText' },
   syncing: { text: 'Syncing…', icon: CloudSync, color: 'warningText' },
   failed: { text: 'Not synced', icon: CloudAlert, color: 'dangerText' },
+  restoring: { text: 'Restoring…', icon: CloudDownload, color: 'warningText' },
   synced: { text: 'Synced', icon: CloudCheck, color: 'textSecondary' },
 };
 

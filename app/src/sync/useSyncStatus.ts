@@ -1,4 +1,5 @@
 import type { Session } from '@cricket/core/contracts/session';
+import { getShotPriority } from '@cricket/core/sync/priority';
 import { useStore } from 'zustand';
 import { useDatabaseQuery } from '../database/useDatabaseQuery';
 import { useServices } from '../services/Services';
@@ -6,11 +7,10 @@ import { getErrorMessage } from '../ui/getErrorMessage';
 import { observeRejectedEntries } from './pushQueries';
 import { useSyncEngine } from './SyncProvider';
 
-export type SessionSyncState = 'live' | 'waiting' | 'syncing' | 'failed' | 'synced';
+export type SessionSyncState = 'live' | 'waiting' | 'syncing' | 'failed' | 'restoring' | 'synced';
 
 export interface SyncStatus {
   isOnline: boolean;
-  isSyncing: boolean;
   /** Null while unknown. */
   isRestoring: boolean | null;
   /** Being offline is not a failure. */
@@ -19,14 +19,16 @@ export interface SyncStatus {
 }
 
 export function useSyncStatus(): SyncStatus {
-  const { isSyncing, isRestoring, error } = useStore(useSyncEngine().store);
+  const { isSyncing, isRestoring, scanPriority, error } = useStore(useSyncEngine().store);
   const { isOnline } = useStore(useServices().network);
   const { data: rejectedEntries = [] } = useDatabaseQuery(observeRejectedEntries);
   const errorMessage = isOnline
     ? getErrorMessage(error, 'Nothing has been lost. Try again.')
     : undefined;
 
-  function getSessionSyncState({ id, state }: Session): SessionSyncState {
+  function getSessionSyncState({ id, state, startedAt }: Session): SessionSyncState {
+    const isIncomplete = scanPriority !== null && getShotPriority({ startedAt }) <= scanPriority;
+    if (state === 'synced' && isRestoring && isIncomplete) return 'restoring';
     if (state !== 'ended') return state;
     if (rejectedEntries.some(({ sessionId }) => sessionId === id)) return 'failed';
     if (isSyncing) return 'syncing';
@@ -34,5 +36,5 @@ export function useSyncStatus(): SyncStatus {
   }
 
   const failureMessage = rejectedEntries[0]?.rejectionMessage ?? errorMessage;
-  return { isOnline, isSyncing, isRestoring, failureMessage, getSessionSyncState };
+  return { isOnline, isRestoring, failureMessage, getSessionSyncState };
 }

@@ -1,6 +1,7 @@
 import { ApiError } from '@cricket/core/contracts/ApiError';
 import { DEMO_PASSWORD, DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
 import { toRowChanges } from '@cricket/core/dev/toRowChanges';
+import { getSessionPriority } from '@cricket/core/sync/priority';
 import { createSessionWithShots } from '@cricket/core/test/factories';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState, RefreshControl } from 'react-native';
@@ -64,6 +65,22 @@ test('does not claim an empty history before a first pull is possible', async ()
   renderScreen();
 
   expect(await screen.findByText('Waiting to restore your sessions')).toBeOnTheScreen();
+});
+
+test('does not call a partly restored session synced', async () => {
+  const [change] = toRowChanges(simulated);
+  const scan = {
+    startVersion: 1,
+    priority: getSessionPriority(simulated.session),
+    rowId: change.id,
+  };
+  sendRequest
+    .mockResolvedValueOnce({ changes: [change], cursor: { version: 0, scan } })
+    .mockReturnValue(new Promise(() => undefined));
+
+  renderScreen();
+
+  expect(await screen.findByRole('button', { name: /^Nets, .*Restoring…$/ })).toBeOnTheScreen();
 });
 
 test('marks an offline session as waiting', async () => {
