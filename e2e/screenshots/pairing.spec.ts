@@ -17,7 +17,7 @@ test('pairing screens', async ({ phone }) => {
   await captureWhenShown(phone, 'Bat Sensor 4F2A', 'pair');
   await phone.operateServices(({ bluetooth }) => bluetooth.activeSensor.setInRange(false));
   await phone.pressButton('Pair Bat Sensor 4F2A');
-  await captureWhenShown(phone, 'Lost', 'pair-failed');
+  await captureWhenShown(phone, 'Couldn’t pair. Move closer.', 'pair-failed');
   await phone.operateServices(({ bluetooth }) => bluetooth.setState('off'));
   await captureScreen(phone, 'pair-bluetooth-off');
   await phone.operateServices(({ bluetooth }) => bluetooth.setState('unauthorized'));
@@ -56,7 +56,7 @@ test('changing the sensor', async ({ phone }) => {
   await phone.pairSensor();
   await phone.pressButton('Close');
   await phone.openTab('Profile');
-  await phone.getByText('Change sensor').scrollIntoViewIfNeeded();
+  await phone.getByText('Change sensor').evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await captureScreen(phone, 'sensor-settings');
   await phone.pressButton('Change sensor');
   await captureWhenShown(phone, 'Bat Sensor 91C7', 'sensor-change');

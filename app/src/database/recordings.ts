@@ -5,12 +5,15 @@ import { sessionsTable, shotsTable } from './sessionTables';
 import { commitChanges, Table } from './Table';
 
 /** Marks a session as recorded by this phone. It is never synced. */
-export interface Recording {
+interface Recording {
   /** The id of the session. */
   id: string;
   /** True while the sensor may hold shots of the session that the phone lacks. */
   isOpen: boolean;
   hasTimedOut: boolean;
+  wasConnectedAtStop: boolean;
+  /** True if a reboot may have erased shots of the session before they were fetched. */
+  hasSensorRebooted: boolean;
   lostShotCount: number;
 }
 
@@ -21,6 +24,8 @@ export interface OpenRecording extends Recording {
 export const recordingsTable = new Table<Recording>('recordings', {
   isOpen: { type: 'boolean', isIndexed: true },
   hasTimedOut: { type: 'boolean' },
+  wasConnectedAtStop: { type: 'boolean' },
+  hasSensorRebooted: { type: 'boolean' },
   lostShotCount: { type: 'number' },
 });
 
@@ -65,7 +70,14 @@ export async function getLastActivityTime(database: Database, session: Session):
 }
 
 export function insertRecording(database: Database, id: string): Promise<void> {
-  const recording = { id, isOpen: true, hasTimedOut: false, lostShotCount: 0 };
+  const recording = {
+    id,
+    isOpen: true,
+    hasTimedOut: false,
+    wasConnectedAtStop: false,
+    hasSensorRebooted: false,
+    lostShotCount: 0,
+  };
   return database.write(() =>
     commitChanges(database, recordingsTable.prepareUpsert(database, [recording])),
   );

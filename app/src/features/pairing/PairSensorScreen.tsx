@@ -3,7 +3,6 @@ import { useReducer, type ReactNode } from 'react';
 import type { PairedSensor } from '../../database/sensors';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Advertisement } from '../../services/Bluetooth';
-import { ErrorText } from '../../ui/ErrorText';
 import { StackHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { useSensorLink } from '../recording/RecordingProvider';
@@ -23,22 +22,11 @@ export function PairSensorScreen({ navigation, route }: ScreenProps<'PairSensor'
   }
 
   return (
-    <Screen
-      header={<StackHeader title="Pair sensor" />}
-      footer={
-        <>
-          {pairing.isError && (
-            <ErrorText
-              message={`Couldn’t pair ${pairing.variables.name}. Bring the bat closer and try again.`}
-            />
-          )}
-          <PairingHelp />
-        </>
-      }
-    >
+    <Screen header={<StackHeader title="Pair sensor" />} footer={<PairingHelp />}>
       <SensorScanner
         key={scanCount}
         pairingDeviceId={pairing.isPending ? pairing.variables.deviceId : null}
+        failedDeviceId={pairing.isError ? pairing.variables.deviceId : null}
         onPair={(sensor) => pairing.mutate(sensor, { onSuccess: openNextScreen })}
         onRetry={restartScan}
       />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
+import { ErrorText } from '../../ui/ErrorText';
 import { Icon } from '../../ui/Icon';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -19,6 +20,7 @@ interface SensorRowProps {
   isClosest: boolean;
   hasDivider: boolean;
   isPairing: boolean;
+  hasFailed: boolean;
   isDisabled: boolean;
   onPair: () => void;
 }
@@ -28,11 +30,11 @@ export function SensorRow({
   isClosest,
   hasDivider,
   isPairing,
+  hasFailed,
   isDisabled,
   onPair,
 }: SensorRowProps): ReactNode {
   const { colors } = useTheme();
-  const batteryColor = isBatteryLow(sensor.batteryPercent) ? 'warningText' : 'textSecondary';
   return (
     <Row
       gap={SPACING.md}
@@ -50,15 +52,14 @@ export function SensorRow({
         >
           {sensor.name}
         </Text>
-        <Row isWrapping>
-          <SignalStrength rssiDbm={sensor.isInRange ? sensor.rssiDbm : null} />
-          <Row gap={6} accessible aria-label={`Battery ${formatBattery(sensor.batteryPercent)}`}>
-            <Icon source={getBatteryIcon(sensor.batteryPercent)} size={18} color={batteryColor} />
-            <Text variant="caption" color={batteryColor}>
-              {formatBattery(sensor.batteryPercent)}
-            </Text>
+        {hasFailed ? (
+          <ErrorText message="Couldn’t pair. Move closer." />
+        ) : (
+          <Row isWrapping>
+            <SignalStrength rssiDbm={sensor.isInRange ? sensor.rssiDbm : null} />
+            <BatteryLevel batteryPercent={sensor.batteryPercent} />
           </Row>
-        </Row>
+        )}
       </Column>
       <Button
         title="Pair"
@@ -70,6 +71,18 @@ export function SensorRow({
         onPress={onPair}
         style={styles.button}
       />
+    </Row>
+  );
+}
+
+function BatteryLevel({ batteryPercent }: { batteryPercent: number | null }): ReactNode {
+  const color = isBatteryLow(batteryPercent) ? 'warningText' : 'textSecondary';
+  return (
+    <Row gap={6} accessible aria-label={`Battery ${formatBattery(batteryPercent)}`}>
+      <Icon source={getBatteryIcon(batteryPercent)} size={18} color={color} />
+      <Text variant="caption" color={color}>
+        {formatBattery(batteryPercent)}
+      </Text>
     </Row>
   );
 }

@@ -3,6 +3,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { observePairedSensor } from '../../database/sensors';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import type { Advertisement } from '../../services/Bluetooth';
+import { BatIcon } from '../../ui/illustrations/BatIcon';
+import { ListRow } from '../../ui/ListRow';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -16,6 +18,8 @@ import { useBluetoothState, useSensorScan } from './useSensorScan';
 interface SensorScannerProps {
   /** The sensor that is being paired. */
   pairingDeviceId: string | null;
+  /** The sensor whose pairing failed last. */
+  failedDeviceId: string | null;
   onPair: (sensor: Advertisement) => void;
   /** Must remount this component. */
   onRetry: () => void;
@@ -32,6 +36,7 @@ export function SensorScanner(props: SensorScannerProps): ReactNode {
 function ScanResults({
   isScanEnabled,
   pairingDeviceId,
+  failedDeviceId,
   onPair,
   onRetry,
 }: SensorScannerProps & { isScanEnabled: boolean }): ReactNode {
@@ -52,6 +57,13 @@ function ScanResults({
           </Text>
         </Row>
       </SectionHeader>
+      {sensors.length === 0 && (
+        <ListRow
+          icon={BatIcon}
+          title="Looking for your sensor"
+          subtitle="Tap the bat on the ground to wake it."
+        />
+      )}
       {sensors.map((sensor, index) => (
         <SensorRow
           key={sensor.deviceId}
@@ -59,6 +71,7 @@ function ScanResults({
           isClosest={sensor === closestSensor}
           hasDivider={index > 0 && sensor !== closestSensor && sensors[index - 1] !== closestSensor}
           isPairing={sensor.deviceId === pairingDeviceId}
+          hasFailed={sensor.deviceId === failedDeviceId}
           isDisabled={pairingDeviceId !== null}
           onPair={() => onPair(sensor)}
         />

@@ -7,34 +7,44 @@ import { useStore } from 'zustand';
 import { observePairedSensor } from '../../database/sensors';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import { StatusPill } from '../../ui/StatusPill';
+import type { LinkState } from '../recording/link/Reconnector';
 import { useSensorLink } from '../recording/RecordingProvider';
 import { isBatteryLow } from './battery';
 
 export function SensorStatusPill(): ReactNode {
   const { data: sensor } = useDatabaseQuery(observePairedSensor);
-  const { status } = useStore(useSensorLink().store);
+  const link = useSensorLink();
+  const { status } = useStore(link.store);
+  const bluetoothState = useStore(link.bluetoothStore);
 
   if (sensor === undefined) return null;
   if (sensor === null)
     return <StatusPill icon={BluetoothOff} color="textSecondary" text="No sensor" />;
+  if (bluetoothState === 'off' || bluetoothState === 'unauthorized')
+    return <StatusPill icon={BluetoothOff} color="warningText" text="No Bluetooth" />;
+  return <SensorPill status={status} batteryPercent={sensor.lastBattery} />;
+}
+
+interface SensorPillProps {
+  status: LinkState['status'];
+  batteryPercent: number;
+}
+
+export function SensorPill({ status, batteryPercent }: SensorPillProps): ReactNode {
   if (status === 'disconnected')
     return <StatusPill icon={BluetoothOff} color="textSecondary" text="Not connected" />;
   if (status === 'reconnecting')
     return <StatusPill icon={BluetoothSearching} color="warningText" text="Connecting" />;
-  if (isBatteryLow(sensor.lastBattery))
+  if (isBatteryLow(batteryPercent))
     return (
-      <StatusPill
-        icon={BatteryLow}
-        color="warningText"
-        text={`Low battery · ${sensor.lastBattery}%`}
-      />
+      <StatusPill icon={BatteryLow} color="warningText" text={`Low battery · ${batteryPercent}%`} />
     );
   return (
     <StatusPill
       icon={Bluetooth}
       color="textPrimary"
       iconColor="accent"
-      text={`Connected · ${sensor.lastBattery}%`}
+      text={`Connected · ${batteryPercent}%`}
     />
   );
 }

@@ -13,7 +13,7 @@ import { SPACING } from '../../ui/theme';
 import { CountdownRing } from './CountdownRing';
 import { RECONNECT_TIMEOUT_MS } from './link/Reconnector';
 import { useRecorder, useSensorLink } from './RecordingProvider';
-import { describeLostShots, STORAGE_FAILURE_TEXT } from './recordingText';
+import { describeLostShots, PROBLEM_TEXTS, STORAGE_FAILURE_TEXT } from './recordingText';
 
 /** Says which shots an ended session lacks. Renders nothing if it is complete, or from another phone. */
 export function RecordingNotices({ session }: { session: Session }): ReactNode {
@@ -23,14 +23,17 @@ export function RecordingNotices({ session }: { session: Session }): ReactNode {
   const { isFailing } = useStore(useRecorder().storageStore);
   if (!recording) return null;
 
-  const { isOpen, hasTimedOut, lostShotCount } = recording;
+  const { isOpen, hasTimedOut, wasConnectedAtStop, hasSensorRebooted, lostShotCount } = recording;
+  const canReconnect = status !== 'connected' && sensor?.id === session.sensorId;
+  const isAwaitingSensor = isOpen && !wasConnectedAtStop && canReconnect;
   const isAwaitingStorage = isOpen && isFailing;
-  const isAwaitingSensor = isOpen && status !== 'connected' && sensor?.id === session.sensorId;
-  if (!isAwaitingStorage && !isAwaitingSensor && lostShotCount === 0) return null;
+  if (!(isAwaitingStorage || isAwaitingSensor || hasSensorRebooted || lostShotCount > 0))
+    return null;
   return (
     <Column gap={SPACING.sm} style={styles.notices}>
       {isAwaitingStorage && <Banner icon={TriangleAlert} {...STORAGE_FAILURE_TEXT} />}
       {isAwaitingSensor && <AwaitingSensorBanner hasTimedOut={hasTimedOut} />}
+      {hasSensorRebooted && <Banner icon={TriangleAlert} {...PROBLEM_TEXTS.sensorRebooted} />}
       {lostShotCount > 0 && <Banner icon={TriangleAlert} {...describeLostShots(lostShotCount)} />}
     </Column>
   );
@@ -56,4 +59,4 @@ function AwaitingSensorBanner({ hasTimedOut }: { hasTimedOut: boolean }): ReactN
   );
 }
 
-const styles = StyleSheet.create({ notices: { paddingBottom: SPACING.md } });
+const styles = StyleSheet.create({ notices: { paddingVertical: SPACING.sm } });

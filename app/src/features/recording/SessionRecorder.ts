@@ -96,6 +96,8 @@ export class SessionRecorder {
     const stoppedAt = Date.now();
     await this.link.synchronizeMessages();
     await this.eventQueue.flushItems();
+    const wasConnectedAtStop = this.link.store.getState().status === 'connected';
+    await updateRecording(this.database, session.id, { hasTimedOut: false, wasConnectedAtStop });
     const lastActivityAt = await getLastActivityTime(this.database, session);
     await this.finishSession(session, Math.max(stoppedAt, lastActivityAt));
   }

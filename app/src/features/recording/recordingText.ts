@@ -22,7 +22,7 @@ export const PROBLEM_TEXTS: Record<RecordingProblem, BannerText> = {
   },
   sensorRebooted: {
     title: 'The sensor restarted',
-    message: 'Shots played just before may be missing.',
+    message: 'Any shots it hadn’t sent are lost.',
   },
 };
 

@@ -47,6 +47,7 @@ export async function storeSensorEvent(
       await storeLoss(database, recordings, event);
       return null;
     case 'reboot':
+      await storeReboot(database, recordings);
       return { sessionId: recordings[0].id, problem: 'sensorRebooted' };
     case 'synchronized':
       await closeRecordings(database, recordings, event.until);
@@ -96,6 +97,12 @@ async function storeLoss(
   if (!recording) return;
   const lostShotCount = recording.lostShotCount + messageCount;
   await updateRecording(database, recording.id, { lostShotCount });
+}
+
+async function storeReboot(database: Database, recordings: OpenRecording[]): Promise<void> {
+  for (const { id, wasConnectedAtStop } of recordings) {
+    if (!wasConnectedAtStop) await updateRecording(database, id, { hasSensorRebooted: true });
+  }
 }
 
 async function closeRecordings(
