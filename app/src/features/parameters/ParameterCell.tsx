@@ -3,9 +3,9 @@ import { formatValue, formatValueWithUnit, getUnitLabel } from '@cricket/core/sw
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Numeral } from '../../ui/Numeral';
-import { Column, Row } from '../../ui/Stack';
+import { Row } from '../../ui/Stack';
 import { FONTS, Text } from '../../ui/Text';
-import { MIN_TARGET_SIZE } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
 import { useUser } from '../profile/useUser';
 import { VerdictMark } from './VerdictMark';
 
@@ -16,6 +16,7 @@ interface ParameterCellProps {
   comparison?: { prefix: string; value: number };
   /** Undefined for a parameter without a target. */
   isOnTarget?: boolean;
+  onPress: () => void;
 }
 
 export function ParameterCell({
@@ -24,6 +25,7 @@ export function ParameterCell({
   value,
   comparison,
   isOnTarget,
+  onPress,
 }: ParameterCellProps): ReactNode {
   const { speedUnit } = useUser();
   const hasTarget = isOnTarget !== undefined;
@@ -33,10 +35,10 @@ export function ParameterCell({
     comparison && `${comparison.prefix} ${formatValueWithUnit(name, comparison.value, speedUnit)}`,
   ];
   return (
-    <Column
-      accessible
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      justify="center"
+    <Touchable
+      label={labelParts.filter(Boolean).join(', ')}
+      accessibilityHint="Explains this number"
+      onPress={onPress}
       style={styles.cell}
     >
       <Numeral
@@ -56,11 +58,11 @@ export function ParameterCell({
           {comparison.prefix} {formatValue(name, comparison.value, speedUnit)}
         </Text>
       )}
-    </Column>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, minWidth: 44, minHeight: MIN_TARGET_SIZE },
+  cell: { flexGrow: 1 },
   comparison: { fontFamily: FONTS.condensedSemiBold, fontSize: 15, lineHeight: 18 },
 });

@@ -1,16 +1,21 @@
 import type { SessionSummary } from '@cricket/core/contracts/summary';
+import { getAverage } from '@cricket/core/sessions/statistics';
 import { PARAMETER_NAMES, PARAMETERS, type ParameterName } from '@cricket/core/swing/parameters';
 import { getUnitLabel } from '@cricket/core/swing/units';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Numeral } from '../../ui/Numeral';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { MIN_TARGET_SIZE, SPACING, useTheme } from '../../ui/theme';
+import { SPACING, useTheme } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { ParameterSheet } from '../parameters/ParameterSheet';
 import { useUser } from '../profile/useUser';
 import { formatAverage, formatBest } from './sessionText';
 
 export function AveragesTable({ summary }: { summary: SessionSummary }): ReactNode {
+  const [explainedName, setExplainedName] = useState<ParameterName | null>(null);
+  const explainedAverage = explainedName && getAverage(summary, explainedName);
   return (
     <Column>
       <Row aria-hidden style={styles.heading}>
@@ -25,8 +30,21 @@ export function AveragesTable({ summary }: { summary: SessionSummary }): ReactNo
         </Text>
       </Row>
       {PARAMETER_NAMES.map((name) => (
-        <ParameterRow key={name} name={name} summary={summary} />
+        <ParameterRow
+          key={name}
+          name={name}
+          summary={summary}
+          onPress={() => setExplainedName(name)}
+        />
       ))}
+      {explainedName && explainedAverage !== null && (
+        <ParameterSheet
+          name={explainedName}
+          value={explainedAverage}
+          valueLabel="Average"
+          onClose={() => setExplainedName(null)}
+        />
+      )}
     </Column>
   );
 }
@@ -34,9 +52,11 @@ export function AveragesTable({ summary }: { summary: SessionSummary }): ReactNo
 function ParameterRow({
   name,
   summary,
+  onPress,
 }: {
   name: ParameterName;
   summary: SessionSummary;
+  onPress: () => void;
 }): ReactNode {
   const { colors } = useTheme();
   const { speedUnit } = useUser();
@@ -45,9 +65,11 @@ function ParameterRow({
   const average = formatAverage(summary, name, speedUnit);
   const best = formatBest(summary, name, speedUnit);
   return (
-    <Row
-      accessible
-      aria-label={`${label}: average ${average}, ${bestKind} ${best} ${unit}`.trim()}
+    <Touchable
+      accessibilityHint="Explains this number"
+      disabled={summary.shotCount === 0}
+      onPress={onPress}
+      label={`${label}: average ${average}, ${bestKind} ${best} ${unit}`.trim()}
       style={[styles.row, { borderTopColor: colors.divider }]}
     >
       <Text style={styles.nameColumn}>
@@ -65,13 +87,13 @@ function ParameterRow({
           </Text>
         )}
       </Column>
-    </Row>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingBottom: SPACING.sm },
-  row: { minHeight: MIN_TARGET_SIZE, borderTopWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1 },
   nameColumn: { flex: 1 },
   bestColumn: { minWidth: 76 },
 });

@@ -1,10 +1,11 @@
 import type { ParameterName, ShotParameters } from '@cricket/core/swing/parameters';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { ParameterCell } from '../parameters/ParameterCell';
+import { ParameterSheet } from '../parameters/ParameterSheet';
 
 /** Above this system font scale, each phase takes a band of its own. */
 const MAX_TWO_PHASE_FONT_SCALE = 1.1;
@@ -48,6 +49,7 @@ interface ParameterGridProps {
 }
 
 export function ParameterGrid(props: ParameterGridProps): ReactNode {
+  const [explainedName, setExplainedName] = useState<ParameterName | null>(null);
   const hasLargeText = useWindowDimensions().fontScale > MAX_TWO_PHASE_FONT_SCALE;
   const bands = hasLargeText ? BANDS.flat().map((phase) => [phase]) : BANDS;
   return (
@@ -55,12 +57,32 @@ export function ParameterGrid(props: ParameterGridProps): ReactNode {
       {bands.map((phases) => (
         <Row key={phases[0].title} align="flex-start">
           {phases.map((phase) => (
-            <PhaseGroup key={phase.title} phase={phase} isWrapping={hasLargeText} {...props} />
+            <PhaseGroup
+              key={phase.title}
+              phase={phase}
+              isWrapping={hasLargeText}
+              onSelect={setExplainedName}
+              {...props}
+            />
           ))}
         </Row>
       ))}
+      {explainedName && (
+        <ParameterSheet
+          name={explainedName}
+          value={props.params[explainedName]}
+          valueLabel="This shot"
+          onClose={() => setExplainedName(null)}
+        />
+      )}
     </Column>
   );
+}
+
+interface PhaseGroupProps extends ParameterGridProps {
+  phase: Phase;
+  isWrapping: boolean;
+  onSelect: (name: ParameterName) => void;
 }
 
 function PhaseGroup({
@@ -69,7 +91,8 @@ function PhaseGroup({
   params,
   comparison,
   verdicts,
-}: ParameterGridProps & { phase: Phase; isWrapping: boolean }): ReactNode {
+  onSelect,
+}: PhaseGroupProps): ReactNode {
   const { colors } = useTheme();
   const cells = Object.entries(phase.shortLabels) as [ParameterName, string][];
   return (
@@ -89,6 +112,7 @@ function PhaseGroup({
             value={params[name]}
             comparison={comparison && { prefix: comparison.prefix, value: comparison.params[name] }}
             isOnTarget={verdicts?.[name]}
+            onPress={() => onSelect(name)}
           />
         ))}
       </Row>
