@@ -34,15 +34,23 @@ export function getUnitLabel(name: ParameterName, speedUnit: SpeedUnit): string 
   return labels[PARAMETERS[name].quantity];
 }
 
+function formatInteger(value: number): string {
+  const integer = Math.round(value);
+  return `${integer < 0 ? '−' : ''}${Math.abs(integer)}`;
+}
+
+export function formatAngle(angleDeg: number): string {
+  return `${formatInteger(angleDeg)}°`;
+}
+
 /** Formats a value without its unit label: "104", "−12°". */
 export function formatValue(
   name: ParameterName,
   storedValue: number,
   speedUnit: SpeedUnit,
 ): string {
-  const value = Math.round(toDisplayValue(name, storedValue, speedUnit));
-  const suffix = PARAMETERS[name].quantity === 'angle' ? '°' : '';
-  return `${value < 0 ? '−' : ''}${Math.abs(value)}${suffix}`;
+  if (PARAMETERS[name].quantity === 'angle') return formatAngle(storedValue);
+  return formatInteger(toDisplayValue(name, storedValue, speedUnit));
 }
 
 /** Formats a value for a sentence: "104 km/h", "−12°". */
