@@ -1,3 +1,4 @@
+import { hasErrorCode } from '@cricket/core/contracts/ApiError';
 import {
   RESET_CODE_LIFETIME_MINUTES,
   resetPasswordSchema,
@@ -27,19 +28,18 @@ interface NewPasswordFormProps {
 
 export function NewPasswordForm({ email, onChangeEmail }: NewPasswordFormProps): ReactNode {
   const { auth } = useDevice();
-  const { control, handleSubmit, resetField, setFocus } = useForm({
+  const { control, formState, handleSubmit, resetField, setError, setFocus } = useForm({
     resolver: zodResolver(resetPasswordSchema),
     defaultValues: { email, code: '', password: '' },
   });
   const passwordReset = useMutation({
     mutationFn: (input: ResetPasswordInput) => auth.resetPassword(input),
+    onError: (error) =>
+      setError(hasErrorCode(error, 'forbidden') ? 'code' : 'root', {
+        message: getErrorMessage(error),
+      }),
   });
   const submitForm = handleSubmit((input) => passwordReset.mutate(input));
-
-  function clearCode(): void {
-    resetField('code');
-    passwordReset.reset();
-  }
 
   return (
     <Column gap={SPACING.lg}>
@@ -73,10 +73,10 @@ export function NewPasswordForm({ email, onChangeEmail }: NewPasswordFormProps):
           Your other phones will be signed out.
         </Text>
       </Column>
-      <ErrorText message={getErrorMessage(passwordReset.error)} />
+      <ErrorText message={formState.errors.root?.message} />
       <Column gap={SPACING.xs}>
         <Button title="Save and sign in" isBusy={passwordReset.isPending} onPress={submitForm} />
-        <ResendCodeButton email={email} onRequested={clearCode} />
+        <ResendCodeButton email={email} onRequested={() => resetField('code')} />
         <Button variant="quiet" title="Use another e-mail" onPress={onChangeEmail} />
       </Column>
     </Column>

@@ -1,4 +1,4 @@
-import { requestResetCodeSchema, RESET_CODE_LENGTH } from '@cricket/core/contracts/auth';
+import { requestResetCodeSchema } from '@cricket/core/contracts/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import Mail from 'lucide-react-native/icons/mail';
@@ -9,6 +9,7 @@ import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
 import { FormTextField } from '../../ui/FormTextField';
 import { getErrorMessage } from '../../ui/getErrorMessage';
+import { StumpsIllustration } from '../../ui/illustrations/StumpsIllustration';
 import { Column } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
 import { EMAIL_FIELD_PROPS } from './fieldOptions';
@@ -33,9 +34,9 @@ export function RequestCodeForm({ initialEmail, onRequested }: RequestCodeFormPr
 
   return (
     <Column gap={SPACING.lg}>
+      <StumpsIllustration />
       <FormIntro title="Not out yet">
-        Enter your account’s e-mail and we’ll send you a {RESET_CODE_LENGTH}-digit code to set a new
-        password.
+        Enter your account’s e-mail and we’ll send you a code to set a new password.
       </FormIntro>
       <FormTextField
         control={control}

@@ -50,7 +50,7 @@ export function ResetCodeField({
               style={[
                 styles.cell,
                 {
-                  backgroundColor: colors.surface,
+                  backgroundColor: index === activeIndex ? colors.accentMuted : colors.surface,
                   borderColor: index === activeIndex ? colors.accent : inactiveBorderColor,
                 },
               ]}

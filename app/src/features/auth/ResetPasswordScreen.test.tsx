@@ -56,6 +56,27 @@ describe('after a code was requested', () => {
     await waitFor(() => expect(auth.store.getState().credentials?.user).toEqual(DEMO_PLAYER));
   });
 
+  test('explains a refused code', async () => {
+    fillField(CODE_LABEL, sentCodes[0] === '000000' ? '000001' : '000000');
+    fillField('New password', 'new password');
+
+    pressButton('Save and sign in');
+
+    expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
+  });
+
+  test('can retry after a network failure', async () => {
+    jest.spyOn(backend, 'sendRequest').mockRejectedValueOnce(createUnavailableError());
+    fillField(CODE_LABEL, sentCodes[0]);
+    fillField('New password', 'new password');
+    pressButton('Save and sign in');
+    await screen.findByText(/Can’t reach the server/);
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Save and sign in', busy: false }));
+
+    await waitFor(() => expect(auth.store.getState().credentials?.user).toEqual(DEMO_PLAYER));
+  });
+
   test('keeps only the digits of pasted text', () => {
     fillField(CODE_LABEL, 'Your code is 042 137');
 
