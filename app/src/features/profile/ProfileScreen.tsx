@@ -9,6 +9,7 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { AccountSettings } from '../auth/AccountSettings';
+import { CalibrationSettingsRow } from '../calibration/CalibrationSettingsRow';
 import { SpeechSettings } from '../handsFree/SpeechSettings';
 import { SensorSettings } from '../pairing/SensorSettings';
 import { SensorStatusPill } from '../pairing/SensorStatusPill';
@@ -32,6 +33,7 @@ export function ProfileScreen(): ReactNode {
       <SpeechSettings />
       <SectionHeader title="Bat sensor" />
       <SensorSettings />
+      <CalibrationSettingsRow />
       <SectionHeader title="Account" />
       <AccountSettings />
     </Screen>
