@@ -19,7 +19,7 @@ export type PostureWeights = Record<ImpactPostureName, number>;
 
 /** Each pair is the range of a measurement over which a weight eases from 0 to 1. */
 const RAMPS = {
-  crossBatAxisZ: [0.72, 0.6],
+  crossBatEdgeZ: [0.55, 0.72],
   legSideFaceY: [-0.4, 0.2],
   kneelingHeight: [0.66, 0.54],
   backFootHeight: [0.88, 1.08],
@@ -27,7 +27,7 @@ const RAMPS = {
 } as const;
 /** Hands that reach forward count as lower by this much per metre. */
 const HEIGHT_PER_REACH = 0.6;
-const STRIDE_YAW = { faceShare: 0.4, minDeg: -25, maxDeg: 15 };
+const STRIDE_YAW = { faceShare: 0.55, minDeg: -36, maxDeg: 15 };
 
 /** Returns 0 for a bat that stops at impact and 1 for a full follow-through. */
 export function getFollowThroughWeight(bat: Track<BatSample>, finishMs: number): number {
@@ -37,9 +37,10 @@ export function getFollowThroughWeight(bat: Track<BatSample>, finishMs: number):
 
 /** Derives the kind of stroke from the bat alone. */
 export function getPostureWeights(bat: Track<BatSample>, finishMs: number): PostureWeights {
-  const { origin, x: face, z: axis } = getBatFrame(bat, 0);
+  const { origin, x: face, y: edge } = getBatFrame(bat, 0);
   const height = origin.z - HEIGHT_PER_REACH * (origin.x - bat.values[0].handle.x);
-  const crossBat = smoothStep(...RAMPS.crossBatAxisZ, axis.z);
+  // The edges of a straight bat are level, however far its toe has swung up.
+const crossBat = smoothStep(...RAMPS.crossBatEdgeZ, Math.abs(edge.z));
   const legSide = smoothStep(...RAMPS.legSideFaceY, face.y);
   const kneeling = crossBat * smoothStep(...RAMPS.kneelingHeight, height);
   const backFoot = (1 - crossBat) * smoothStep(...RAMPS.backFootHeight, height);
