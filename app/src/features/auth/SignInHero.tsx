@@ -5,17 +5,18 @@ import { Logo } from '../../ui/illustrations/Logo';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { GUTTER, SPACING } from '../../ui/theme';
-import { FixedCameraSwing } from '../swing/FixedCameraSwing';
+import { FittedSwing } from '../swing/FittedSwing';
 import { SAMPLE_DRIVE } from '../swing/sampleDrive';
 import { useScene } from '../swing/useScene';
 
-const ORBIT = { azimuthDeg: 44, elevationDeg: 10, zoom: 1 };
+const ORBIT = { azimuthDeg: 50, elevationDeg: 10, zoom: 1 };
 /** The picture continues this far behind the logo and the slogan. */
 const OVERLAP = { top: 24, bottom: 48 };
 const PADDING = { top: OVERLAP.top + 16, bottom: OVERLAP.bottom + 16, horizontal: GUTTER };
 
 export function SignInHero(): ReactNode {
   const scene = useScene(SAMPLE_DRIVE);
+  const orbit = useSharedValue(ORBIT);
   const impactTimeMs = useSharedValue(0);
   return (
     <Column style={styles.hero}>
@@ -23,9 +24,9 @@ export function SignInHero(): ReactNode {
         <Logo />
         <Text variant="heading">Cricket Bat Sensor</Text>
       </Row>
-      <FixedCameraSwing
+      <FittedSwing
         scene={scene}
-        orbit={ORBIT}
+        orbit={orbit}
         timeMs={impactTimeMs}
         hasStadium
         padding={PADDING}

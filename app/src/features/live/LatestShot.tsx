@@ -42,7 +42,7 @@ export function LatestShot({ session, shots }: SessionWithShots): ReactNode {
 
 /** The motion has a query of its own, so that the values never wait for it. */
 function StoredSwing({ session, shotId }: { session: Session; shotId: string }): ReactNode {
-  const { data } = useShotWithMotion({ shotId });
+  const { data } = useShotWithMotion({ sessionId: session.id, shotId });
   if (!data) return null;
   return (
     <SmallSwing

@@ -1,10 +1,10 @@
-import type { ShotWithMotion } from '@cricket/core/contracts/shot';
+import type { ShotMotion } from '@cricket/core/contracts/shot';
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { GUTTER, SPACING } from '../../ui/theme';
-import type { SessionWithShots } from '../sessions/useSessionWithShots';
+import { DifferenceTable } from '../shots/DifferenceTable';
 import { ParameterGrid } from '../shots/ParameterGrid';
 import { SwingControls } from '../swing/SwingControls';
 import { useOrbit } from '../swing/useOrbit';
@@ -14,14 +14,13 @@ import { CompareShotRow } from './CompareShotRow';
 import { OtherFields } from './OtherFields';
 import { ShotHeader } from './ShotHeader';
 import { ShotPager } from './ShotPager';
-import type { SessionShot } from './shotQueries';
 import { ShotScene } from './ShotScene';
 import { TimingRow } from './TimingRow';
-import { useComparison } from './useComparison';
+import { useComparison, type ComparisonSource } from './useComparison';
 
-interface ShotDetailProps extends SessionWithShots, ShotWithMotion {
+interface ShotDetailProps extends ComparisonSource {
+  motion: ShotMotion;
   shotIndex: number;
-  personalBest: SessionShot | null;
   onSelectShot: (shotId: string) => void;
   /** Actions, shown last. */
   children?: ReactNode;
@@ -32,7 +31,7 @@ export function ShotDetail(props: ShotDetailProps): ReactNode {
   const scene = useScene({ ...session, motion, hasContact: shot.hasContact });
   const playback = usePlayback(scene);
   const orbitControl = useOrbit(scene);
-  const { comparison, compareWith } = useComparison({ session, shots }, shot, personalBest);
+  const { comparison, compareWith } = useComparison(props);
   const scrollViewRef = useRef<ScrollView>(null);
 
   function showComparison(shotId: string): void {
@@ -76,6 +75,11 @@ export function ShotDetail(props: ShotDetailProps): ReactNode {
           <Text variant="caption" color="textSecondary" style={styles.note}>
             Only the bat is measured. The batter and ball illustrate it.
           </Text>
+          {comparison && (
+            <DifferenceTable
+              shots={[{ title: `Shot ${shotIndex + 1}`, params: shot.params }, comparison]}
+            />
+          )}
           <TimingRow shot={shot} />
           <CompareShotRow
             session={session}

@@ -7,6 +7,8 @@ import { ShotDetail } from './ShotDetail';
 import { usePersonalBest, useShotWithMotion } from './shotQueries';
 
 export function ShotDetailScreen({ navigation, route }: ScreenProps<'ShotDetail'>): ReactNode {
+  const { playerId } = route.params;
+  const isOwnShot = playerId === undefined;
   const sessionQuery = useSessionWithShots(route.params);
   const shotQuery = useShotWithMotion(route.params);
   const personalBest = usePersonalBest();
@@ -21,10 +23,11 @@ export function ShotDetailScreen({ navigation, route }: ScreenProps<'ShotDetail'
       {...sessionQuery.data}
       {...shotQuery.data}
       shotIndex={shotIndex}
-      personalBest={personalBest}
+      playerId={playerId}
+      personalBest={isOwnShot ? personalBest : null}
       onSelectShot={(shotId) => navigation.setParams({ shotId })}
     >
-      <DeleteShotButton shot={shotQuery.data.shot} shotNumber={shotIndex + 1} />
+      {isOwnShot && <DeleteShotButton shot={shotQuery.data.shot} shotNumber={shotIndex + 1} />}
     </ShotDetail>
   );
 }

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { StackHeader } from '../../ui/Header';
 import { StatusPill } from '../../ui/StatusPill';
 import { describeShot } from '../shots/ShotRow';
+import { ShotClipButton } from '../videos/ShotClipButton';
 import { ComparePill } from './ComparePill';
 import type { ComparisonControl } from './useComparison';
 
@@ -46,6 +47,7 @@ export function ShotHeader({
   return (
     <StackHeader title={`Shot ${shotNumber}`} subtitle={describeShot(shot, session)}>
       {renderPill()}
+      <ShotClipButton shot={shot} />
     </StackHeader>
   );
 }

@@ -21,28 +21,31 @@ export interface ComparisonControl {
   compareWith: (shotId: string | null) => void;
 }
 
-/** The choice outlasts a change of `currentShot`, but no shot is compared with itself. */
-export function useComparison(
-  { session, shots }: SessionWithShots,
-  currentShot: Shot,
-  personalBest: SessionShot | null,
-): ComparisonControl {
+export interface ComparisonSource extends SessionWithShots {
+  shot: Shot;
+  personalBest: SessionShot | null;
+  /** Defined when a coach is viewing a linked player's shot. */
+  playerId: string | undefined;
+}
+
+/** The choice outlasts a change of `shot`, but no shot is compared with itself. */
+export function useComparison({
+  session,
+  shots,
+  shot,
+  personalBest,
+  playerId,
+}: ComparisonSource): ComparisonControl {
   const [shotId, compareWith] = useState<string | null>(null);
-  const { data } = useShotWithMotion({ shotId });
+  const { data } = useShotWithMotion({ sessionId: session.id, playerId, shotId });
+  const motion = data?.motion;
   const isBest = personalBest !== null && personalBest.shot.id === shotId;
   const { battingHand, calibration } = isBest ? personalBest.session : session;
   const scene = useMemo(
-    () =>
-      data &&
-      createScene({
-        motion: data.motion,
-        hasContact: data.shot.hasContact,
-        battingHand,
-        calibration,
-      }),
-    [data, battingHand, calibration],
+    () => motion && createScene({ motion, battingHand, calibration, hasContact: false }),
+    [motion, battingHand, calibration],
   );
-  if (!scene || data?.shot.id !== shotId || shotId === currentShot.id)
+  if (!scene || data?.shot.id !== shotId || shotId === shot.id)
     return { comparison: undefined, compareWith };
 
   const shotNumber = shots.findIndex(({ id }) => id === shotId) + 1;

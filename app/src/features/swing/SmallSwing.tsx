@@ -1,36 +1,46 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { CAMERA_PRESETS, getDefaultPreset } from './drawing/camera';
-import { FixedCameraSwing } from './FixedCameraSwing';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { FittedSwing } from './FittedSwing';
 import type { SwingData } from './model/scene';
+import { useOrbit } from './useOrbit';
 import { usePlayback } from './usePlayback';
 import { useScene } from './useScene';
 
 const PADDING = { top: 6, bottom: 16, horizontal: 8 };
 
-function AutoplayingSwing(swing: SwingData): ReactNode {
-  const scene = useScene(swing);
-  return (
-    <FixedCameraSwing
-      scene={scene}
-      orbit={CAMERA_PRESETS[getDefaultPreset(scene)]}
-      timeMs={usePlayback(scene).timeMs}
-      hasStadium={false}
-      padding={PADDING}
-      style={StyleSheet.absoluteFill}
-    />
-  );
+interface SmallSwingProps extends SwingData {
+  isRotatable?: boolean;
 }
 
 /**
  * Fills its parent, and plays each new `motion` once. It renders after the rest of the screen, and
  * keeps the last swing while the screen is covered.
  */
-export function SmallSwing(swing: SwingData): ReactNode {
+export function SmallSwing(props: SmallSwingProps): ReactNode {
   const isFocused = useIsFocused();
-  const [visibleSwing, setVisibleSwing] = useState(swing);
-  if (isFocused && swing.motion !== visibleSwing.motion) setVisibleSwing(swing);
-  const deferredSwing = useDeferredValue<SwingData | null>(visibleSwing, null);
-  return deferredSwing && <AutoplayingSwing {...deferredSwing} />;
+  const [visibleProps, setVisibleProps] = useState(props);
+  if (isFocused && props.motion !== visibleProps.motion) setVisibleProps(props);
+  const deferredProps = useDeferredValue<SmallSwingProps | null>(visibleProps, null);
+  return deferredProps && <AutoplayingSwing {...deferredProps} />;
+}
+
+function AutoplayingSwing({ isRotatable, ...swing }: SmallSwingProps): ReactNode {
+  const scene = useScene(swing);
+  const { timeMs } = usePlayback(scene);
+  const { orbit, gesture } = useOrbit(scene);
+  const view = (
+    <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <FittedSwing
+        scene={scene}
+        orbit={orbit}
+        timeMs={timeMs}
+        hasStadium={false}
+        padding={PADDING}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+  return isRotatable ? <GestureDetector gesture={gesture}>{view}</GestureDetector> : view;
 }

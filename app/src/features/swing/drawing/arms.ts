@@ -35,7 +35,7 @@ const SLEEVE_LENGTH = 0.17;
 const SLEEVE_OPENING = createEllipse(SLEEVE_LENGTH, 0.056, 0.056, 12);
 const UNIT_CIRCLE = createEllipse(0, 1, 1, 18);
 /** Above this facing, the camera looks into the sleeve. */
-const OPEN_SLEEVE_FACING = 0.55;
+const OPEN_SLEEVE_FACING = 0.68;
 /** Share of the way from the hand to the elbow. */
 const WRIST_POSITION = 0.28;
 const FINGERS = createRange(0.038, -0.038, 4).map((height) => createArc(height, 0.035, 55, 305, 8));

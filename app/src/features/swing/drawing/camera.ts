@@ -7,6 +7,7 @@ import {
   type Vector,
 } from '@cricket/core/math/vector';
 import { createFrame, createPolarVector, toWorld, type Frame } from '../model/geometry';
+import { getPostureWeights } from '../model/impactPosture';
 import type { Scene } from '../model/scene';
 import type { Point } from './shapes';
 
@@ -14,9 +15,9 @@ const ORBIT_DISTANCE = 5.2;
 const NEAR_DISTANCE = 0.4;
 const TARGET_HEIGHT = 0.85;
 /** At least this many metres stay in view, so that a compact stroke is not magnified. */
-const MIN_VISIBLE_EXTENT = 1.9;
-/** From cover, the arc of an off-side shot is edge-on, and a leg-side shot is played facing away. */
-const FACE_Y_LIMITS = { offSide: -0.45, legSide: 0.7 };
+const MIN_VISIBLE_EXTENT = 2;
+/** From cover, the arc of a shot whose face points this far to the off side is edge-on. */
+const OFF_SIDE_FACE_Y = -0.45;
 
 export interface Orbit {
   /** From the bowler towards the off side. */
@@ -61,10 +62,9 @@ export interface ProjectedPoint extends Point {
   scale: number;
 }
 
-export function getDefaultPreset({ markedBats }: Scene): CameraPreset {
-  const face = markedBats[1].x;
-  if (face.y < FACE_Y_LIMITS.offSide) return 'side';
-  return face.y > FACE_Y_LIMITS.legSide ? 'bowler' : 'cover';
+export function getDefaultPreset({ markedBats, bat, finishMs }: Scene): CameraPreset {
+  if (getPostureWeights(bat, finishMs).pull > 0.5) return 'bowler';
+  return markedBats[1].x.y < OFF_SIDE_FACE_Y ? 'side' : 'cover';
 }
 
 export function getDepth({ eye, forward }: Camera, { x, y, z }: Vector): number {

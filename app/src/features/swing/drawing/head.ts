@@ -1,6 +1,6 @@
 import { toRadians } from '@cricket/core/math/angles';
 import { interpolateNumber } from '@cricket/core/math/scalar';
-import type { Vector } from '@cricket/core/math/vector';
+import { getCrossProduct, getDotProduct, type Vector } from '@cricket/core/math/vector';
 import {
   createPolarVector,
   createRange,
@@ -10,11 +10,12 @@ import {
   type Frame,
 } from '../model/geometry';
 import type { Pose } from '../model/skeleton';
-import { getFacing, projectLocalPoints, projectPoints, type Camera } from './camera';
+import { getFacing, projectLocalPoints, type Camera } from './camera';
 import { MATERIALS } from './palette';
 import {
   createFadingEllipse,
   fillContours,
+  getWinding,
   strokeContours,
   type Point,
   type Shape,
@@ -33,7 +34,7 @@ const SHELL_RADII = createVector(0.124, 0.11, 0.116);
 const RIM = { frontElevationDeg: 14, backElevationDeg: -32, fromYawDeg: 48, toYawDeg: 88 };
 const LINING_COLOR = '#04140F';
 const BAR_WIDTH = 0.007;
-const MIN_FACING = { peak: -0.3, badge: 0.15, eye: 0.3 };
+const MIN_FACING = { peak: -0.3, badge: 0.15 };
 const COLLAR = { center: createVector(0.005, 0, 0.53), radius: 0.062 };
 const NECK = {
   base: createVector(0.01, 0, 0.55),
@@ -42,7 +43,11 @@ const NECK = {
 };
 const FACE = { radius: 0.088, chin: createVector(0.046, 0, -0.078), chinRadius: 0.042 };
 const BROW_SHADOW = { arc: createArc(0.03, 0.07, -90, 90), width: 0.05, color: '#04100C70' };
-const EYES = { centers: createArc(-0.004, 0.082, -23, 23, 2), radius: 0.0085 };
+const EYES = {
+  arcs: [createArc(-0.002, 0.08, 15, 31, 2), createArc(-0.002, 0.08, -15, -31, 2)],
+  width: 0.009,
+  color: '#24130AD0',
+};
 /** In radii of the shell. */
 const GLINT = { x: -0.26, y: -0.46, radius: 0.3, color: '#D8FFEC' };
 
@@ -84,18 +89,16 @@ const GRILLE_BARS = [...HORIZONTAL_BARS, ...VERTICAL_BARS];
 /** Returns one strip for the camera-facing part of each pair of neighbouring meridians. */
 function projectShell(camera: Camera, head: Frame): Point[][] {
   'worklet';
-  const meridians = MERIDIANS.map((meridian) => {
-    const points = meridian.map((point) => toWorld(head, point));
-    return {
-      points: projectPoints(camera, points),
-      facings: points.map((point) => getFacing(camera, head.origin, point)),
-    };
-  });
+  const meridians = MERIDIANS.map((meridian) => projectLocalPoints(camera, head, meridian));
+  const mirrorSign = getDotProduct(getCrossProduct(camera.right, camera.down), camera.forward);
   return meridians.slice(1).map((right, index) => {
     const left = meridians[index];
-    const isVisible = (_: Point, row: number): boolean =>
-      left.facings[row] + right.facings[row] > -0.4;
-    return left.points.filter(isVisible).concat(right.points.filter(isVisible).reverse());
+    const frontFacingQuads = left
+      .slice(1)
+      .map((upper, row) => mirrorSign * getWinding(left[row], right[row], upper) < 0);
+    const start = frontFacingQuads.indexOf(true);
+    const end = frontFacingQuads.lastIndexOf(true) + 2;
+    return start === -1 ? [] : left.slice(start, end).concat(right.slice(start, end).reverse());
   });
 }
 
@@ -130,10 +133,7 @@ function composeFace(camera: Camera, head: Frame): Shape[] {
   'worklet';
   const skull = projectSphere(camera, head.origin, FACE.radius);
   const chin = projectSphere(camera, toWorld(head, FACE.chin), FACE.chinRadius);
-  const eyes = EYES.centers
-    .map((center) => toWorld(head, center))
-    .filter((center) => getFacing(camera, head.origin, center) > MIN_FACING.eye)
-    .map((center) => projectSphere(camera, center, EYES.radius));
+  const eyes = EYES.arcs.flatMap((arc) => projectVisibleArc(camera, head, arc));
   return [
     ...composeLimb([skull, chin], MATERIALS.skin),
     strokeContours(
@@ -141,12 +141,7 @@ function composeFace(camera: Camera, head: Frame): Shape[] {
       BROW_SHADOW.color,
       BROW_SHADOW.width * camera.scale,
     ),
-    ...eyes.map((eye): Shape => ({
-      kind: 'circle',
-      center: eye,
-      radius: eye.radius,
-      fill: LINING_COLOR,
-    })),
+    strokeContours(eyes, EYES.color, EYES.width * camera.scale),
   ];
 }
 

@@ -33,10 +33,13 @@ const RADII = {
 };
 const SHOE = {
   heel: createVector(-0.025, 0, -0.038),
-  toe: createVector(0.17, 0, -0.05),
+  toe: createVector(0.17, 0, -0.046),
   sole: [createVector(-0.035, 0, -0.064), createVector(0.172, 0, -0.064)],
   soleWidth: 0.072,
+  stripeWidth: 0.01,
 };
+/** In a frame whose z axis runs from heel to toe and whose x axis points up. */
+const SHOE_STRIPES = [createArc(0.085, 0.041, -100, 100, 7), createArc(0.112, 0.039, -100, 100, 7)];
 const STRAP_WIDTH = 0.026;
 const STRAPS = [createArc(0.1, 0.046, 100, 260), createArc(0.28, 0.055, 100, 260)];
 const KNEE_ROLLS = [0.375, 0.42, 0.465].map((height) => createArc(height, 0.069, -96, 96));
@@ -45,7 +48,7 @@ const FLAP_BEND = 0.55;
 /** Each rib runs up the shin and continues on the flap, whose top edge is rounded. */
 const RIBS = createRange(-90, 90, 7).map((yawDeg) => ({
   shinPoints: [
-    createPolarVector(yawDeg, 0.05, 0.03),
+    createPolarVector(yawDeg, 0.05, 0.012),
     createPolarVector(yawDeg, 0.064, 0.2),
     createPolarVector(yawDeg, 0.066, 0.44),
   ],
@@ -57,9 +60,12 @@ function composeShoe(camera: Camera, foot: Frame): Shape[] {
   const sole = projectLocalPoints(camera, foot, SHOE.sole);
   const heel = projectSphere(camera, toWorld(foot, SHOE.heel), RADII.heel);
   const toe = projectSphere(camera, toWorld(foot, SHOE.toe), RADII.toe);
+  const instep = createFrame(toWorld(foot, SHOE.heel), foot.x, foot.z);
+  const stripes = SHOE_STRIPES.flatMap((arc) => projectVisibleArc(camera, instep, arc));
   return [
     strokeContours([sole], MATERIALS.trim.base, SHOE.soleWidth * sole[0].scale),
     ...composeLimb([heel, toe], MATERIALS.pad),
+    strokeContours(stripes, MATERIALS.trim.base, SHOE.stripeWidth * sole[0].scale),
   ];
 }
 

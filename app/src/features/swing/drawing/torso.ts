@@ -9,8 +9,8 @@ const HEM_SECTION = createEllipse(0.025, 0.113, 0.168, 18);
 const WAIST_SECTION = createEllipse(0.055, 0.112, 0.165, 18);
 const CHEST_SECTIONS = [
   ...createEllipse(0.37, 0.122, 0.186),
-  ...createEllipse(0.48, 0.088, 0.19),
-  ...createEllipse(0.55, 0.05, 0.07, 8),
+  ...createEllipse(0.485, 0.088, 0.185),
+  ...createEllipse(0.56, 0.05, 0.07, 8),
 ];
 /** The two sides of the V-neck, each with the direction in which it faces. */
 const NECKLINES = [1, -1].map((sign) => ({

@@ -40,7 +40,7 @@ export function getPostureWeights(bat: Track<BatSample>, finishMs: number): Post
   const { origin, x: face, y: edge } = getBatFrame(bat, 0);
   const height = origin.z - HEIGHT_PER_REACH * (origin.x - bat.values[0].handle.x);
   // The edges of a straight bat are level, however far its toe has swung up.
-const crossBat = smoothStep(...RAMPS.crossBatEdgeZ, Math.abs(edge.z));
+  const crossBat = smoothStep(...RAMPS.crossBatEdgeZ, Math.abs(edge.z));
   const legSide = smoothStep(...RAMPS.legSideFaceY, face.y);
   const kneeling = crossBat * smoothStep(...RAMPS.kneelingHeight, height);
   const backFoot = (1 - crossBat) * smoothStep(...RAMPS.backFootHeight, height);

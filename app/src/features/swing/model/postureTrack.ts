@@ -10,10 +10,10 @@ const ITERATION_COUNT = 6;
 const SMOOTHING_RADIUS = 2;
 const ARM_REACH = { min: 0.26, max: 0.59 };
 const LEG_REACH = 0.85;
-const BAT_CLEARANCE = { spine: 0.27, head: 0.26, pelvis: 0.36 };
+const BAT_CLEARANCE = { spine: 0.27, head: 0.26, pelvis: 0.38 };
 /** Shares of each correction that one iteration applies. */
 const RELAXATION = { neck: 0.55, pelvis: 0.35 };
-const TRUNK_LIMITS = { neckShift: 0.34, lean: 0.35, minPelvisHeight: 0.48 };
+const TRUNK_LIMITS = { neckShift: 0.34, lean: 0.32, minPelvisHeight: 0.48 };
 
 function constrainPoint(
   point: Vector,
@@ -42,7 +42,12 @@ function relaxTrunk(posture: Posture, plannedNeck: Vector, bat: Frame, ankles: V
   neck = constrainPoint(neck, plannedNeck, 0, TRUNK_LIMITS.neckShift);
 
   pelvis = addScaledVector(pelvis, spineCorrection, RELAXATION.pelvis);
-pelvis = constrainPoint(pelvis, findClosestPoint(bat.origin, getToe(bat), pelvis), BAT_CLEARANCE.pelvis, Infinity);
+  pelvis = constrainPoint(
+    pelvis,
+    findClosestPoint(bat.origin, getToe(bat), pelvis),
+    BAT_CLEARANCE.pelvis,
+    Infinity,
+  );
   pelvis = constrainPoint(pelvis, { x: neck.x, y: neck.y, z: pelvis.z }, 0, TRUNK_LIMITS.lean);
   pelvis = constrainPoint(pelvis, neck, BONES.spine, BONES.spine);
   pelvis = hips

@@ -28,7 +28,7 @@ import type { Foot, Posture } from './posture';
 
 export const BONES = {
   spine: 0.53,
-  neck: 0.16,
+  neck: 0.152,
   thigh: 0.44,
   shin: 0.43,
   upperArm: 0.3,
@@ -39,7 +39,7 @@ const MIN_KNEE_HEIGHT = 0.09;
 const TOE_HEIGHT = 0.04;
 const SIDE_SIGNS = [1, -1];
 const HIP_OFFSETS = SIDE_SIGNS.map((sign) => createVector(0, sign * 0.075, -0.02));
-const SHOULDER_OFFSETS = SIDE_SIGNS.map((sign) => createVector(0.01, sign * 0.172, 0.455));
+const SHOULDER_OFFSETS = SIDE_SIGNS.map((sign) => createVector(0.01, sign * 0.172, 0.445));
 const TOE_TO_ANKLE = createVector(-0.17, 0, 0.055);
 /** Weights of the directions in which elbows and knees bend. */
 const ELBOW_POLE = { outward: 0.7, backArmLift: -0.9 };

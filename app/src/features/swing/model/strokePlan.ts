@@ -29,12 +29,14 @@ const BACKLIFT = {
 };
 const DOWNSWING = { latestStartMs: -200, endMs: 20 };
 const FOLLOW_THROUGH = { startMs: -40, earliestEndMs: 220, overturnDeg: 10, maxTurnDeg: 85 };
+/** After a drive, the back foot and the pelvis move this share of the way to the front foot. */
+const DRIVE_CLOSING_SHARE = 0.28;
 const HIP_TURN_SHARE = 0.5;
 const GAZE = { minYawDeg: -70, maxYawDeg: 40 };
 /** The spine straightens in the follow-through. Offsets run from the pelvis to the neck. */
-const LOW_FINISH = { handHeight: 1.3, neckOffset: createVector(0.16, -0.08, 0.52) };
+const LOW_FINISH = { handHeight: 1.3, neckOffset: createVector(0.1, -0.08, 0.56) };
 /** Under high hands the trunk stands up and leans to the off side, so the arms clear the face. */
-const HIGH_FINISH = { handHeight: 1.6, neckOffset: createVector(0.1, -0.34, 0.7) };
+const HIGH_FINISH = { handHeight: 1.6, neckOffset: createVector(-0.08, -0.22, 0.72) };
 
 export interface MeasuredSwing {
   bat: Track<BatSample>;
@@ -95,7 +97,12 @@ export function planStroke(swing: MeasuredSwing): StrokePlan {
     ...swing,
     stance,
     impact,
-    footwork: { stanceFeet: stance.feet, impactFeet, strideMs },
+    footwork: {
+      stanceFeet: stance.feet,
+      impactFeet,
+      strideMs,
+      closingShare: DRIVE_CLOSING_SHARE * weights.drive,
+    },
     finish: planFinish(swing, impact, weights.kneeling),
   };
 }
@@ -120,9 +127,19 @@ export function getPlannedPosture(plan: StrokePlan, timeMs: number): Posture {
     z: neck.z,
   };
   const backliftNeck = interpolateVector(neck, neckBesideHands, BACKLIFT.neckShare * backlift);
-  return {
+  const aboveFrontFoot = { ...footwork.impactFeet[0].toe, z: pelvis.z };
+  const advancedPelvis = interpolateVector(
     pelvis,
-    neck: interpolateVector(backliftNeck, addVectors(pelvis, finish.neckOffset), followThrough),
+    aboveFrontFoot,
+    footwork.closingShare * followThrough,
+  );
+  return {
+    pelvis: advancedPelvis,
+    neck: interpolateVector(
+      backliftNeck,
+      addVectors(advancedPelvis, finish.neckOffset),
+      followThrough,
+    ),
     hipYawDeg: turned.hipYawDeg + HIP_TURN_SHARE * turnDeg,
     chestYawDeg: turned.chestYawDeg + turnDeg,
     gazeYawDeg: interpolateNumber(turned.gazeYawDeg, finish.gazeYawDeg, followThrough),

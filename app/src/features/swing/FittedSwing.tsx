@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
+import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
 import { useTheme } from '../../ui/theme';
 import { createCamera, type Orbit, type Size, type Viewport } from './drawing/camera';
 import { getPalette } from './drawing/palette';
@@ -8,16 +8,16 @@ import type { Scene } from './model/scene';
 import { SwingCanvas } from './SwingCanvas';
 import { useLayoutSize } from './useLayoutSize';
 
-interface FixedCameraSwingProps extends Pick<Viewport, 'padding'> {
+interface FittedSwingProps extends Pick<Viewport, 'padding'> {
   scene: Scene;
-  orbit: Orbit;
+  orbit: DerivedValue<Orbit>;
   timeMs: SharedValue<number>;
   hasStadium: boolean;
   style: StyleProp<ViewStyle>;
 }
 
-/** A decorative view of the scene that takes no gestures. */
-export function FixedCameraSwing(props: FixedCameraSwingProps): ReactNode {
+/** The scene without tags, fitted to whatever size `style` gives it. */
+export function FittedSwing(props: FittedSwingProps): ReactNode {
   const [size, onLayout] = useLayoutSize();
   return (
     <View aria-hidden onLayout={onLayout} style={props.style}>
@@ -34,9 +34,11 @@ function SizedSwing({
   width,
   height,
   padding,
-}: FixedCameraSwingProps & Size): ReactNode {
+}: FittedSwingProps & Size): ReactNode {
   const palette = getPalette(useTheme());
   const content = useMemo(() => ({ scene, palette, hasStadium }), [scene, palette, hasStadium]);
-  const camera = useDerivedValue(() => createCamera(scene, orbit, { width, height, padding }));
+  const camera = useDerivedValue(() =>
+    createCamera(scene, orbit.get(), { width, height, padding }),
+  );
   return <SwingCanvas content={content} camera={camera} timeMs={timeMs} />;
 }
