@@ -1,6 +1,7 @@
 import type { User } from '@cricket/core/contracts/user';
 import { eq } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
+import { notifyUserDeletion } from '../live/notifications';
 import { resetCodes, signIns, signInTombstones, users } from './tables';
 
 export type UserRow = typeof users.$inferSelect;
@@ -73,6 +74,7 @@ export function deleteUser(database: QueryExecutor, { id, email }: UserRow): Pro
           .where(eq(signIns.userId, id)),
       );
     await transaction.delete(resetCodes).where(eq(resetCodes.email, email));
+    await notifyUserDeletion(transaction, id);
     await transaction.delete(users).where(eq(users.id, id));
   });
 }

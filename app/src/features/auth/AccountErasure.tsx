@@ -5,15 +5,17 @@ import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useDevice } from '../../lifecycle/Device';
 import { eraseDeletedAccounts } from '../../lifecycle/eraseAccountData';
+import { useServices } from '../../services/Services';
 import { Banner } from '../../ui/Banner';
 import { Notice } from './Notice';
 
 /** Erases deleted accounts from this phone and shows the result. Mount it only while nobody is signed in. */
 export function AccountErasure(): ReactNode {
   const device = useDevice();
+  const services = useServices();
   const { signOutCause, userIdsToErase } = useStore(device.auth.store);
   const { mutate: startErasure, isError } = useMutation({
-    mutationFn: () => eraseDeletedAccounts(device),
+    mutationFn: () => eraseDeletedAccounts(device, services),
   });
   const isErasureDue = userIdsToErase.length > 0;
 
