@@ -23,7 +23,11 @@ export class FaultyServer {
   async startServer() {
     this.temporaryDatabase ??= await createTemporaryDatabase();
     const { databaseUrl } = this.temporaryDatabase;
-    this.devServer = await startDevServer({ databaseUrl, logger: false, getTime: () => this.time });
+    this.devServer = await startDevServer({
+      databaseUrl,
+      logger: { level: 'silent' },
+      getTime: () => this.time,
+    });
     this.database = this.devServer.dependencies.database;
   }
 

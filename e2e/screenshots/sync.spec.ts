@@ -1,0 +1,44 @@
+import { DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
+import { expect, test } from '../support/fixtures';
+import { captureScreen, followSystemTheme } from '../support/screenshots';
+
+const SERVER_ERROR = {
+  status: 500,
+  json: {
+    code: 'serverError',
+    message: 'Something went wrong on our side. Try again in a moment.',
+  },
+};
+
+test('a restore on a new phone', async ({ phone }) => {
+  const heldPulls = [];
+  await phone.page.route('**/sync/pull', (route) => heldPulls.push(route));
+  await phone.signIn(DEMO_PLAYER.email);
+  await followSystemTheme(phone);
+  await captureScreen(phone, 'sync-restoring');
+  await phone.setOnline(false);
+  await captureScreen(phone, 'sync-restore-offline');
+  await phone.setOnline(true);
+  await heldPulls[0].continue();
+  await expect(phone.getByText('Restoring older sessions…')).toBeVisible();
+  await captureScreen(phone, 'sync-restoring-older');
+});
+
+test('a session that waits, then fails', async ({ phone }) => {
+  await phone.page.route('**/sync/push', (route) => route.fulfill(SERVER_ERROR));
+  await phone.signIn(DEMO_PLAYER.email);
+  await followSystemTheme(phone);
+  await expect(phone.getByText('Synced').first()).toBeVisible();
+  await expect(phone.getByText('Restoring older sessions…')).toBeHidden();
+  await phone.setOnline(false);
+  await phone.pairSensor();
+  await phone.startSession('Front-foot drives against the bowling machine at full pace');
+  await phone.playStrokes('coverDrive', 'straightDrive', 'loftedDrive');
+  await phone.waitForShot(3);
+  await phone.stopSession();
+  await phone.pressButton('Back');
+  await captureScreen(phone, 'sync-waiting');
+  await phone.setOnline(true);
+  await expect(phone.getByRole('button', 'Retry')).toBeVisible();
+  await captureScreen(phone, 'sync-failed');
+});
