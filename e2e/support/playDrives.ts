@@ -1,4 +1,4 @@
-/** Plays `shotCount` cover drives of about `speedKmh`. */
+/** Plays `shotCount` drives of about `speedKmh` past mid-off, each a four on the default field. */
 export function playDrives(phone, shotCount, speedKmh) {
   const speedsKmh = Array.from({ length: shotCount }, (_, index) => speedKmh + (index % 3));
   return phone.operateServices(({ bluetooth }, speeds) => {

@@ -3,8 +3,8 @@ import type { ParameterName, ShotParameters } from '../swing/parameters';
 import { estimateSlope, isSignificant } from './significance';
 import { getStrokeType } from './strokeType';
 
-/** Below this share of the unmatched weight, two groups are different drills and are not compared. */
-const MIN_MATCHED_WEIGHT_SHARE = 0.5;
+/** Below this share of the expected weight, two groups are different drills and are not compared. */
+const MIN_MATCHED_WEIGHT_SHARE = 0.75;
 /** In stored units. Screens round to whole numbers, so a smaller change is never claimed. */
 export const MIN_CLAIMED_CHANGE = 1;
 
@@ -26,6 +26,12 @@ function getWeight({ before, after }: ShotSplit): number {
   return (before.length * after.length) / (before.length + after.length);
 }
 
+/** Returns the mean total weight of the stroke types when the shots are dealt to the sides at random. */
+function getExpectedMatchedWeight(split: ShotSplit, strokeTypeCount: number): number {
+  const shotCount = split.before.length + split.after.length;
+  return (getWeight(split) * (shotCount - strokeTypeCount)) / (shotCount - 1);
+}
+
 /**
  * Returns one split for each stroke type played on both sides, or null when the sides have too
  * little in common. Neither side may be empty.
@@ -40,8 +46,8 @@ export function matchStrokes(split: ShotSplit): ShotSplit[] | null {
     }
   }
   const matches = Object.values(splitsByType).filter((match) => getWeight(match) > 0);
-  const matchedWeightShare = sum(matches.map(getWeight)) / getWeight(split);
-  return matchedWeightShare >= MIN_MATCHED_WEIGHT_SHARE ? matches : null;
+  const expectedWeight = getExpectedMatchedWeight(split, Object.keys(splitsByType).length);
+  return sum(matches.map(getWeight)) > MIN_MATCHED_WEIGHT_SHARE * expectedWeight ? matches : null;
 }
 
 /** Tests `name` in the result of `matchStrokes`, as one of `claimCount` simultaneous claims. */

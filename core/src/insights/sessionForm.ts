@@ -13,6 +13,10 @@ interface Total {
   valueSum: number;
 }
 
+interface RegionTotal extends Total {
+  strokeType: string;
+}
+
 /** Returns the stroke type at `zScore` standard deviations from a region's average, in its average direction. */
 function getStrokeTypeAt({ shotCount, parameters }: ShotStatistics, zScore: number): string {
   return getStrokeType(
@@ -29,13 +33,20 @@ function getRegionStrokeType(statistics: ShotStatistics): string {
   return SPREAD_Z_SCORES.map((zScore) => getStrokeTypeAt(statistics, zScore)).join();
 }
 
-function sumByStrokeType(sessions: RegionStatistics[], name: ParameterName): Record<string, Total> {
+function classifyRegions(regions: RegionStatistics, name: ParameterName): RegionTotal[] {
+  return Object.values(regions).map((statistics) => ({
+    strokeType: getRegionStrokeType(statistics),
+    shotCount: statistics.shotCount,
+    valueSum: statistics.parameters[name].sum,
+  }));
+}
+
+function sumByStrokeType(regionTotals: RegionTotal[]): Record<string, Total> {
   const totals: Record<string, Total> = {};
-  for (const statistics of sessions.flatMap((regions) => Object.values(regions))) {
-    const strokeType = getRegionStrokeType(statistics);
+  for (const { strokeType, shotCount, valueSum } of regionTotals) {
     totals[strokeType] ??= { shotCount: 0, valueSum: 0 };
-    totals[strokeType].shotCount += statistics.shotCount;
-    totals[strokeType].valueSum += statistics.parameters[name].sum;
+    totals[strokeType].shotCount += shotCount;
+    totals[strokeType].valueSum += valueSum;
   }
   return totals;
 }
@@ -48,9 +59,10 @@ export function measureSessionForms(
   sessions: RegionStatistics[],
   name: ParameterName,
 ): (number | null)[] {
-  const overallTotals = sumByStrokeType(sessions, name);
-  return sessions.map((regions) => {
-    const residuals = Object.entries(sumByStrokeType([regions], name)).flatMap(
+  const classifiedSessions = sessions.map((regions) => classifyRegions(regions, name));
+  const overallTotals = sumByStrokeType(classifiedSessions.flat());
+  return classifiedSessions.map((regionTotals) => {
+    const residuals = Object.entries(sumByStrokeType(regionTotals)).flatMap(
       ([strokeType, { shotCount, valueSum }]): Total[] => {
         const otherShotCount = overallTotals[strokeType].shotCount - shotCount;
         if (otherShotCount < MIN_COMPARABLE_SHOT_COUNT) return [];
