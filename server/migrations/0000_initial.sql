@@ -2,6 +2,9 @@ CREATE TYPE "public"."coach_link_state" AS ENUM('pending', 'active', 'revoked');
 CREATE TYPE "public"."batting_hand" AS ENUM('right', 'left');--> statement-breakpoint
 CREATE TYPE "public"."role" AS ENUM('player', 'coach');--> statement-breakpoint
 CREATE TYPE "public"."speed_unit" AS ENUM('kmh', 'mph');--> statement-breakpoint
+CREATE TYPE "public"."goal_comparison" AS ENUM('atLeast', 'atMost');--> statement-breakpoint
+CREATE TYPE "public"."goal_period" AS ENUM('session', 'day', 'month');--> statement-breakpoint
+CREATE TYPE "public"."swing_parameter" AS ENUM('maxBatSpeed', 'impactBatSpeed', 'powerIndex', 'backliftAngle', 'backliftDirection', 'downswingAngle', 'impactFaceAngle', 'impactLiftAngle', 'followThroughAngle', 'timeToImpact', 'swingDuration');--> statement-breakpoint
 CREATE TYPE "public"."session_state" AS ENUM('live', 'ended');--> statement-breakpoint
 CREATE TABLE "coach_links" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
@@ -54,6 +57,25 @@ CREATE TABLE "users" (
 	"speed_unit" "speed_unit" DEFAULT 'kmh' NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "goals" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"player_id" uuid NOT NULL,
+	"coach_id" uuid,
+	"parameter" "swing_parameter" NOT NULL,
+	"comparison" "goal_comparison" NOT NULL,
+	"target" double precision NOT NULL,
+	"period" "goal_period" NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"archived_date" date,
+	CONSTRAINT "goals_date_order" CHECK ("goals"."start_date" <= "goals"."end_date")
+);
+--> statement-breakpoint
+CREATE TABLE "player_time_zones" (
+	"player_id" uuid PRIMARY KEY NOT NULL,
+	"time_zone" text NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
@@ -129,6 +151,9 @@ ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_coach_id_users_id_fk" FORE
 ALTER TABLE "coach_links" ADD CONSTRAINT "coach_links_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_ins" ADD CONSTRAINT "sign_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_sign_in_id_sign_ins_id_fk" FOREIGN KEY ("sign_in_id") REFERENCES "public"."sign_ins"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "goals" ADD CONSTRAINT "goals_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "player_time_zones" ADD CONSTRAINT "player_time_zones_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shot_motions" ADD CONSTRAINT "shot_motions_shot_id_shots_id_fk" FOREIGN KEY ("shot_id") REFERENCES "public"."shots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shots" ADD CONSTRAINT "shots_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -139,6 +164,8 @@ CREATE INDEX "coach_links_player_id_index" ON "coach_links" USING btree ("player
 CREATE UNIQUE INDEX "coach_links_one_active_per_player" ON "coach_links" USING btree ("player_id") WHERE "coach_links"."state" = 'active';--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_sign_in_id_index" ON "token_pairs" USING btree ("sign_in_id");--> statement-breakpoint
+CREATE INDEX "goals_player_id_index" ON "goals" USING btree ("player_id");--> statement-breakpoint
+CREATE INDEX "goals_coach_id_index" ON "goals" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "sessions_player_id_started_at_id_index" ON "sessions" USING btree ("player_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_player_id_local_date_index" ON "sessions" USING btree ("player_id","local_date");--> statement-breakpoint
 CREATE INDEX "shots_session_id_timestamp_seq_index" ON "shots" USING btree ("session_id","timestamp","seq");--> statement-breakpoint

@@ -1,0 +1,88 @@
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { toLocalDate, type LocalDate } from '../calendar/localDate';
+import type { Goal, GoalState, JudgedGoal, PeriodResult } from '../contracts/goal';
+import type { SessionSum } from './sessionSum';
+
+/** Absorbs floating-point error, so that an average exactly on target meets it. */
+const TARGET_TOLERANCE = 1e-9;
+
+export function meetsTarget(
+  { comparison, target }: Pick<Goal, 'comparison' | 'target'>,
+  value: number,
+): boolean {
+  const margin = comparison === 'atLeast' ? value - target : target - value;
+  return margin >= -TARGET_TOLERANCE;
+}
+
+function getPeriodKey({ period }: Goal, { sessionId, localDate }: SessionSum): string {
+  if (period === 'session') return sessionId;
+  return period === 'day' ? localDate : localDate.slice(0, 'yyyy-MM'.length);
+}
+
+function groupByPeriod(goal: Goal, sessions: SessionSum[]): SessionSum[][] {
+  const groups = new Map<string, SessionSum[]>();
+  for (const session of sessions) {
+    const key = getPeriodKey(goal, session);
+    const group = groups.get(key);
+    if (group) group.push(session);
+    else groups.set(key, [session]);
+  }
+  return [...groups.values()];
+}
+
+/** A month is cut to the goal's dates. */
+function getPeriodDates(goal: Goal, date: LocalDate): Pick<PeriodResult, 'firstDate' | 'lastDate'> {
+  if (goal.period !== 'month') return { firstDate: date, lastDate: date };
+  const monthStart = `${date.slice(0, 'yyyy-MM'.length)}-01`;
+  const monthEnd = toLocalDate(endOfMonth(parseISO(date)));
+  return {
+    firstDate: monthStart > goal.startDate ? monthStart : goal.startDate,
+    lastDate: monthEnd < goal.endDate ? monthEnd : goal.endDate,
+  };
+}
+
+/**
+ * A verdict counts only ended sessions, because the coach may not see a live one. A session that
+ * runs past the end of its period corrects the verdict when it ends, as a late sync does.
+ */
+function judgePeriod(goal: Goal, sessions: SessionSum[], today: LocalDate): PeriodResult {
+  const { firstDate, lastDate } = getPeriodDates(goal, sessions[0].localDate);
+  const endedSessions = sessions.filter(({ isLive }) => !isLive);
+  const hasEnded = endedSessions.length > 0 && (goal.period === 'session' || lastDate < today);
+  const countedSessions = hasEnded ? endedSessions : sessions;
+  const shotCount = countedSessions.reduce((total, session) => total + session.shotCount, 0);
+  const average = countedSessions.reduce((total, session) => total + session.sum, 0) / shotCount;
+  const verdict = meetsTarget(goal, average) ? 'met' : 'missed';
+  return {
+    firstDate,
+    lastDate,
+    sessionId: goal.period === 'session' ? sessions[0].sessionId : null,
+    shotCount,
+    average,
+    verdict: hasEnded ? verdict : null,
+  };
+}
+
+function getGoalState(goal: Goal, periods: PeriodResult[], today: LocalDate): GoalState {
+  if (goal.archivedDate !== null) return 'archived';
+  const latestVerdict = periods.filter(({ verdict }) => verdict !== null).at(-1)?.verdict;
+  return latestVerdict ?? (goal.endDate < today ? 'missed' : 'active');
+}
+
+/** True when shots played on `date` count towards `goal`. */
+export function coversDate({ startDate, endDate, archivedDate }: Goal, date: LocalDate): boolean {
+  return startDate <= date && date <= endDate && (archivedDate === null || date <= archivedDate);
+}
+
+/**
+ * `sessions` are the player's sums of `goal.parameter` in the order played, and `today` is the date
+ * in the player's time zone. An archived goal keeps the periods that had ended by `archivedDate`.
+ */
+export function judgeGoal(goal: Goal, sessions: SessionSum[], today: LocalDate): JudgedGoal {
+  const coveredSessions = sessions.filter(({ localDate }) => coversDate(goal, localDate));
+  const periods = groupByPeriod(goal, coveredSessions)
+    .map((group) => judgePeriod(goal, group, goal.archivedDate ?? today))
+    .filter(({ verdict }) => verdict !== null || goal.archivedDate === null);
+  return { goal, state: getGoalState(goal, periods, today), periods };
+}
