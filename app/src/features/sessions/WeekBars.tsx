@@ -19,7 +19,13 @@ export function WeekBars({ shotCounts, todayIndex }: WeekBarsProps): ReactNode {
   const maxCount = Math.max(1, ...shotCounts);
   const description = DAY_NAMES.map((day, index) => `${day} ${shotCounts[index]}`).join(', ');
   return (
-    <Row role="img" accessible aria-label={`Shots by day: ${description}`} align="flex-end">
+    <Row
+      role="img"
+      accessible
+      aria-label={`Shots by day: ${description}`}
+      align="flex-end"
+      style={styles.chart}
+    >
       {shotCounts.map((shotCount, index) => {
         const isToday = index === todayIndex;
         const barColor = isToday ? colors.accent : colors.border;
@@ -59,7 +65,8 @@ export function WeekBars({ shotCounts, todayIndex }: WeekBarsProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  day: { minWidth: 24 },
+  day: { width: 24, flexShrink: 1 },
+  chart: { flexShrink: 1 },
   count: { letterSpacing: 0 },
   bar: { width: 15, borderRadius: 4 },
 });

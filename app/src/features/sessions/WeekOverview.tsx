@@ -41,7 +41,7 @@ export function WeekOverview(): ReactNode {
 
   return (
     <Column gap={SPACING.sm}>
-      <Row justify="space-between" align="flex-end">
+      <Row justify="space-between" align="flex-end" gap={SPACING.sm}>
         <Column>
           <Text variant="overline" color="textSecondary">
             This week
