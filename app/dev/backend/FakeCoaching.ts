@@ -56,12 +56,15 @@ export class FakeCoaching {
       const link = this.requireInvite(userId, inviteCode);
       link.state = 'active';
       link.playerId = userId;
+      this.fakes.access.announceChange(userId, 'links');
       return this.toCoach(link);
     },
 
     revokeLink: ({ userId, params: { linkId } }) => {
-      const link = this.getLinks().find(({ id, state }) => id === linkId && state !== 'pending');
-      if (!link || ![link.coachId, link.playerId].includes(userId)) throw createNotFoundError();
+      const link = this.getLinks().find(({ id }) => id === linkId);
+      if (!link?.playerId || ![link.coachId, link.playerId].includes(userId))
+        throw createNotFoundError();
+      this.fakes.access.announceChange(link.playerId, 'links');
       link.state = 'revoked';
       return {};
     },

@@ -13,6 +13,7 @@ import { and, desc, eq, ne } from 'drizzle-orm';
 import { coachLinks } from '../access/tables';
 import { users } from '../auth/tables';
 import type { QueryExecutor } from '../database/database';
+import { notifyLinkChange } from '../live/notifications';
 import { findCoach } from './linkQueries';
 
 /** Serialises the transactions that change the links of one user. */
@@ -122,6 +123,7 @@ export function acceptInvite(database: QueryExecutor, redemption: Redemption): P
       .update(coachLinks)
       .set({ state: 'active', playerId: redemption.userId })
       .where(eq(coachLinks.id, coach.linkId));
+    await notifyLinkChange(transaction, [coach.linkId], 'links');
     return coach;
   });
 }

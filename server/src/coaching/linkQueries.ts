@@ -4,6 +4,7 @@ import { and, eq, max, ne, or, sql } from 'drizzle-orm';
 import { coachLinks } from '../access/tables';
 import { users } from '../auth/tables';
 import type { QueryExecutor } from '../database/database';
+import { notifyLinkChange } from '../live/notifications';
 import { sessions } from '../sessions/tables';
 
 export async function findCoach(
@@ -39,21 +40,20 @@ export function getPlayers(database: QueryExecutor, coachId: string): Promise<Pl
 }
 
 /** Succeeds for a link that is already revoked, so either side can repeat the request. */
-export async function revokeLink(
-  database: QueryExecutor,
-  userId: string,
-  linkId: string,
-): Promise<void> {
-  const [link] = await database
-    .update(coachLinks)
-    .set({ state: 'revoked' })
-    .where(
-      and(
-        eq(coachLinks.id, linkId),
-        ne(coachLinks.state, 'pending'),
-        or(eq(coachLinks.coachId, userId), eq(coachLinks.playerId, userId)),
-      ),
-    )
-    .returning();
-  if (!link) throw createNotFoundError();
+export function revokeLink(database: QueryExecutor, userId: string, linkId: string): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await notifyLinkChange(transaction, [linkId], 'links');
+    const [link] = await transaction
+      .update(coachLinks)
+      .set({ state: 'revoked' })
+      .where(
+        and(
+          eq(coachLinks.id, linkId),
+          ne(coachLinks.state, 'pending'),
+          or(eq(coachLinks.coachId, userId), eq(coachLinks.playerId, userId)),
+        ),
+      )
+      .returning();
+    if (!link) throw createNotFoundError();
+  });
 }

@@ -2,6 +2,8 @@ import { coachingEndpoints } from '@cricket/core/contracts/coaching';
 import type { FastifyInstance } from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { registerEndpoints } from '../http/registerEndpoints';
+import { getNetworkKey } from '../rateLimits/getNetworkKey';
+import { enforceRateLimit } from '../rateLimits/rateLimits';
 import {
   acceptInvite,
   createInvite,
@@ -13,6 +15,11 @@ import { findCoach, getPlayers, revokeLink } from './linkQueries';
 
 export function registerCoachingRoutes(server: FastifyInstance, dependencies: Dependencies): void {
   const { database, getTime } = dependencies;
+
+  async function countCodeAttempt(userId: string, ipAddress: string): Promise<void> {
+    await enforceRateLimit(dependencies, 'inviteCodePerUser', userId);
+    await enforceRateLimit(dependencies, 'inviteCodePerNetwork', getNetworkKey(ipAddress));
+  }
 
   registerEndpoints(server, dependencies, coachingEndpoints, {
     createInvite: ({ userId }) => createInvite(database, userId, getTime()),
@@ -26,12 +33,14 @@ export function registerCoachingRoutes(server: FastifyInstance, dependencies: De
       return {};
     },
 
-    async previewInvite({ userId, body: { inviteCode } }) {
+    async previewInvite({ userId, ipAddress, body: { inviteCode } }) {
+      await countCodeAttempt(userId, ipAddress);
       const coach = await requireInvitingCoach(database, { userId, inviteCode, time: getTime() });
       return { coachName: coach.displayName };
     },
 
-    async acceptInvite({ userId, body: { inviteCode } }) {
+    async acceptInvite({ userId, ipAddress, body: { inviteCode } }) {
+      await countCodeAttempt(userId, ipAddress);
       return acceptInvite(database, { userId, inviteCode, time: getTime() });
     },
 

@@ -1,18 +1,22 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useStore } from 'zustand';
 import { useServices } from '../../services/Services';
+import { useSquadSubscription } from '../liveCoaching/coach/useSquadSubscription';
+import { useIsInForeground } from '../liveCoaching/useIsInForeground';
 import { useCoachRefresh } from './coachQueries';
+import { usePlayers } from './playerQueries';
 
-/** Refreshes the remembered coach at sign-in, on reconnect and on return to the foreground. */
+/** Keeps the user's coach, and a coach's players, current for as long as the account is signed in. */
 export function CoachingRefresher(): null {
-  const { network } = useServices();
+  const { isOnline } = useStore(useServices().network);
+  const isInForeground = useIsInForeground();
   const { refetch } = useCoachRefresh();
-  useEffect(() => network.subscribe(({ isOnline }) => isOnline && refetch()), [network, refetch]);
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') void refetch();
-    });
-    return () => subscription.remove();
-  }, [refetch]);
+    if (isOnline && isInForeground) void refetch({ cancelRefetch: false });
+  }, [isOnline, isInForeground, refetch]);
+
+  useSquadSubscription();
+  // Observed on every screen, because its refetch clears a player who unlinked while the coach was offline.
+  usePlayers();
   return null;
 }

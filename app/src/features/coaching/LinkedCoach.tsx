@@ -47,7 +47,7 @@ export function LinkedCoach({ coach }: { coach: Coach }): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title={`Unlink ${firstName}?`}
-          message={`${firstName} stops seeing your sessions and videos straight away, and your chats close for both of you. Your sessions stay yours.`}
+          message={`${firstName} stops seeing your sessions, videos and chats straight away. You keep them all.`}
           confirmTitle="Unlink now"
           onConfirm={unlinkCoach}
           onClose={() => setIsConfirming(false)}

@@ -6,11 +6,13 @@ import { StackHeader } from '../../ui/Header';
 import { BatIcon } from '../../ui/illustrations/BatIcon';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
-import { Column } from '../../ui/Stack';
 import { useToday } from '../../ui/useToday';
+import { LiveNowList } from '../liveCoaching/coach/LiveNowList';
+import { useLivePlayers } from '../liveCoaching/liveQueries';
 import { SessionList } from '../sessions/SessionList';
 import { describeLastSession, getFirstName } from './coachingText';
 import { usePlayers, usePlayerSessions } from './playerQueries';
+import { RecentForm } from './RecentForm';
 import { UnlinkedPlayerScreen } from './UnlinkedPlayerScreen';
 import { UnlinkPlayerButton } from './UnlinkPlayerButton';
 
@@ -27,6 +29,7 @@ function LinkedPlayerScreen({ player }: { player: Player }): ReactNode {
   const navigation = useStackNavigation();
   const today = useToday();
   const query = usePlayerSessions(player.id);
+  const livePlayers = useLivePlayers().filter(({ session }) => session.playerId === player.id);
   const header = (
     <StackHeader
       title={player.displayName}
@@ -35,7 +38,12 @@ function LinkedPlayerScreen({ player }: { player: Player }): ReactNode {
       <UnlinkPlayerButton player={player} />
     </StackHeader>
   );
-  const overview = <Column />;
+  const overview = (
+    <>
+      <LiveNowList livePlayers={livePlayers} />
+      <RecentForm sessions={query.data ?? []} />
+    </>
+  );
 
   if (!query.data?.length)
     return (

@@ -28,7 +28,7 @@ export function UnlinkPlayerButton({ player }: { player: Player }): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title={`Unlink ${firstName}?`}
-          message={`You stop seeing ${firstName}’s sessions and videos straight away, and your chats close for both of you. Linking again takes a new code.`}
+          message={`You stop seeing ${firstName}’s sessions, videos and chats straight away. Linking again takes a new code.`}
           confirmTitle="Unlink now"
           onConfirm={unlinkPlayer}
           onClose={() => setIsConfirming(false)}

@@ -10,19 +10,22 @@ import {
 import { useUser } from '../profile/useUser';
 import { useCoachingApi } from './useCoachingApi';
 
+/** Also the start of the key of every query over a coach's whole squad. */
 export const PLAYERS_QUERY_KEY = ['players'];
+export const ALL_PLAYER_QUERIES_KEY = ['player'];
 
 /** Every query that holds one player's data for a coach must use this key, so that revoking the link clears it. */
 export function getPlayerQueryKey(playerId: string | undefined, ...parts: unknown[]): unknown[] {
-  return ['player', playerId, ...parts];
+  return [...ALL_PLAYER_QUERIES_KEY, playerId, ...parts];
 }
 
 /** An open screen loses its data too, and its next request is refused. */
 function clearUnlinkedPlayers(queryClient: QueryClient, players: Player[]): void {
   const linkedIds = new Set<unknown>(players.map(({ id }) => id));
   void queryClient.resetQueries({
-    predicate: ({ queryKey: [scope, playerId], state }) =>
-      scope === 'player' && !linkedIds.has(playerId) && state.data !== undefined,
+    queryKey: ALL_PLAYER_QUERIES_KEY,
+    predicate: ({ queryKey: [, playerId], state }) =>
+      !linkedIds.has(playerId) && state.data !== undefined,
   });
 }
 

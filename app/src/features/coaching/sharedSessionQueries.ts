@@ -12,10 +12,6 @@ function replaceNotFoundWithNull(error: unknown): null {
   throw error;
 }
 
-export function getMotionQueryKey(playerId: string | undefined, shotId: string | null): unknown[] {
-  return getPlayerQueryKey(playerId, 'motion', shotId);
-}
-
 /** A linked player's session. Loads nothing without a `playerId`. `data` is null once it is deleted or no longer shared. */
 export function useSharedSession(
   playerId: string | undefined,
@@ -37,7 +33,7 @@ export function useSharedMotion(
 ): UseQueryResult<ShotMotion | null> {
   const api = useCoachingApi();
   return useQuery({
-    queryKey: getMotionQueryKey(playerId, shotId),
+    queryKey: getPlayerQueryKey(playerId, 'motion', shotId),
     queryFn:
       playerId && shotId
         ? () => api.getShotMotion({ params: { shotId } }).catch(replaceNotFoundWithNull)

@@ -1,0 +1,49 @@
+import type { Player } from '@cricket/core/contracts/coaching';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { useToday } from '../../ui/useToday';
+import { LiveNowList } from '../liveCoaching/coach/LiveNowList';
+import { useLivePlayers } from '../liveCoaching/liveQueries';
+import { OwnCoachRow } from './OwnCoachRow';
+import { PlayerRow } from './PlayerRow';
+import { searchPlayers } from './searchPlayers';
+
+interface PlayerListProps {
+  players: Player[];
+  /** Null while the search field is closed. */
+  searchText: string | null;
+}
+
+export function PlayerList({ players, searchText }: PlayerListProps): ReactNode {
+  const today = useToday();
+  const livePlayers = useLivePlayers();
+  const isSearching = searchText !== null;
+  const matches = searchPlayers(players, searchText ?? '');
+  return (
+    <List
+      data={matches}
+      keyExtractor={({ id }) => id}
+      keyboardDismissMode="on-drag"
+      ListHeaderComponent={
+        isSearching ? null : (
+          <>
+            <LiveNowList livePlayers={livePlayers} />
+            <SectionHeader title={`Squad · ${players.length}`} />
+          </>
+        )
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon={SearchX}
+          title="No player by that name"
+          message="Check the spelling, or invite them."
+        />
+      }
+      ListFooterComponent={isSearching ? null : <OwnCoachRow />}
+      renderItem={({ item }) => <PlayerRow player={item} today={today} />}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useStackNavigation } from '../../../navigation/routes';
+import { useServices } from '../../../services/Services';
+import { EmptyState } from '../../../ui/EmptyState';
+import { GUTTER, useTheme } from '../../../ui/theme';
+import type { SessionFeed } from '../channel/SessionFeed';
+
+/** Stands in for a session that has not arrived, or that the server has refused. */
+export function JoinStatus({ feed }: { feed: SessionFeed }): ReactNode {
+  const { colors } = useTheme();
+  const navigation = useStackNavigation();
+  const { isOnline } = useStore(useServices().network);
+  const { connection, refusal } = useStore(feed.store);
+  if (!refusal && isOnline && connection !== 'rejoining')
+    return (
+      <ActivityIndicator
+        aria-label="Joining"
+        size="large"
+        color={colors.accent}
+        style={styles.content}
+      />
+    );
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {refusal ? (
+        <EmptyState
+          icon={EyeOff}
+          title="Live view closed"
+          message={refusal.message}
+          action={{ title: 'Back to players', variant: 'secondary', onPress: navigation.popToTop }}
+        />
+      ) : (
+        <EmptyState
+          icon={WifiOff}
+          title="Coach view unavailable offline"
+          message="You’ll join as soon as the server can be reached."
+        />
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: 3 * GUTTER },
+});

@@ -1,0 +1,77 @@
+import type { Session } from '@cricket/core/contracts/session';
+import type { Shot } from '@cricket/core/contracts/shot';
+import { SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
+import Eye from 'lucide-react-native/icons/eye';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../ui/Button';
+import { LiveBadge } from '../../../ui/LiveBadge';
+import { Numeral } from '../../../ui/Numeral';
+import { Column } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
+import { RADII, SPACING, useTheme } from '../../../ui/theme';
+import { useUser } from '../../profile/useUser';
+import { describeTotal, formatAverage, formatScore } from '../../sessions/sessionText';
+import { SmallSwing } from '../../swing/SmallSwing';
+import type { LivePlayer } from '../liveQueries';
+import { describeProgress } from './describeProgress';
+import { useSwing } from './useSwing';
+
+export function LiveNowCard(props: LivePlayer & { onWatch: () => void }): ReactNode {
+  const { displayName, session, latestShot, onWatch } = props;
+  const { colors } = useTheme();
+  const { speedUnit } = useUser();
+  const { summary } = session;
+  return (
+    <View style={[styles.card, { backgroundColor: colors.surface }]}>
+      <View style={styles.swing}>
+        {latestShot && <LatestSwing session={session} shot={latestShot} />}
+      </View>
+      <Column align="flex-start" gap={SPACING.sm} style={styles.text}>
+        <LiveBadge text="Live now" />
+        <Column>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {displayName}
+          </Text>
+          {session.scoringOn ? (
+            <Numeral
+              size="card"
+              fitLength={5}
+              value={formatScore(summary)}
+              aria-label={describeTotal(summary)}
+            />
+          ) : (
+            <Numeral
+              size="card"
+              value={formatAverage(summary, 'maxBatSpeed', speedUnit)}
+              unit={`avg ${SPEED_UNIT_LABELS[speedUnit]}`}
+            />
+          )}
+          <Text variant="caption" color="textSecondary">
+            {describeProgress(props, speedUnit)}
+          </Text>
+        </Column>
+      </Column>
+      <Button
+        isCompact
+        title="Watch live"
+        label={`Watch ${displayName} live`}
+        icon={Eye}
+        onPress={onWatch}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+function LatestSwing({ session, shot }: { session: Session; shot: Shot }): ReactNode {
+  const swing = useSwing(session, shot);
+  return swing && <SmallSwing {...swing} />;
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card, overflow: 'hidden' },
+  swing: { position: 'absolute', top: SPACING.lg, bottom: 0, right: 0, width: '54%' },
+  text: { width: '52%' },
+  button: { alignSelf: 'flex-start' },
+});

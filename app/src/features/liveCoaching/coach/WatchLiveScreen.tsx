@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import type { ScreenProps } from '../../../navigation/routes';
+import { useTheme } from '../../../ui/theme';
+import { getFirstName } from '../../coaching/coachingText';
+import { usePlayers } from '../../coaching/playerQueries';
+import { useKeepAwake } from '../../handsFree/useKeepAwake';
+import { JoinStatus } from './JoinStatus';
+import { PlayerSwitcher } from './PlayerSwitcher';
+import { useFollowedSessions } from './useFollowedSessions';
+import { WatchedSession } from './WatchedSession';
+import { WatchHeader } from './WatchHeader';
+
+/** Does not use `Screen`, because the chat panel reaches the bottom edge and rises with the keyboard. */
+export function WatchLiveScreen({ route }: ScreenProps<'WatchLive'>): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const followedSessions = useFollowedSessions(route.params);
+  const { playerId, feed } = followedSessions.selected;
+  const session = useStore(feed.store, (state) => state.session);
+  const displayName = usePlayers().data?.find(({ id }) => id === playerId)?.displayName ?? 'Player';
+  useKeepAwake();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the chat panel's padding for the home bar.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}
+    >
+      <WatchHeader feed={feed} title={displayName} />
+      <PlayerSwitcher {...followedSessions} />
+      {session ? (
+        <WatchedSession
+          key={session.id}
+          feed={feed}
+          session={session}
+          name={getFirstName(displayName)}
+        />
+      ) : (
+        <JoinStatus feed={feed} />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

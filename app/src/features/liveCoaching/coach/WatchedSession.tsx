@@ -1,0 +1,100 @@
+import type { Session } from '@cricket/core/contracts/session';
+import Flag from 'lucide-react-native/icons/flag';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { useStackNavigation } from '../../../navigation/routes';
+import { Button } from '../../../ui/Button';
+import { EmptyState } from '../../../ui/EmptyState';
+import { BatIcon } from '../../../ui/illustrations/BatIcon';
+import { Column } from '../../../ui/Stack';
+import { GUTTER, RADII, SPACING, useTheme } from '../../../ui/theme';
+import { ChaseStatus } from '../../chase/ChaseStatus';
+import { useChaseAnnouncement } from '../../handsFree/useChaseAnnouncement';
+import { SensorPill } from '../../pairing/SensorStatusPill';
+import type { SessionFeed } from '../channel/SessionFeed';
+import { Chat } from '../chat/Chat';
+import { WatchBanner } from './WatchBanner';
+import { WatchedShot } from './WatchedShot';
+
+/** One message, the quick replies and the input. */
+const MIN_CHAT_HEIGHT = 176;
+
+interface WatchedSessionProps {
+  feed: SessionFeed;
+  session: Session;
+  /** The player's first name. */
+  name: string;
+}
+
+export function WatchedSession({ feed, session, name }: WatchedSessionProps): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const shots = useStore(feed.store, (state) => state.shots);
+  const lastReceived = useStore(feed.store, (state) => state.lastReceived);
+  const sensorStatus = useStore(feed.store, (state) => state.presence?.sensorStatus);
+  useChaseAnnouncement({ session, shots });
+  const sensorPill = sensorStatus && (
+    <SensorPill status={sensorStatus.connection} batteryPercent={sensorStatus.batteryPercent} />
+  );
+  const chatStyle = {
+    backgroundColor: colors.surface,
+    minHeight: MIN_CHAT_HEIGHT + insets.bottom,
+    paddingBottom: insets.bottom,
+  };
+  return (
+    <>
+      <View style={styles.gutter}>
+        <WatchBanner feed={feed} name={name} />
+        {session.state !== 'live' && <SummaryButton session={session} />}
+      </View>
+      <ScrollView style={styles.figures} contentContainerStyle={styles.gutter}>
+        <ChaseStatus session={session} shots={shots} />
+        {shots.length > 0 ? (
+          <WatchedShot
+            session={session}
+            shots={shots}
+            lastReceived={lastReceived}
+            sensorPill={sensorPill}
+          />
+        ) : (
+          <EmptyState
+            icon={BatIcon}
+            title="No shots yet"
+            message={`Each shot appears here in 3D as ${name} plays it.`}
+          >
+            <Column align="center">{sensorPill}</Column>
+          </EmptyState>
+        )}
+      </ScrollView>
+      <View style={[styles.chat, chatStyle]}>
+        <Chat feed={feed} session={session} shots={shots} recipientName={name} />
+      </View>
+    </>
+  );
+}
+
+function SummaryButton({ session: { id, playerId } }: { session: Session }): ReactNode {
+  const navigation = useStackNavigation();
+  return (
+    <Button
+      isCompact
+      title="Session over – see summary"
+      icon={Flag}
+      onPress={() => navigation.navigate('SessionSummary', { sessionId: id, playerId })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  // The figures take their own height, and scroll only when the chat is at its minimum.
+  figures: { flexGrow: 0, flexShrink: 1 },
+  chat: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+});

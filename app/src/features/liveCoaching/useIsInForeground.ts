@@ -1,0 +1,12 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+
+function subscribeToAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** iOS's brief `inactive` state, as under Control Centre, counts as the foreground. */
+export function useIsInForeground(): boolean {
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== 'background');
+}
