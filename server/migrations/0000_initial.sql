@@ -78,6 +78,27 @@ CREATE TABLE "player_time_zones" (
 	"time_zone" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"link_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL,
+	"sequence" integer NOT NULL,
+	CONSTRAINT "messages_sequence_unique" UNIQUE("session_id","link_id","sequence"),
+	CONSTRAINT "messages_text_length" CHECK (length("messages"."text") BETWEEN 1 AND 500)
+);
+--> statement-breakpoint
+CREATE TABLE "presence_entries" (
+	"connection_id" uuid PRIMARY KEY NOT NULL,
+	"session_id" uuid NOT NULL,
+	"link_id" uuid NOT NULL,
+	"sensor_status" jsonb,
+	"created_at" timestamp with time zone NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -154,6 +175,11 @@ ALTER TABLE "token_pairs" ADD CONSTRAINT "token_pairs_sign_in_id_sign_ins_id_fk"
 ALTER TABLE "goals" ADD CONSTRAINT "goals_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "goals" ADD CONSTRAINT "goals_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "player_time_zones" ADD CONSTRAINT "player_time_zones_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_link_id_coach_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."coach_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence_entries" ADD CONSTRAINT "presence_entries_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "presence_entries" ADD CONSTRAINT "presence_entries_link_id_coach_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."coach_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shot_motions" ADD CONSTRAINT "shot_motions_shot_id_shots_id_fk" FOREIGN KEY ("shot_id") REFERENCES "public"."shots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shots" ADD CONSTRAINT "shots_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -166,6 +192,10 @@ CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> 
 CREATE INDEX "token_pairs_sign_in_id_index" ON "token_pairs" USING btree ("sign_in_id");--> statement-breakpoint
 CREATE INDEX "goals_player_id_index" ON "goals" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "goals_coach_id_index" ON "goals" USING btree ("coach_id");--> statement-breakpoint
+CREATE INDEX "messages_link_id_index" ON "messages" USING btree ("link_id");--> statement-breakpoint
+CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "presence_entries_session_id_index" ON "presence_entries" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "presence_entries_link_id_index" ON "presence_entries" USING btree ("link_id");--> statement-breakpoint
 CREATE INDEX "sessions_player_id_started_at_id_index" ON "sessions" USING btree ("player_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_player_id_local_date_index" ON "sessions" USING btree ("player_id","local_date");--> statement-breakpoint
 CREATE INDEX "shots_session_id_timestamp_seq_index" ON "shots" USING btree ("session_id","timestamp","seq");--> statement-breakpoint

@@ -2,7 +2,7 @@ import { hasErrorCode } from '@cricket/core/contracts/ApiError';
 import type { ResponseOf } from '@cricket/core/contracts/endpoint';
 import type { sessionEndpoints } from '@cricket/core/contracts/session';
 import type { ShotMotion } from '@cricket/core/contracts/shot';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { getPlayerQueryKey } from './playerQueries';
 import { useCoachingApi } from './useCoachingApi';
 
@@ -26,7 +26,7 @@ export function useSharedSession(
   });
 }
 
-/** The motion of a linked player's shot. Loads nothing without both ids. */
+/** The motion of a linked player's shot. Loads nothing without both ids. The previous motion is its placeholder. */
 export function useSharedMotion(
   playerId: string | undefined,
   shotId: string | null,
@@ -40,5 +40,6 @@ export function useSharedMotion(
         : skipToken,
     // A motion never changes, so invalidating the player's queries does not fetch it again.
     staleTime: 'static',
+    placeholderData: keepPreviousData,
   });
 }

@@ -15,9 +15,9 @@ export function useSwing(
 ): SwingData | null {
   const receivedMotion = received?.shot.id === shot.id ? received.motion : null;
   const query = useSharedMotion(playerId, receivedMotion ? null : shot.id);
-  const motion = receivedMotion ?? query.data;
+  const motion = receivedMotion ?? (query.isPlaceholderData ? null : query.data);
   const [swing, setSwing] = useState<SwingData | null>(null);
   if (motion && motion !== swing?.motion)
     setSwing({ motion, hasContact: shot.hasContact, battingHand, calibration });
-  return motion || query.isLoading ? swing : null;
+  return motion || query.isFetching ? swing : null;
 }

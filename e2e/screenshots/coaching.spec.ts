@@ -1,0 +1,50 @@
+import { DEMO_COACH } from '@cricket/core/dev/demo/demoUsers';
+import { createAccount, openSignedInPhone } from '../support/coaching';
+import { test } from '../support/fixtures';
+import { captureScreen, followSystemTheme } from '../support/screenshots';
+
+test('linking a coach', async ({ openPhone }) => {
+  const coach = await openSignedInPhone(openPhone, await createAccount('Meera Nair', 'coach'));
+  await followSystemTheme(coach);
+  await coach.openTab('Players');
+  await captureScreen(coach, 'players-empty');
+  await coach.pressButton('Invite a player');
+  await captureScreen(coach, 'invites-empty');
+  await coach.pressButton('New code');
+  const inviteCode = await coach.getByLabel(/^Invite code /).textContent();
+  await coach.pressButton('New code');
+  await captureScreen(coach, 'invites');
+
+  const player = await openSignedInPhone(openPhone, await createAccount('Arjun Rao', 'player'));
+  await followSystemTheme(player);
+  await player.openTab('Coach');
+  await captureScreen(player, 'coach-empty');
+  await player.fillField('Invite code', 'AAAAAA');
+  await player.pressButton('Find my coach');
+  await captureScreen(player, 'coach-wrong-code');
+  await player.fillField('Invite code', inviteCode);
+  await player.pressButton('Find my coach');
+  await captureScreen(player, 'coach-confirm');
+  await player.pressButton('Link coach');
+  await captureScreen(player, 'coach-linked');
+
+  await coach.pressButton('Back');
+  await coach.pressButton(/^Arjun Rao/);
+  await captureScreen(coach, 'player-empty');
+});
+
+test('a coach’s players', async ({ openPhone }) => {
+  const coach = await openSignedInPhone(openPhone, { user: DEMO_COACH });
+  await followSystemTheme(coach);
+  await coach.openTab('Players');
+  await coach.pressButton('Search players');
+  await coach.fillField('Player’s name', 'xyz');
+  await captureScreen(coach, 'players-no-match');
+  await coach.fillField('Player’s name', 'rao');
+  await coach.pressButton(/^Arjun Rao/);
+  await captureScreen(coach, 'player');
+  await coach.pressButton('Back');
+  await coach.pressButton('Close search');
+  await coach.setOnline(false);
+  await captureScreen(coach, 'players-offline');
+});
