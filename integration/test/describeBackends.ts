@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { authEndpoints } from '@cricket/core/contracts/auth';
+import { WebSocket } from 'ws';
 import { createFakes } from '../../app/dev/backend/createFakeBackend';
 import { createHttpTransport } from '../../app/src/adapters/httpTransport';
+import { createWebSocketLiveChannel } from '../../app/src/adapters/webSocketLiveChannel';
 import { createApi } from '../../app/src/services/createApi';
 import { startTemporaryServer } from '../../server/dev/startDevServer';
 import { coachLinks } from '../../server/src/access/tables';
@@ -11,18 +13,22 @@ import { TEST_PASSWORD } from '../../server/test/testServer';
 const START_TIME = Date.UTC(2027, 0, 8, 12);
 
 async function startRealServer(overrides) {
+  // Node 20 has no global WebSocket.
+  globalThis.WebSocket = WebSocket;
   const { serverUrl, dependencies, stopServer } = await startTemporaryServer(overrides);
   return {
     transport: createHttpTransport(serverUrl),
+    liveChannel: createWebSocketLiveChannel(serverUrl),
     insertCoachLink: (link) => dependencies.database.insert(coachLinks).values(link),
     stopBackend: stopServer,
   };
 }
 
 async function startFakeBackend(overrides) {
-  const { backend, access } = createFakes(overrides);
+  const { backend, liveChannel, access } = createFakes(overrides);
   return {
     transport: backend,
+    liveChannel,
     insertCoachLink: (link) => access.coachLinks.push(link),
     stopBackend: () => undefined,
   };

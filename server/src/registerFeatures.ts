@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { registerAuthRoutes } from './auth/routes';
 import { registerCoachingRoutes } from './coaching/routes';
 import type { Dependencies } from './dependencies';
+import { registerLiveRoutes } from './live/routes';
 import { registerSessionRoutes } from './sessions/routes';
 import { registerSyncRoutes } from './sync/routes';
 
@@ -9,6 +10,8 @@ export async function registerFeatures(
   server: FastifyInstance,
   dependencies: Dependencies,
 ): Promise<void> {
+  // First, because the WebSocket plugin closes an upgrade request only on the routes added after it.
+  await registerLiveRoutes(server, dependencies);
   registerAuthRoutes(server, dependencies);
   registerSessionRoutes(server, dependencies);
   registerCoachingRoutes(server, dependencies);

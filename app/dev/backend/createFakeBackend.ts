@@ -1,21 +1,26 @@
 import { authEndpoints } from '@cricket/core/contracts/auth';
 import { coachingEndpoints } from '@cricket/core/contracts/coaching';
+import { liveEndpoints } from '@cricket/core/contracts/live';
 import { sessionEndpoints } from '@cricket/core/contracts/session';
 import { syncEndpoints } from '@cricket/core/contracts/sync';
 import { createDemoLinks } from '@cricket/core/dev/demo/demoLinks';
 import { createDemoSessions } from '@cricket/core/dev/demo/demoSessions';
 import { DEMO_PASSWORD, DEMO_USERS } from '@cricket/core/dev/demo/demoUsers';
 import { toRowChanges } from '@cricket/core/dev/toRowChanges';
+import type { LiveChannel } from '../../src/services/LiveChannel';
+import { createFakeLiveChannel } from './createFakeLiveChannel';
 import { createFakeSyncedUsers } from './createFakeSyncedUsers';
 import { FakeAccess } from './FakeAccess';
 import { FakeAccounts, type FakeAccountsOptions } from './FakeAccounts';
 import { FakeBackend } from './FakeBackend';
 import { FakeCoaching } from './FakeCoaching';
+import { FakeLiveStore } from './FakeLiveStore';
 import { FakeSessions } from './FakeSessions';
 import { FakeSync } from './FakeSync';
 
 interface Fakes {
   backend: FakeBackend;
+  liveChannel: LiveChannel;
   accounts: FakeAccounts;
   access: FakeAccess;
   sync: FakeSync;
@@ -29,12 +34,14 @@ export function createFakes(options: FakeAccountsOptions): Fakes {
   const sync = new FakeSync();
   const sessions = new FakeSessions(sync, access);
   const coaching = new FakeCoaching({ accounts, access, sessions }, options.getTime);
+  const liveStore = new FakeLiveStore({ accounts, access, sessions, sync }, options.getTime);
+  const liveChannel = createFakeLiveChannel(liveStore, access);
   sync.tables.push(
     createFakeSyncedUsers(sync, accounts),
     sessions.syncedSessions,
     sessions.syncedShots,
   );
-  for (const fake of [access, sync, sessions]) {
+  for (const fake of [access, liveStore, sync, sessions]) {
     accounts.addDeletionListener((userId) => fake.deleteUserRows(userId));
   }
 
@@ -43,7 +50,8 @@ export function createFakes(options: FakeAccountsOptions): Fakes {
   backend.registerEndpoints(syncEndpoints, sync.handlers);
   backend.registerEndpoints(sessionEndpoints, sessions.handlers);
   backend.registerEndpoints(coachingEndpoints, coaching.handlers);
-  return { backend, accounts, access, sync, sessions };
+  backend.registerEndpoints(liveEndpoints, liveStore.handlers);
+  return { backend, liveChannel, accounts, access, sync, sessions };
 }
 
 function loadDemoData({ accounts, access, sync }: Fakes): void {
@@ -55,8 +63,8 @@ function loadDemoData({ accounts, access, sync }: Fakes): void {
 }
 
 /** Returns a backend that holds the demo data. */
-export function createFakeBackend(options: FakeAccountsOptions = {}): FakeBackend {
+export function createFakeBackend(options: FakeAccountsOptions = {}): Fakes {
   const fakes = createFakes(options);
   loadDemoData(fakes);
-  return fakes.backend;
+  return fakes;
 }

@@ -1,11 +1,13 @@
 // The browser's dev entry point. `?phone=NAME` opens another phone with storage of its own.
 import { createRoot } from 'react-dom/client';
 import { createHttpTransport } from '../../src/adapters/httpTransport';
+import { createWebSocketLiveChannel } from '../../src/adapters/webSocketLiveChannel';
 import { App } from '../../src/App';
 import type { Services } from '../../src/services/Services';
 import { createFakeBackend } from '../backend/createFakeBackend';
 import { createFakeKeepAwake } from '../fakeKeepAwake';
 import { createFakeNetwork, createNetworkControls, routeThroughNetwork } from '../fakeNetwork';
+import { routeSocketsThroughNetwork } from '../routeSocketsThroughNetwork';
 import { FakeBluetooth } from '../sensor/FakeBluetooth';
 import { createSensorControls } from '../sensor/sensorControls';
 import type { ControlGroup } from '../SimulatorPanel';
@@ -26,7 +28,10 @@ const isBackendFake = import.meta.env.MODE === 'fake';
 const phoneName = new URLSearchParams(location.search).get('phone') ?? 'phone';
 const bluetooth = new FakeBluetooth();
 const network = createFakeNetwork();
-const backend = isBackendFake ? createFakeBackend() : createHttpTransport(`${location.origin}/api`);
+const serverUrl = `${location.origin}/api`;
+const { backend, liveChannel } = isBackendFake
+  ? createFakeBackend()
+  : { backend: createHttpTransport(serverUrl), liveChannel: createWebSocketLiveChannel(serverUrl) };
 const video = createBrowserVideoServices(phoneName, bluetooth.swings);
 
 const services: Services = {
@@ -35,6 +40,7 @@ const services: Services = {
     isPersistent: !isBackendFake,
   }),
   apiTransport: routeThroughNetwork(backend, network),
+  liveChannel: routeSocketsThroughNetwork(liveChannel, network),
   network,
   bluetooth,
   video,

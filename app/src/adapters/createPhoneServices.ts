@@ -8,6 +8,7 @@ import { nativeSpeech } from './nativeSpeech';
 import { createNetInfoNetwork } from './netInfoNetwork';
 import { createSqliteAdapter } from './sqliteAdapter';
 import { createPhoneVideoServices } from './video/createPhoneVideoServices';
+import { createWebSocketLiveChannel } from './webSocketLiveChannel';
 
 export function createPhoneServices(serverUrl: string): Services {
   return {
@@ -15,6 +16,7 @@ export function createPhoneServices(serverUrl: string): Services {
     bluetooth: createBlePlxBluetooth(),
     createDatabaseAdapter: createSqliteAdapter,
     keepAwake: createNativeKeepAwake(),
+    liveChannel: createWebSocketLiveChannel(serverUrl),
     network: createNetInfoNetwork(),
     secureStore: keychainSecureStore,
     shareSheet: nativeShareSheet,

@@ -4,6 +4,7 @@ import { InvitesScreen } from '../features/coaching/InvitesScreen';
 import { OwnCoachScreen } from '../features/coaching/OwnCoachScreen';
 import { PlayerScreen } from '../features/coaching/PlayerScreen';
 import { LiveSessionScreen } from '../features/live/LiveSessionScreen';
+import { WatchLiveScreen } from '../features/liveCoaching/coach/WatchLiveScreen';
 import { NewSessionScreen } from '../features/newSession/NewSessionScreen';
 import { PairSensorScreen } from '../features/pairing/PairSensorScreen';
 import { useRecorder } from '../features/recording/RecordingProvider';
@@ -38,6 +39,7 @@ export function SignedInNavigator(): ReactNode {
       <Stack.Screen name="SessionSummary" component={SessionSummaryScreen} />
       <Stack.Screen name="ShotDetail" component={ShotDetailScreen} />
       <Stack.Screen name="Player" component={PlayerScreen} />
+      <Stack.Screen name="WatchLive" component={WatchLiveScreen} />
       <Stack.Screen name="Invites" component={InvitesScreen} />
       <Stack.Screen name="OwnCoach" component={OwnCoachScreen} />
       <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />

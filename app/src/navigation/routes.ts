@@ -26,6 +26,7 @@ export type StackRoutes = VideoRoutes & {
   SessionSummary: { sessionId: string; playerId?: string };
   ShotDetail: { sessionId: string; shotId: string; playerId?: string };
   Player: { playerId: string };
+  WatchLive: { playerId: string; sessionId: string };
   Invites: undefined;
   OwnCoach: undefined;
 };

@@ -3,6 +3,7 @@ import type { ApiTransport } from './ApiTransport';
 import type { Bluetooth } from './Bluetooth';
 import type { DatabaseAdapterFactory } from './DatabaseAdapterFactory';
 import type { KeepAwake } from './KeepAwake';
+import type { LiveChannel } from './LiveChannel';
 import type { Network } from './Network';
 import type { SecureStore } from './SecureStore';
 import type { ShareSheet } from './ShareSheet';
@@ -15,6 +16,7 @@ export interface Services {
   bluetooth: Bluetooth;
   createDatabaseAdapter: DatabaseAdapterFactory;
   keepAwake: KeepAwake;
+  liveChannel: LiveChannel;
   network: Network;
   secureStore: SecureStore;
   shareSheet: ShareSheet;

@@ -13,6 +13,7 @@ import { StumpsIllustration } from '../../ui/illustrations/StumpsIllustration';
 import { Screen } from '../../ui/Screen';
 import { ChaseStatus } from '../chase/ChaseStatus';
 import { HandsFree } from '../handsFree/HandsFree';
+import { LiveSharing } from '../liveCoaching/player/LiveSharing';
 import { useRecorder } from '../recording/RecordingProvider';
 import { SessionFallbackScreen } from '../sessions/SessionFallbackScreen';
 import { useSessionWithShots } from '../sessions/useSessionWithShots';
@@ -47,6 +48,7 @@ export function LiveSessionScreen({ navigation, route }: ScreenProps<'LiveSessio
           <ErrorText
             message={getErrorMessage(stop.error, 'The session couldn’t be stopped. Try again.')}
           />
+          {session.sharedLive && <LiveSharing session={session} shots={shots} />}
           <LiveCamera session={session}>
             <Button
               variant="secondary"

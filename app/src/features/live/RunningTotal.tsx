@@ -7,8 +7,14 @@ import { Text } from '../../ui/Text';
 import { useUser } from '../profile/useUser';
 import { describeTotal, formatAverage, formatScore } from '../sessions/sessionText';
 
+interface RunningTotalProps {
+  session: Session;
+  size?: 'lead' | 'card';
+}
+
 /** The score so far, or the average bat speed when the score game is off. */
-export function RunningTotal({ session: { summary, scoringOn } }: { session: Session }): ReactNode {
+export function RunningTotal({ session, size = 'lead' }: RunningTotalProps): ReactNode {
+  const { summary, scoringOn } = session;
   const { speedUnit } = useUser();
   return (
     <Column>
@@ -17,13 +23,13 @@ export function RunningTotal({ session: { summary, scoringOn } }: { session: Ses
       </Text>
       {scoringOn ? (
         <Numeral
-          size="lead"
+          size={size}
           fitLength={3.8}
           value={formatScore(summary)}
           aria-label={describeTotal(summary)}
         />
       ) : (
-        <Numeral size="lead" value={formatAverage(summary, 'maxBatSpeed', speedUnit)} />
+        <Numeral size={size} value={formatAverage(summary, 'maxBatSpeed', speedUnit)} />
       )}
     </Column>
   );

@@ -18,6 +18,7 @@ import { SwitchRow } from '../../ui/SwitchRow';
 import { SPACING } from '../../ui/theme';
 import { ChaseOptions } from '../chase/ChaseOptions';
 import { FieldPicker } from '../field/FieldPicker';
+import { ShareLiveRow } from '../liveCoaching/player/ShareLiveRow';
 import { SensorStatusPill } from '../pairing/SensorStatusPill';
 import { useUser } from '../profile/useUser';
 import { useRecorder, useSensorLink } from '../recording/RecordingProvider';
@@ -36,6 +37,7 @@ export function NewSessionScreen({ navigation }: ScreenProps<'NewSession'>): Rea
   const { field: fieldSetupId } = useController({ control, name: 'fieldSetupId' });
   const { field: chase } = useController({ control, name: 'chase' });
   const { field: videoOn } = useController({ control, name: 'videoOn' });
+  const { field: sharedLive } = useController({ control, name: 'sharedLive' });
   const start = useMutation({
     mutationFn: (options: SessionOptions) =>
       recorder.startSession(user, { ...options, chase: options.scoringOn ? options.chase : null }),
@@ -99,6 +101,7 @@ export function NewSessionScreen({ navigation }: ScreenProps<'NewSession'>): Rea
             />
           )}
           <RecordVideoRow isOn={videoOn.value} onChange={videoOn.onChange} />
+          <ShareLiveRow isOn={sharedLive.value} onChange={sharedLive.onChange} />
         </Column>
       </Column>
     </Screen>

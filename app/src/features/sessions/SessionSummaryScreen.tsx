@@ -17,6 +17,7 @@ import { ChaseResult } from '../chase/ChaseResult';
 import { ExportSessionButton } from '../export/ExportSessionButton';
 import { WagonWheel } from '../field/WagonWheel';
 import { InsightCard } from '../insights/InsightCard';
+import { ConversationRow } from '../liveCoaching/chat/ConversationRow';
 import { RecordingNotices } from '../recording/RecordingNotices';
 import { ShotRow } from '../shots/ShotRow';
 import { AveragesTable } from './AveragesTable';
@@ -61,6 +62,7 @@ export function SessionSummaryScreen({
           title="No shots recorded"
           message="Slow practice movements don’t count. Next time, check that the sensor says Connected and play a full stroke."
         />
+        {session.sharedLive && <ConversationRow session={session} shots={shots} />}
       </Screen>
     );
   }
@@ -77,6 +79,7 @@ export function SessionSummaryScreen({
             <ChaseResult session={session} shots={shots} />
             {session.scoringOn && <WagonWheel session={session} scores={shots} />}
             <InsightCard session={session} shots={shots} />
+            {session.sharedLive && <ConversationRow session={session} shots={shots} />}
             <SegmentedControl
               label="Details"
               options={[
