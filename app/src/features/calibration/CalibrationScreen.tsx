@@ -35,7 +35,15 @@ export function CalibrationScreen({ navigation, route }: ScreenProps<'Calibratio
   }
 
   const calibration = sensorQuery.data.calibration ?? DEFAULT_CALIBRATION;
-  if (step === 'drives') return <ShadowDriveStep calibration={calibration} onLeave={leaveScreen} />;
+  if (step === 'drives') {
+    return (
+      <ShadowDriveStep
+        calibration={calibration}
+        onChangeSize={() => setStep('batSize')}
+        onLeave={leaveScreen}
+      />
+    );
+  }
   return (
     <BatSizeStep calibration={calibration} onNext={() => setStep('drives')} onSkip={leaveScreen} />
   );

@@ -1,22 +1,33 @@
 import type { Calibration } from '@cricket/core/contracts/session';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { GUTTER } from '../../ui/theme';
+import { useUser } from '../profile/useUser';
+import { SAMPLE_DRIVE } from '../swing/sampleDrive';
+import { SmallSwing } from '../swing/SmallSwing';
 import { CalibrationResult } from './CalibrationResult';
 import { DriveBanner } from './DriveBanner';
 import { DriveCounter } from './DriveCounter';
-import { DriveIllustration } from './DriveIllustration';
 import { StepScreen } from './StepScreen';
 import { useCalibrationUpdate } from './useCalibrationUpdate';
 import { useShadowDrives } from './useShadowDrives';
 
 interface ShadowDriveStepProps {
   calibration: Calibration;
+  onChangeSize: () => void;
   onLeave: () => void;
 }
 
 /** Needs no touch between the drives, because the player stands away from the phone. */
-export function ShadowDriveStep({ calibration, onLeave }: ShadowDriveStepProps): ReactNode {
+export function ShadowDriveStep({
+  calibration,
+  onChangeSize,
+  onLeave,
+}: ShadowDriveStepProps): ReactNode {
+  const { battingHand } = useUser();
   const update = useCalibrationUpdate(calibration);
   const { drives, problem } = useShadowDrives(calibration.sweetSpotDistanceM, update.mutate);
 
@@ -28,10 +39,15 @@ export function ShadowDriveStep({ calibration, onLeave }: ShadowDriveStepProps):
   return (
     <StepScreen
       stepNumber={2}
-      title="Play three straight drives"
+      title="Three straight drives"
       instruction="No ball needed. Take your usual stance, hold it for a second, then drive straight back at the bowler."
       onSkip={onLeave}
-      footer={<DriveCounter drives={drives} />}
+      footer={
+        <>
+          <DriveCounter drives={drives} />
+          <Button variant="quiet" title="Change bat size" onPress={onChangeSize} />
+        </>
+      }
     >
       {update.isError ? (
         <Banner
@@ -43,7 +59,13 @@ export function ShadowDriveStep({ calibration, onLeave }: ShadowDriveStepProps):
       ) : (
         <DriveBanner problem={problem} />
       )}
-      <DriveIllustration />
+      <View style={styles.demonstration}>
+        <SmallSwing {...SAMPLE_DRIVE} battingHand={battingHand} hasContact={false} />
+      </View>
     </StepScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  demonstration: { flexGrow: 1, minHeight: 160, marginHorizontal: -GUTTER },
+});

@@ -1,0 +1,168 @@
+import { DEFAULT_CALIBRATION } from '@cricket/core/swing/batFrame';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FakeBluetooth } from '../../../dev/sensor/FakeBluetooth';
+import { createTestDatabase } from '../../../test/memoryStorage';
+import { mockAppState } from '../../../test/mockAppState';
+import { renderComponent } from '../../../test/renderComponent';
+import { getPairedSensor, replacePairedSensor } from '../../database/sensors';
+import { RecordingProvider } from '../recording/RecordingProvider';
+import { CalibrationScreen } from './CalibrationScreen';
+
+const SENSOR = {
+  id: 'CBS-4F2A',
+  deviceId: '4F2A',
+  name: 'Bat Sensor 4F2A',
+  firmware: '1.4.2',
+  lastBattery: 82,
+  pairedAt: 0,
+};
+const TURNED_SENSOR = { ...DEFAULT_CALIBRATION, mountAngleDeg: 120, stanceAngleDeg: -15 };
+
+let bluetooth;
+let database;
+let navigation;
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.UTC(2027, 0, 5, 12) });
+  mockAppState();
+  bluetooth = new FakeBluetooth();
+  database = createTestDatabase();
+  navigation = { replace: jest.fn() };
+});
+
+afterEach(() => jest.useRealTimers());
+
+function advanceTime(durationMs = 100) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+async function renderScreen({ calibration = null, user } = {}) {
+  void replacePairedSensor(database, { ...SENSOR, calibration });
+  await advanceTime();
+  renderComponent(
+    <RecordingProvider>
+      <CalibrationScreen navigation={navigation} route={{ params: { isAfterPairing: true } }} />
+    </RecordingProvider>,
+    { database, user, services: { bluetooth } },
+  );
+  await screen.findByLabelText('Next');
+  await advanceTime();
+}
+
+async function pressControl(label) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime();
+}
+
+async function openDriveStep(options) {
+  await renderScreen(options);
+  await pressControl('Next');
+}
+
+async function playStroke(stroke, options) {
+  act(() =>
+    bluetooth.activeSensor.playStroke(stroke, {
+      hasContact: false,
+      calibration: TURNED_SENSOR,
+      ...options,
+    }),
+  );
+  await advanceTime(2000);
+}
+
+async function playDrives(faceAnglesDeg, options) {
+  for (const faceAngleDeg of faceAnglesDeg) {
+    await playStroke('straightDrive', { shape: { faceAngleDeg }, ...options });
+  }
+}
+
+function expectSavedCalibration(expected) {
+  return waitFor(async () =>
+    expect((await getPairedSensor(database)).calibration).toEqual(expected),
+  );
+}
+
+test.each(['right', 'left'])('saves the angles of three %s-handed drives', async (battingHand) => {
+  await openDriveStep({ user: { battingHand } });
+
+  await playDrives([0, 0, 0], { battingHand });
+
+  await expectSavedCalibration({
+    sweetSpotDistanceM: 0.68,
+    mountAngleDeg: expect.closeTo(120, 0),
+    stanceAngleDeg: expect.closeTo(-15, 0),
+  });
+});
+
+test('changes only the bat size when the drives are skipped', async () => {
+  await renderScreen({ calibration: TURNED_SENSOR });
+
+  await pressControl('Harrow');
+  await pressControl('Skip');
+
+  await expectSavedCalibration({ ...TURNED_SENSOR, sweetSpotDistanceM: 0.664 });
+});
+
+test('continues to a new session when the drives are skipped after pairing', async () => {
+  await openDriveStep();
+
+  await pressControl('Skip');
+
+  expect(navigation.replace).toHaveBeenCalledWith('NewSession');
+});
+
+test.each([
+  ['That one was too gentle', 'practice', {}],
+  ['That one went across the line', 'pull', {}],
+  ['Couldn’t read that swing', 'straightDrive', { ranges: { accelerometerG: 0 } }],
+])('says "%s" without losing the count', async (expectedText, stroke, options) => {
+  await openDriveStep();
+  await playDrives([0]);
+
+  await playStroke(stroke, options);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  expect(screen.getByLabelText('1 of 3 drives played')).toBeOnTheScreen();
+});
+
+test('asks again when the drives disagree', async () => {
+  await openDriveStep();
+
+  await playDrives([0, 0, 45]);
+
+  expect(screen.getByText('Those three didn’t match')).toBeOnTheScreen();
+  expect(screen.getByLabelText('0 of 3 drives played')).toBeOnTheScreen();
+});
+
+test('offers to reconnect a sensor that stays out of range', async () => {
+  await openDriveStep();
+
+  act(() => bluetooth.setSensorsInRange(false));
+  await advanceTime(35_000);
+
+  expect(screen.getByLabelText('Reconnect')).toBeOnTheScreen();
+});
+
+test('does not count a drive that the sensor stored while out of range', async () => {
+  await openDriveStep();
+  act(() => bluetooth.setSensorsInRange(false));
+  await playDrives([0]);
+  await advanceTime(15_000);
+  act(() => bluetooth.setSensorsInRange(true));
+  await advanceTime(5000);
+
+  await playDrives([0]);
+
+  expect(screen.getByLabelText('1 of 3 drives played')).toBeOnTheScreen();
+});
+
+test('retries a failed save without new drives', async () => {
+  await openDriveStep();
+  const batch = jest.spyOn(database, 'batch').mockRejectedValue(new Error('disk full'));
+  await playDrives([0, 0, 0]);
+  batch.mockRestore();
+
+  await pressControl('Retry');
+
+  expect(screen.getByText('Your bat is ready')).toBeOnTheScreen();
+});

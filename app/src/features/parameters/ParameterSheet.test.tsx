@@ -1,0 +1,36 @@
+import { PARAMETER_NAMES, PARAMETERS } from '@cricket/core/swing/parameters';
+import { createParams, createSessionWithShots } from '@cricket/core/test/factories';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { renderComponent } from '../../../test/renderComponent';
+import { AveragesTable } from '../sessions/AveragesTable';
+import { ParameterGrid } from '../shots/ParameterGrid';
+import { EXPLANATIONS } from './explanations';
+
+function pressParameter(name) {
+  fireEvent.press(screen.getByLabelText(new RegExp(`^${PARAMETERS[name].label}: `)));
+}
+
+test.each(PARAMETER_NAMES)('opens from the %s cell of the grid', (name) => {
+  renderComponent(<ParameterGrid params={createParams()} />);
+
+  pressParameter(name);
+
+  expect(screen.getByText(EXPLANATIONS[name].definition)).toBeOnTheScreen();
+});
+
+test('opens from a row of the averages table', () => {
+  renderComponent(<AveragesTable summary={createSessionWithShots().session.summary} />);
+
+  pressParameter('backliftAngle');
+
+  expect(screen.getByText('How high you lifted the toe of the bat.')).toBeOnTheScreen();
+});
+
+test('closes with its Close button', () => {
+  renderComponent(<ParameterGrid params={createParams()} />);
+  pressParameter('powerIndex');
+
+  fireEvent.press(screen.getByLabelText('Close'));
+
+  expect(screen.queryByText(EXPLANATIONS.powerIndex.definition)).toBeNull();
+});
