@@ -1,13 +1,16 @@
 import { PARAMETERS, type ParameterName } from '@cricket/core/swing/parameters';
 import { formatValue, formatValueWithUnit, getUnitLabel } from '@cricket/core/swing/units';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Numeral } from '../../ui/Numeral';
 import { Row } from '../../ui/Stack';
 import { FONTS, Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 import { useUser } from '../profile/useUser';
 import { VerdictMark } from './VerdictMark';
+
+/** In a narrower window, six full-size numerals in one band run into each other. */
+const MIN_FULL_SIZE_WIDTH = 380;
 
 interface ParameterCellProps {
   name: ParameterName;
@@ -28,6 +31,7 @@ export function ParameterCell({
   onPress,
 }: ParameterCellProps): ReactNode {
   const { speedUnit } = useUser();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_SIZE_WIDTH;
   const hasTarget = isOnTarget !== undefined;
   const labelParts = [
     `${PARAMETERS[name].label}: ${formatValueWithUnit(name, value, speedUnit)}`,
@@ -42,7 +46,7 @@ export function ParameterCell({
       style={styles.cell}
     >
       <Numeral
-        size="parameter"
+        size={isNarrow ? 'table' : 'parameter'}
         fitLength={4}
         value={formatValue(name, value, speedUnit)}
         unit={getUnitLabel(name, speedUnit)}
@@ -63,6 +67,6 @@ export function ParameterCell({
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1 },
+  cell: { flexGrow: 1, paddingRight: 3 },
   comparison: { fontFamily: FONTS.condensedSemiBold, fontSize: 15, lineHeight: 18 },
 });
