@@ -8,6 +8,9 @@ import { getPairedSensor, replacePairedSensor } from '../../database/sensors';
 import { RecordingProvider } from '../recording/RecordingProvider';
 import { CalibrationScreen } from './CalibrationScreen';
 
+// Drawing the 3D batter in software would take most of this file's time.
+jest.mock('../swing/SmallSwing', () => ({ SmallSwing: () => null }));
+
 const SENSOR = {
   id: 'CBS-4F2A',
   deviceId: '4F2A',
@@ -158,9 +161,9 @@ test('does not count a drive that the sensor stored while out of range', async (
 
 test('retries a failed save without new drives', async () => {
   await openDriveStep();
-  const batch = jest.spyOn(database, 'batch').mockRejectedValue(new Error('disk full'));
+  const write = jest.spyOn(database, 'write').mockRejectedValue(new Error('disk full'));
   await playDrives([0, 0, 0]);
-  batch.mockRestore();
+  write.mockRestore();
 
   await pressControl('Retry');
 

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
-import { GUTTER } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
 import { SAMPLE_DRIVE } from '../swing/sampleDrive';
 import { SmallSwing } from '../swing/SmallSwing';
@@ -67,5 +67,5 @@ export function ShadowDriveStep({
 }
 
 const styles = StyleSheet.create({
-  demonstration: { flexGrow: 1, minHeight: 160, marginHorizontal: -GUTTER },
+  demonstration: { flexGrow: 1, minHeight: 160, marginTop: SPACING.sm },
 });

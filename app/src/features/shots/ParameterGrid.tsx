@@ -97,8 +97,8 @@ function PhaseGroup({
   const cells = Object.entries(phase.shortLabels) as [ParameterName, string][];
   return (
     <Column style={{ flexGrow: cells.length, flexShrink: 1 }}>
-      <Row gap={SPACING.sm}>
-        <Text variant="overline" color="secondary" numberOfLines={1}>
+      <Row gap={SPACING.xs}>
+        <Text variant="overline" color="secondary" numberOfLines={1} style={styles.title}>
           {phase.title}
         </Text>
         <View style={[styles.rule, { backgroundColor: colors.divider }]} />
@@ -121,5 +121,6 @@ function PhaseGroup({
 }
 
 const styles = StyleSheet.create({
-  rule: { flex: 1, height: 1, marginRight: SPACING.sm },
+  title: { flexShrink: 0 },
+  rule: { flex: 1, height: 1, marginHorizontal: SPACING.xs },
 });
