@@ -7,7 +7,7 @@ import { useDevice } from '../../lifecycle/Device';
 import { eraseDeletedAccounts } from '../../lifecycle/eraseAccountData';
 import { useServices } from '../../services/Services';
 import { Banner } from '../../ui/Banner';
-import { Notice } from './Notice';
+import { Notice } from '../../ui/Notice';
 
 /** Erases deleted accounts from this phone and shows the result. Mount it only while nobody is signed in. */
 export function AccountErasure(): ReactNode {

@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
 import { FormTextField } from '../../ui/FormTextField';
 import { getErrorMessage } from '../../ui/getErrorMessage';
+import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -18,7 +19,6 @@ import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { AccountErasure } from './AccountErasure';
 import { EMAIL_FIELD_PROPS, NEXT_FIELD_PROPS } from './fieldOptions';
-import { Notice } from './Notice';
 import { SignInHero } from './SignInHero';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {

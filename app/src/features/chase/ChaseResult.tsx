@@ -3,7 +3,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { formatCount } from '../../ui/format';
-import { FindingCard } from '../insights/FindingCard';
+import { Notice } from '../../ui/Notice';
 import type { SessionWithShots } from '../sessions/useSessionWithShots';
 
 /** Renders nothing for a session without a chase. */
@@ -12,7 +12,7 @@ export function ChaseResult({ session: { chase }, shots }: SessionWithShots): Re
   const state = getChaseState(chase, shots);
   const isWon = state.outcome === 'won';
   return (
-    <FindingCard
+    <Notice
       icon={isWon ? Trophy : Flag}
       isHighlighted={isWon}
       title={

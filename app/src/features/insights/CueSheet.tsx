@@ -6,6 +6,7 @@ import { formatValue, getUnitLabel } from '@cricket/core/swing/units';
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Notice } from '../../ui/Notice';
 import { Numeral } from '../../ui/Numeral';
 import { Sheet } from '../../ui/Sheet';
 import { Column, Row } from '../../ui/Stack';
@@ -13,7 +14,6 @@ import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
 import { describeCue } from './describeCue';
-import { FindingCard } from './FindingCard';
 
 interface CueSheetProps {
   text: string;
@@ -29,7 +29,7 @@ export function CueSheet({ text, sentAt, shots, onClose }: CueSheetProps): React
   return (
     <Sheet title="Did that cue work?" onClose={onClose}>
       <Text variant="rowTitle" color="secondary">{`“${text}”`}</Text>
-      <FindingCard icon={Lightbulb} {...describeCue(assessment)} />
+      <Notice icon={Lightbulb} {...describeCue(assessment)} />
       {assessment.status === 'compared' && (
         <>
           <ChangeTable title="Real change" changes={assessment.changes} isReal />

@@ -3,10 +3,10 @@ import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import { useMemo, type ReactNode } from 'react';
 import { observeSummariesBefore } from '../../database/sessionHistory';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
+import { Notice } from '../../ui/Notice';
 import { useUser } from '../profile/useUser';
 import type { SessionWithShots } from '../sessions/useSessionWithShots';
 import { describeInsight } from './describeInsight';
-import { FindingCard } from './FindingCard';
 
 export function InsightCard({ session, shots }: SessionWithShots): ReactNode {
   const { speedUnit } = useUser();
@@ -24,5 +24,5 @@ export function InsightCard({ session, shots }: SessionWithShots): ReactNode {
 
   const isLoading = !history && !error;
   if (isLoading) return null;
-  return <FindingCard icon={Lightbulb} {...describeInsight(insight, speedUnit)} />;
+  return <Notice icon={Lightbulb} {...describeInsight(insight, speedUnit)} />;
 }

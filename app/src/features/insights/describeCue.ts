@@ -2,7 +2,7 @@ import { MIN_CUE_SHOT_COUNT, type CueAssessment } from '@cricket/core/insights/a
 import type { ParameterChange } from '@cricket/core/insights/compareShots';
 import { PARAMETER_NAMES, PARAMETERS, type ParameterName } from '@cricket/core/swing/parameters';
 import { formatCount } from '../../ui/format';
-import type { Finding } from './FindingCard';
+import type { NoticeContent } from '../../ui/Notice';
 
 /** "Backlift angle went up". Empty when nothing changed. */
 function describeRealChanges(changes: Record<ParameterName, ParameterChange>): string {
@@ -13,7 +13,7 @@ function describeRealChanges(changes: Record<ParameterName, ParameterChange>): s
   return names.length === 1 ? firstChange : `${firstChange}, and ${names.length - 1} more changed`;
 }
 
-export function describeCue(assessment: CueAssessment): Finding {
+export function describeCue(assessment: CueAssessment): NoticeContent {
   const counts = `${formatCount(assessment.beforeCount, 'shot')} before this message and ${assessment.afterCount} after`;
   switch (assessment.status) {
     case 'tooFewShots':

@@ -1,9 +1,9 @@
 import type { SpeedUnit } from '@cricket/core/contracts/user';
 import { MIN_INSIGHT_SHOT_COUNT, type Insight } from '@cricket/core/insights/findInsight';
 import { formatValueWithUnit } from '@cricket/core/swing/units';
-import type { Finding } from './FindingCard';
+import type { NoticeContent } from '../../ui/Notice';
 
-export function describeInsight(insight: Insight, speedUnit: SpeedUnit): Finding {
+export function describeInsight(insight: Insight, speedUnit: SpeedUnit): NoticeContent {
   const formatSpeed = (speedKmh: number): string =>
     formatValueWithUnit('maxBatSpeed', speedKmh, speedUnit);
   switch (insight.kind) {

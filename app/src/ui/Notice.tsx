@@ -1,25 +1,32 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, type IconSource } from '../../ui/Icon';
-import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
-import { RADII, SPACING, useTheme } from '../../ui/theme';
+import { Icon, type IconSource } from './Icon';
+import { Column, Row } from './Stack';
+import { Text } from './Text';
+import { RADII, SPACING, useTheme } from './theme';
 
-export interface Finding {
+export interface NoticeContent {
   title: string;
   message: string;
-  isHighlighted: boolean;
+  /** Defaults to true. False mutes the icon. */
+  isHighlighted?: boolean;
 }
 
-export function FindingCard({
+/** Reports an event or a finding. Unlike `Banner`, it is not a warning. */
+export function Notice({
   icon,
   title,
   message,
-  isHighlighted,
-}: Finding & { icon: IconSource }): ReactNode {
+  isHighlighted = true,
+}: NoticeContent & { icon: IconSource }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Row accessible gap={SPACING.md} style={[styles.card, { backgroundColor: colors.surface }]}>
+    <Row
+      accessible
+      aria-live="polite"
+      gap={SPACING.md}
+      style={[styles.card, { backgroundColor: colors.surface }]}
+    >
       <Icon source={icon} color={isHighlighted ? 'accent' : 'textSecondary'} />
       <Column flex={1}>
         <Text variant="bodyStrong">{title}</Text>
