@@ -8,7 +8,7 @@ import { writePlayerData } from '../sync/writePlayerData';
 import type { ChangeListener } from './ChangeListener';
 import { getMessages, insertMessage } from './messageQueries';
 import { deletePresence, getPresence, renewPresence, upsertPresence } from './presenceQueries';
-import { findSessionState, getShotChanges } from './sessionQueries';
+import { prepareSessionStateQuery, prepareShotChangesQuery } from './sessionQueries';
 
 export function createLiveStore(dependencies: Dependencies, listener: ChangeListener): LiveStore {
   const { database, getTime } = dependencies;
@@ -24,8 +24,8 @@ export function createLiveStore(dependencies: Dependencies, listener: ChangeList
       return rows.map(({ id }) => id);
     },
 
-    findSessionState: (sessionId) => findSessionState(database, sessionId),
-    getShotChanges: (scope, range) => getShotChanges(database, scope, range),
+    findSessionState: prepareSessionStateQuery(database),
+    getShotChanges: prepareShotChangesQuery(database),
 
     // A rejection is ignored here, because sync sends the same shot and reports it.
     async insertShot({ playerId }, upload, clientId) {

@@ -1,17 +1,14 @@
-import type { ChannelScope, SessionState, VersionRange } from '@cricket/core/coaching/LiveStore';
-import type { ShotChanges } from '@cricket/core/contracts/live';
-import type { ShotMotion } from '@cricket/core/contracts/shot';
-import { and, eq, getTableColumns, gt, lte, type SQL } from 'drizzle-orm';
+import type { LiveStore } from '@cricket/core/coaching/LiveStore';
+import { and, eq, getTableColumns, gt, lte, sql } from 'drizzle-orm';
 import { coachLinks } from '../access/tables';
-import type { QueryExecutor } from '../database/database';
+import type { Database } from '../database/database';
 import { sessions, shotMotions, shots } from '../sessions/tables';
 import { changeLog, playerVersions } from '../sync/tables';
 
-export async function findSessionState(
-  database: QueryExecutor,
-  sessionId: string,
-): Promise<SessionState | undefined> {
-  const [state] = await database
+// These queries run for every shot, so they are built and planned once.
+
+export function prepareSessionStateQuery(database: Database): LiveStore['findSessionState'] {
+  const query = database
     .select({
       session: sessions,
       activeLink: { id: coachLinks.id, coachId: coachLinks.coachId },
@@ -23,48 +20,49 @@ export async function findSessionState(
       coachLinks,
       and(eq(coachLinks.playerId, sessions.playerId), eq(coachLinks.state, 'active')),
     )
-    .where(eq(sessions.id, sessionId));
-  return state;
+    .where(eq(sessions.id, sql.placeholder('sessionId')))
+    .prepare('live_session_state');
+  return async (sessionId) => (await query.execute({ sessionId }))[0];
 }
 
-export async function getShotChanges(
-  database: QueryExecutor,
-  { sessionId, playerId }: ChannelScope,
-  { afterVersion, lastVersion }: VersionRange,
-): Promise<ShotChanges> {
+export function prepareShotChangesQuery(database: Database): LiveStore['getShotChanges'] {
   const isInRange = and(
-    eq(changeLog.playerId, playerId),
+    eq(changeLog.playerId, sql.placeholder('playerId')),
     eq(changeLog.tableName, 'shots'),
-    gt(changeLog.version, afterVersion ?? 0),
-    lte(changeLog.version, lastVersion),
+    gt(changeLog.version, sql.placeholder('afterVersion')),
+    lte(changeLog.version, sql.placeholder('lastVersion')),
   );
-  const [changedShots, deletedShotIds] = await Promise.all([
-    database
-      .select(getTableColumns(shots))
-      .from(shots)
-      .innerJoin(changeLog, eq(changeLog.rowId, shots.id))
-      .where(and(eq(shots.sessionId, sessionId), isInRange))
-      .orderBy(shots.timestamp, shots.seq),
-    afterVersion === null ? [] : getDeletedIds(database, isInRange),
-  ]);
-  const lastShot = changedShots.at(-1);
-  const lastMotion = lastShot ? await findMotion(database, lastShot.id) : null;
-  return { shots: changedShots, deletedShotIds, lastMotion };
-}
-
-async function getDeletedIds(database: QueryExecutor, condition?: SQL): Promise<string[]> {
-  const tombstones = await database
+  const shotsQuery = database
+    .select(getTableColumns(shots))
+    .from(shots)
+    .innerJoin(changeLog, eq(changeLog.rowId, shots.id))
+    .where(and(eq(shots.sessionId, sql.placeholder('sessionId')), isInRange))
+    .orderBy(shots.timestamp, shots.seq)
+    .prepare('live_changed_shots');
+  const tombstonesQuery = database
     .select({ rowId: changeLog.rowId })
     .from(changeLog)
-    .where(and(condition, eq(changeLog.isDeleted, true)));
-  return tombstones.map(({ rowId }) => rowId);
-}
-
-async function findMotion(database: QueryExecutor, shotId: string): Promise<ShotMotion | null> {
+    .where(and(isInRange, eq(changeLog.isDeleted, true)))
+    .prepare('live_deleted_shots');
   const { path, events, rawMessage } = shotMotions;
-  const [motion] = await database
+  const motionQuery = database
     .select({ path, events, rawMessage })
     .from(shotMotions)
-    .where(eq(shotMotions.shotId, shotId));
-  return motion ?? null;
+    .where(eq(shotMotions.shotId, sql.placeholder('shotId')))
+    .prepare('live_shot_motion');
+
+  return async (scope, { afterVersion, lastVersion }) => {
+    const values = { ...scope, afterVersion: afterVersion ?? 0, lastVersion };
+    const [changedShots, tombstones] = await Promise.all([
+      shotsQuery.execute(values),
+      afterVersion === null ? [] : tombstonesQuery.execute(values),
+    ]);
+    const lastShot = changedShots.at(-1);
+    const [lastMotion = null] = lastShot ? await motionQuery.execute({ shotId: lastShot.id }) : [];
+    return {
+      shots: changedShots,
+      deletedShotIds: tombstones.map(({ rowId }) => rowId),
+      lastMotion,
+    };
+  };
 }

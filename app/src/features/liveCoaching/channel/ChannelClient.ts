@@ -110,12 +110,11 @@ export class ChannelClient {
   }
 
   private handleEvent(socket: LiveSocket, event: ServerEvent): void {
+    if (event.type === 'joined') this.joinedSocket = socket;
+    if (event.type !== 'ping') return this.listener.onEvent(event);
     // The server drives the heartbeat, because Android stops timers in the background.
-    if (event.type === 'ping') return socket.sendEvent({ type: 'pong' });
-    if (event.type === 'joined') {
-      this.joinedSocket = socket;
-      this.failureCount = 0;
-    }
-    this.listener.onEvent(event);
+    socket.sendEvent({ type: 'pong' });
+    // A join alone does not end the backoff, because an overloaded server can fail right after it.
+    if (this.joinedSocket) this.failureCount = 0;
   }
 }
