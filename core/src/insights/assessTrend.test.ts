@@ -1,7 +1,7 @@
 import { createParams } from '../../test/factories';
 import { addLocalDays } from '../calendar/localDate';
 import { summarizeSession } from '../sessions/summarizeSession';
-import { assessTrend } from './assessTrend';
+import { assessTrend, toTrendSession } from './assessTrend';
 
 function createShots(maxBatSpeed, { shotCount = 20, direction = 20, ...params } = {}) {
   return Array(shotCount).fill({
@@ -13,32 +13,32 @@ function createShots(maxBatSpeed, { shotCount = 20, direction = 20, ...params } 
 }
 
 function createSessions(shotLists, dayInterval = 2) {
-  return shotLists.map((shots, index) => ({
-    localDate: addLocalDays('2027-01-04', index * dayInterval),
-    summary: summarizeSession(shots),
-  }));
+  return shotLists
+    .map((shots, index) => ({
+      localDate: addLocalDays('2027-01-04', index * dayInterval),
+      summary: summarizeSession(shots),
+    }))
+    .map((session) => toTrendSession(session, 'maxBatSpeed'));
 }
 
 const RISING_SHOT_LISTS = [80, 83, 83, 86, 88, 89].map((speed) => createShots(speed));
 
 test('a steady gain is rising', () => {
-  expect(assessTrend(createSessions(RISING_SHOT_LISTS), 'maxBatSpeed')).toBe('rising');
+  expect(assessTrend(createSessions(RISING_SHOT_LISTS))).toBe('rising');
 });
 
 test('a steady loss is falling', () => {
-  expect(assessTrend(createSessions([...RISING_SHOT_LISTS].reverse()), 'maxBatSpeed')).toBe(
-    'falling',
-  );
+  expect(assessTrend(createSessions([...RISING_SHOT_LISTS].reverse()))).toBe('falling');
 });
 
 test('sessions may be given newest first', () => {
-  expect(assessTrend(createSessions(RISING_SHOT_LISTS).reverse(), 'maxBatSpeed')).toBe('rising');
+  expect(assessTrend(createSessions(RISING_SHOT_LISTS).reverse())).toBe('rising');
 });
 
 test('many shots do not turn day-to-day form into a trend', () => {
   const shotLists = [80, 88, 79, 90, 82, 89].map((speed) => createShots(speed, { shotCount: 300 }));
 
-  expect(assessTrend(createSessions(shotLists), 'maxBatSpeed')).toBe('withinVariation');
+  expect(assessTrend(createSessions(shotLists))).toBe('withinVariation');
 });
 
 test('a shift towards a faster stroke is no trend', () => {
@@ -47,7 +47,7 @@ test('a shift towards a faster stroke is no trend', () => {
     ...createShots(100, { shotCount, direction: 100 }),
   ]);
 
-  expect(assessTrend(createSessions(shotLists), 'maxBatSpeed')).toBe('withinVariation');
+  expect(assessTrend(createSessions(shotLists))).toBe('withinVariation');
 });
 
 test('giving up blocks within one region is no trend', () => {
@@ -56,13 +56,13 @@ test('giving up blocks within one region is no trend', () => {
     ...createShots(30, { shotCount, followThroughAngle: 15 }),
   ]);
 
-  expect(assessTrend(createSessions(shotLists), 'maxBatSpeed')).toBe('withinVariation');
+  expect(assessTrend(createSessions(shotLists))).toBe('withinVariation');
 });
 
 test('sessions of one day count once', () => {
-  expect(assessTrend(createSessions(RISING_SHOT_LISTS, 0), 'maxBatSpeed')).toBe('tooFewSessions');
+  expect(assessTrend(createSessions(RISING_SHOT_LISTS, 0))).toBe('tooFewSessions');
 });
 
 test('an empty history has too few sessions', () => {
-  expect(assessTrend([], 'maxBatSpeed')).toBe('tooFewSessions');
+  expect(assessTrend([])).toBe('tooFewSessions');
 });

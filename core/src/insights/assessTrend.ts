@@ -1,26 +1,34 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
 import { mean } from 'jstat';
+import { toDayNumber } from '../calendar/dayNumber';
 import type { LocalDate } from '../calendar/localDate';
+import type { Session } from '../contracts/session';
 import type { ParameterName } from '../swing/parameters';
-import { measureSessionForms, type RegionStatistics } from './sessionForm';
+import { getRegionTotals, type RegionTotal } from './regionTotals';
+import { measureSessionForms } from './sessionForm';
 import { estimateSlope, isSignificant } from './significance';
 
 const MIN_DAY_COUNT = 4;
 
-export type TrendVerdict = 'rising' | 'falling' | 'withinVariation' | 'tooFewSessions';
+export const TREND_VERDICTS = ['rising', 'falling', 'withinVariation', 'tooFewSessions'] as const;
 
+export type TrendVerdict = (typeof TREND_VERDICTS)[number];
+
+/** One parameter of one session. */
 export interface TrendSession {
   localDate: LocalDate;
-  summary: { regions: RegionStatistics };
+  regionTotals: RegionTotal[];
 }
 
-/** Tests whether `name` moved over `sessions`, given in any order, by more than its day-to-day variation. */
-export function assessTrend(sessions: TrendSession[], name: ParameterName): TrendVerdict {
-  const forms = measureSessionForms(
-    sessions.map(({ summary }) => summary.regions),
-    name,
-  );
+export function toTrendSession(
+  { localDate, summary }: Pick<Session, 'localDate' | 'summary'>,
+  name: ParameterName,
+): TrendSession {
+  return { localDate, regionTotals: getRegionTotals(summary.regions, name) };
+}
+
+/** Tests whether the parameter moved over `sessions`, given in any order, by more than its day-to-day variation. */
+export function assessTrend(sessions: TrendSession[]): TrendVerdict {
+  const forms = measureSessionForms(sessions.map(({ regionTotals }) => regionTotals));
   const formsByDate = new Map<LocalDate, number[]>();
   sessions.forEach(({ localDate }, index) => {
     const form = forms[index];
@@ -28,9 +36,8 @@ export function assessTrend(sessions: TrendSession[], name: ParameterName): Tren
   });
   if (formsByDate.size < MIN_DAY_COUNT) return 'tooFewSessions';
 
-  const referenceDate = parseISO(sessions[0].localDate);
   const points = [...formsByDate].map(([localDate, dayForms]) => ({
-    x: differenceInCalendarDays(parseISO(localDate), referenceDate),
+    x: toDayNumber(localDate),
     y: mean(dayForms),
   }));
   const { value: slope, pValue } = estimateSlope([points]);

@@ -1,7 +1,8 @@
 import { binomial, mean } from 'jstat';
 import type { Shot } from '../contracts/shot';
 import { compareParameter, matchStrokes, MIN_CLAIMED_CHANGE } from './compareShots';
-import { measureSessionForms, type RegionStatistics } from './sessionForm';
+import { getRegionTotals, type RegionStatistics } from './regionTotals';
+import { measureSessionForms } from './sessionForm';
 import { estimateMean, estimateSlope, isSignificant } from './significance';
 import { getSectorIndex, isBlock } from './strokeType';
 
@@ -62,7 +63,9 @@ function findSpeedChange({ shots }: InsightInput): Insight | null {
 }
 
 function findGain({ regions, recentRegions }: InsightInput): Insight | null {
-  const [form, ...recentForms] = measureSessionForms([regions, ...recentRegions], 'maxBatSpeed');
+  const [form, ...recentForms] = measureSessionForms(
+    [regions, ...recentRegions].map((session) => getRegionTotals(session, 'maxBatSpeed')),
+  );
   const recentPoints = recentForms.filter((y) => y !== null).map((y) => ({ x: 0, y }));
   if (form === null || recentPoints.length < MIN_RECENT_SESSION_COUNT) return null;
   const { value, pValue } = estimateSlope([[...recentPoints, { x: 1, y: form }]]);

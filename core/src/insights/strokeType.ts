@@ -5,17 +5,22 @@ const MIN_LOFTED_LIFT_DEG = 10;
 const MIN_CROSS_BAT_DOWNSWING_DEG = 40;
 const SECTOR_WIDTH_DEG = 30;
 
-export function isBlock({ followThroughAngle }: ShotParameters): boolean {
+type StrokeAngles = Pick<
+  ShotParameters,
+  'downswingAngle' | 'impactFaceAngle' | 'impactLiftAngle' | 'followThroughAngle'
+>;
+
+export function isBlock({ followThroughAngle }: StrokeAngles): boolean {
   return followThroughAngle < MAX_BLOCK_FOLLOW_THROUGH_DEG;
 }
 
 /** Returns 0 for a straight shot, a positive index on the off side and a negative one on the leg side. */
-export function getSectorIndex({ impactFaceAngle }: ShotParameters): number {
+export function getSectorIndex({ impactFaceAngle }: StrokeAngles): number {
   return Math.round(impactFaceAngle / SECTOR_WIDTH_DEG);
 }
 
 /** Returns a key that is equal for comparable shots. It does not depend on bat speed. */
-export function getStrokeType(params: ShotParameters): string {
+export function getStrokeType(params: StrokeAngles): string {
   if (isBlock(params)) return 'block';
   const plane = params.downswingAngle > MIN_CROSS_BAT_DOWNSWING_DEG ? 'crossBat' : 'straightBat';
   const lift = params.impactLiftAngle > MIN_LOFTED_LIFT_DEG ? 'lofted' : 'grounded';
