@@ -1,10 +1,18 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { BYTES_PER_GB, DEFAULT_VIDEO_QUOTA_GB } from '@cricket/core/media/sharingRules';
 import type { FastifyInstance } from 'fastify';
 import { createServer } from '../src/createServer';
 import { connectDatabase, migrateDatabase } from '../src/database/database';
 import type { Dependencies } from '../src/dependencies';
+import { VideoFileStore } from '../src/media/VideoFileStore';
 import { RATE_LIMITS, type RateLimits } from '../src/rateLimits/rateLimits';
 import { printMail } from './consoleMailer';
 import { createTemporaryDatabase } from './devDatabase';
+
+const DEV_MEDIA_DIRECTORY = path.join(__dirname, '../../data');
 
 /** Tests and benchmarks sign up and sign in many times from one address. */
 const DEV_RATE_LIMITS = Object.fromEntries(
@@ -26,12 +34,14 @@ interface DevServerOptions extends Partial<Dependencies> {
   databaseUrl: string;
   /** Defaults to any free port. */
   port?: number;
+  mediaDirectory?: string;
 }
 
 /** Migrates the database and starts the server on loopback. */
 export async function startDevServer({
   databaseUrl,
   port = 0,
+  mediaDirectory = DEV_MEDIA_DIRECTORY,
   ...overrides
 }: DevServerOptions): Promise<DevServer> {
   const database = connectDatabase(databaseUrl);
@@ -41,6 +51,11 @@ export async function startDevServer({
     logger: { level: 'error' },
     sendMail: printMail,
     rateLimits: DEV_RATE_LIMITS,
+    media: {
+      files: new VideoFileStore(mediaDirectory),
+      signingSecret: randomUUID(),
+      quotaByteCount: DEFAULT_VIDEO_QUOTA_GB * BYTES_PER_GB,
+    },
     trustedProxies: [],
     getTime: Date.now,
     ...overrides,
@@ -59,11 +74,14 @@ export async function startDevServer({
   };
 }
 
-/** Starts a server on a database of its own, which `stopServer` drops. */
+/** Starts a server on a database and a media directory of its own, which `stopServer` deletes. */
 export async function startTemporaryServer(
   overrides: Partial<Dependencies> = {},
 ): Promise<DevServer> {
   const { databaseUrl, dropDatabase } = await createTemporaryDatabase();
-  const devServer = await startDevServer({ databaseUrl, ...overrides });
-  return { ...devServer, stopServer: () => devServer.stopServer().finally(dropDatabase) };
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'cricket-media-'));
+  const devServer = await startDevServer({ databaseUrl, mediaDirectory, ...overrides });
+  const deleteData = (): Promise<unknown> =>
+    Promise.all([dropDatabase(), rm(mediaDirectory, { recursive: true })]);
+  return { ...devServer, stopServer: () => devServer.stopServer().finally(deleteData) };
 }

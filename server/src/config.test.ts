@@ -4,6 +4,8 @@ const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://localhost/cricket',
   SMTP_URL: 'smtp://localhost',
   MAIL_FROM: 'codes@example.com',
+  MEDIA_DIRECTORY: '/var/lib/cricket',
+  MEDIA_SIGNING_SECRET: 's'.repeat(32),
 };
 
 test.each(Object.keys(REQUIRED_VARIABLES))('has no default for %s', (name) => {
@@ -14,6 +16,9 @@ test.each([
   ['PORT', 'eighty'],
   ['SMTP_URL', 'localhost:587'],
   ['MAIL_FROM', 'Cricket'],
+  ['MEDIA_DIRECTORY', ' '],
+  ['MEDIA_SIGNING_SECRET', 'secret'],
+  ['VIDEO_QUOTA_GB', '20 GB'],
   ['TRUSTED_PROXIES', 'true'],
 ])('names %s when its value is "%s"', (name, value) => {
   expect(() => readConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(name);

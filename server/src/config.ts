@@ -1,3 +1,4 @@
+import { DEFAULT_VIDEO_QUOTA_GB } from '@cricket/core/media/sharingRules';
 import { z } from 'zod';
 
 const proxyAddressSchema = z.union(
@@ -15,6 +16,9 @@ const configSchema = z.object({
     .trim()
     .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
   MAIL_FROM: z.string('must be set').trim().regex(z.regexes.email, 'must be an e-mail address'),
+  MEDIA_DIRECTORY: z.string('must be set').trim().min(1, 'must be set'),
+  MEDIA_SIGNING_SECRET: z.string('must be set').trim().min(32, 'must have at least 32 characters'),
+  VIDEO_QUOTA_GB: z.coerce.number().positive().default(DEFAULT_VIDEO_QUOTA_GB),
   TRUSTED_PROXIES: z
     .string()
     .default('')

@@ -1,9 +1,11 @@
 import { once } from 'node:events';
+import { BYTES_PER_GB } from '@cricket/core/media/sharingRules';
 import type { FastifyInstance } from 'fastify';
 import { readConfig } from './config';
 import { createServer } from './createServer';
 import { connectDatabase, migrateDatabase } from './database/database';
 import { createSmtpMailer } from './mail/smtpMailer';
+import { VideoFileStore } from './media/VideoFileStore';
 import { RATE_LIMITS } from './rateLimits/rateLimits';
 
 const SHUTDOWN_TIMEOUT_MS = 25_000;
@@ -17,6 +19,11 @@ async function runServer(): Promise<void> {
     logger: { level: config.LOG_LEVEL },
     sendMail: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     rateLimits: RATE_LIMITS,
+    media: {
+      files: new VideoFileStore(config.MEDIA_DIRECTORY),
+      signingSecret: config.MEDIA_SIGNING_SECRET,
+      quotaByteCount: Math.round(config.VIDEO_QUOTA_GB * BYTES_PER_GB),
+    },
     trustedProxies: config.TRUSTED_PROXIES,
     getTime: Date.now,
   });
