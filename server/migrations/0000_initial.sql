@@ -99,6 +99,21 @@ CREATE TABLE "presence_entries" (
 	"expires_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "videos" (
+	"player_id" uuid NOT NULL,
+	"video_id" uuid NOT NULL,
+	"session_id" uuid,
+	"link_id" uuid,
+	"started_at" timestamp with time zone NOT NULL,
+	"duration_ms" integer NOT NULL,
+	"fps" double precision NOT NULL,
+	"byte_count" bigint NOT NULL,
+	"upload_id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"upload_expires_at" timestamp with time zone,
+	CONSTRAINT "videos_player_id_video_id_pk" PRIMARY KEY("player_id","video_id"),
+	CONSTRAINT "videos_upload_id_unique" UNIQUE("upload_id")
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limit_counters" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
@@ -180,6 +195,8 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_link_id_coach_links_id_fk" FOREI
 ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence_entries" ADD CONSTRAINT "presence_entries_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "presence_entries" ADD CONSTRAINT "presence_entries_link_id_coach_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."coach_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "videos" ADD CONSTRAINT "videos_link_id_coach_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."coach_links"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shot_motions" ADD CONSTRAINT "shot_motions_shot_id_shots_id_fk" FOREIGN KEY ("shot_id") REFERENCES "public"."shots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shots" ADD CONSTRAINT "shots_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -196,6 +213,8 @@ CREATE INDEX "messages_link_id_index" ON "messages" USING btree ("link_id");--> 
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
 CREATE INDEX "presence_entries_session_id_index" ON "presence_entries" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "presence_entries_link_id_index" ON "presence_entries" USING btree ("link_id");--> statement-breakpoint
+CREATE INDEX "videos_session_id_index" ON "videos" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "videos_link_id_index" ON "videos" USING btree ("link_id");--> statement-breakpoint
 CREATE INDEX "sessions_player_id_started_at_id_index" ON "sessions" USING btree ("player_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_player_id_local_date_index" ON "sessions" USING btree ("player_id","local_date");--> statement-breakpoint
 CREATE INDEX "shots_session_id_timestamp_seq_index" ON "shots" USING btree ("session_id","timestamp","seq");--> statement-breakpoint
