@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { authEndpoints } from '@cricket/core/contracts/auth';
 import { WebSocket } from 'ws';
 import { createFakes } from '../../app/dev/backend/createFakeBackend';
+import { createFetchRangeSender } from '../../app/dev/createFetchRangeSender';
 import { createHttpTransport } from '../../app/src/adapters/httpTransport';
+import { createTusTransport } from '../../app/src/adapters/tusTransport';
 import { createWebSocketLiveChannel } from '../../app/src/adapters/webSocketLiveChannel';
 import { createApi } from '../../app/src/services/createApi';
 import { startTemporaryServer } from '../../server/dev/startDevServer';
@@ -19,16 +21,19 @@ async function startRealServer(overrides) {
   return {
     transport: createHttpTransport(serverUrl),
     liveChannel: createWebSocketLiveChannel(serverUrl),
+    createMediaTransport: (readFile) =>
+      createTusTransport(serverUrl, createFetchRangeSender(readFile)),
     insertCoachLink: (link) => dependencies.database.insert(coachLinks).values(link),
     stopBackend: stopServer,
   };
 }
 
 async function startFakeBackend(overrides) {
-  const { backend, liveChannel, access } = createFakes(overrides);
+  const { backend, liveChannel, access, media } = createFakes(overrides);
   return {
     transport: backend,
     liveChannel,
+    createMediaTransport: (readFile) => media.createTransport(readFile),
     insertCoachLink: (link) => access.coachLinks.push(link),
     stopBackend: () => undefined,
   };

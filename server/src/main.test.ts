@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { on, once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { Agent, request } from 'node:http';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
@@ -17,6 +19,7 @@ const ACCOUNT = {
 };
 
 const smtpServer = setUpSmtpServer();
+const mediaDirectory = mkdtempSync(path.join(tmpdir(), 'cricket-media-'));
 const serverProcesses = [];
 let temporaryDatabase;
 let sharedServer;
@@ -29,6 +32,7 @@ beforeAll(async () => {
 afterAll(async () => {
   for (const serverProcess of serverProcesses) serverProcess.kill('SIGKILL');
   await temporaryDatabase.dropDatabase();
+  rmSync(mediaDirectory, { recursive: true });
 });
 
 function spawnServer(env) {
@@ -46,6 +50,8 @@ async function startServer() {
     DATABASE_URL: temporaryDatabase.databaseUrl,
     SMTP_URL: smtpServer.smtpUrl,
     MAIL_FROM: 'codes@example.com',
+    MEDIA_DIRECTORY: mediaDirectory,
+    MEDIA_SIGNING_SECRET: 's'.repeat(32),
     PORT: '0',
   });
   const log = createInterface(serverProcess.stdout);

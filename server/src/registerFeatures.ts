@@ -3,6 +3,7 @@ import { registerAuthRoutes } from './auth/routes';
 import { registerCoachingRoutes } from './coaching/routes';
 import type { Dependencies } from './dependencies';
 import { registerLiveRoutes } from './live/routes';
+import { registerMediaRoutes } from './media/routes';
 import { registerSessionRoutes } from './sessions/routes';
 import { registerSyncRoutes } from './sync/routes';
 
@@ -16,4 +17,5 @@ export async function registerFeatures(
   registerSessionRoutes(server, dependencies);
   registerCoachingRoutes(server, dependencies);
   await registerSyncRoutes(server, dependencies);
+  await registerMediaRoutes(server, dependencies);
 }

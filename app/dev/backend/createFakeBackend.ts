@@ -1,6 +1,7 @@
 import { authEndpoints } from '@cricket/core/contracts/auth';
 import { coachingEndpoints } from '@cricket/core/contracts/coaching';
 import { liveEndpoints } from '@cricket/core/contracts/live';
+import { mediaEndpoints } from '@cricket/core/contracts/media';
 import { sessionEndpoints } from '@cricket/core/contracts/session';
 import { syncEndpoints } from '@cricket/core/contracts/sync';
 import { createDemoLinks } from '@cricket/core/dev/demo/demoLinks';
@@ -15,6 +16,7 @@ import { FakeAccounts, type FakeAccountsOptions } from './FakeAccounts';
 import { FakeBackend } from './FakeBackend';
 import { FakeCoaching } from './FakeCoaching';
 import { FakeLiveStore } from './FakeLiveStore';
+import { FakeMedia } from './FakeMedia';
 import { FakeSessions } from './FakeSessions';
 import { FakeSync } from './FakeSync';
 
@@ -25,6 +27,7 @@ interface Fakes {
   access: FakeAccess;
   sync: FakeSync;
   sessions: FakeSessions;
+  media: FakeMedia;
 }
 
 /** Returns an empty backend and the fakes behind it. */
@@ -36,6 +39,7 @@ export function createFakes(options: FakeAccountsOptions): Fakes {
   const coaching = new FakeCoaching({ accounts, access, sessions }, options.getTime);
   const liveStore = new FakeLiveStore({ accounts, access, sessions, sync }, options.getTime);
   const liveChannel = createFakeLiveChannel(liveStore, access);
+  const media = new FakeMedia({ accounts, access, sessions });
   sync.tables.push(
     createFakeSyncedUsers(sync, accounts),
     sessions.syncedSessions,
@@ -51,7 +55,8 @@ export function createFakes(options: FakeAccountsOptions): Fakes {
   backend.registerEndpoints(sessionEndpoints, sessions.handlers);
   backend.registerEndpoints(coachingEndpoints, coaching.handlers);
   backend.registerEndpoints(liveEndpoints, liveStore.handlers);
-  return { backend, liveChannel, accounts, access, sync, sessions };
+  backend.registerEndpoints(mediaEndpoints, media.handlers);
+  return { backend, liveChannel, accounts, access, sync, sessions, media };
 }
 
 function loadDemoData({ accounts, access, sync }: Fakes): void {

@@ -106,5 +106,7 @@ test('deleting a user cascades to every table whose rows have an owner', async (
     'rate_limit_counters',
     'reset_codes',
     'sign_in_tombstones',
+    // `purgeVideos` deletes these rows, together with their files.
+    'videos',
   ]);
 });
