@@ -7,6 +7,8 @@ import {
 } from '../support/video';
 
 const FRAME_MS = 1000 / 60;
+/** More than the header and the first second of the simulated camera's file. */
+const PLAYABLE_BYTE_COUNT = 200_000;
 const MAX_CLOCK_ERROR_MS = 35;
 
 /** Returns the true time of each impact on the video's clock, which only the stand-ins know. */
@@ -23,6 +25,12 @@ async function filmSession(phone, ...strokes) {
   await playFilmedStrokes(phone, ...strokes);
   await stopAndOpenVideos(phone);
   return phone.page.evaluate(() => window.trueImpactsMs);
+}
+
+function getSavedByteCount(phone) {
+  return phone.operateServices(({ video: { camera, files } }) =>
+    files.readFile(camera.recording.localPath).then(({ size }) => size),
+  );
 }
 
 function readPlayers({ page }) {
@@ -49,6 +57,26 @@ test('check 6: 3 filmed shots give 3 clips of 4 s around impact', async ({ phone
     await expect(phone.getByText('−2.5 s')).toBeVisible();
     await phone.pressButton('Back');
   }
+});
+
+test('a shot filmed before the app was killed opens its clip from Shot detail', async ({
+  phone,
+}) => {
+  await phone.signUp();
+  await phone.pairSensor();
+  await startFilmedSession(phone);
+  await phone.playStrokes('coverDrive');
+  await expect
+    .poll(() => getSavedByteCount(phone), { timeout: 40_000 })
+    .toBeGreaterThan(PLAYABLE_BYTE_COUNT);
+  await phone.relaunchApp();
+  await expect(phone.getByText('Rec')).toBeVisible();
+  await phone.stopSession();
+
+  await phone.selectOption('1 shot');
+  await phone.pressButton(/^Shot 1,/);
+  await phone.pressButton('Watch clip');
+  await expect.poll(async () => (await readPlayers(phone))[0]?.positionMs).toBeGreaterThan(0);
 });
 
 test('check 7: two compared clips play in step above their differences', async ({ phone }) => {

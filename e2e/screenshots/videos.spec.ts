@@ -50,7 +50,7 @@ test('refusal, interruption and a recording without shots', async ({ phone }) =>
   await phone.toggleSwitch('Record video');
   await captureScreen(phone, 'video-refused');
   await phone.pressButton('Settings');
-  await startFilmedSession(phone, 'Thursday throwdowns with the new ball before the county trial');
+  await startFilmedSession(phone, 'Thursday throwdowns with the new ball before the trial');
   await phone.page.waitForTimeout(2000);
   await phone.operateServices(({ video }) => video.camera.setInterrupted(true));
   await captureScreen(phone, 'video-interrupted');

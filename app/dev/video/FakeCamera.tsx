@@ -12,9 +12,11 @@ import { FAKE_CAMERA_FPS, FakeRecording, type CloseFile } from './FakeRecording'
 /** The start event follows the first frame, and carries no timestamp. */
 const START_EVENT_DELAY_MS = 120;
 
+export type PreviewProps = Pick<CameraViewProps, 'position' | 'resizeMode'>;
+
 /** What the camera sees, and how that reaches a file. */
 export interface FrameSource {
-  Preview: ComponentType<{ position: CameraPosition }>;
+  Preview: ComponentType<PreviewProps>;
   openFile(localPath: string, position: CameraPosition, firstFrameAt: number): CloseFile;
 }
 
@@ -65,7 +67,7 @@ export class FakeCamera implements Camera {
     if (this.isInterrupted.value) throw new Error('startRecording requires a running camera');
     const firstFrameAt = Date.now();
     const closeFile = this.frameSource.openFile(localPath, position, firstFrameAt);
-    const recording = new FakeRecording(firstFrameAt, closeFile);
+    const recording = new FakeRecording(localPath, firstFrameAt, closeFile);
     this.recording = recording;
     await firstValueFrom(timer(START_EVENT_DELAY_MS));
     return recording;
@@ -75,6 +77,7 @@ export class FakeCamera implements Camera {
 function FakeCameraView({
   camera,
   position,
+  resizeMode,
   onReady,
   onInterrupted,
   onError,
@@ -99,5 +102,5 @@ function FakeCameraView({
     };
   }, [camera]);
 
-  return <camera.frameSource.Preview position={position} />;
+  return <camera.frameSource.Preview position={position} resizeMode={resizeMode} />;
 }

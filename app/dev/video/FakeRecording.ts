@@ -17,6 +17,7 @@ export class FakeRecording implements CameraRecording {
   private isRecording = true;
 
   constructor(
+    readonly localPath: string,
     readonly firstFrameAt: number,
     private readonly closeFile: CloseFile,
   ) {}

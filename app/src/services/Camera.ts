@@ -29,6 +29,7 @@ export interface CameraViewProps {
   position: CameraPosition;
   /** Requires the microphone permission. */
   hasAudio: boolean;
+  resizeMode: 'contain' | 'cover';
   /** Called when the camera has started, and again after each interruption. */
   onReady: (output: CameraOutput) => void;
   /** A call or another app has taken the camera or the microphone. */
@@ -38,7 +39,7 @@ export interface CameraViewProps {
 
 export interface Camera {
   getPermissions(): CameraPermissions;
-  /** Prompts where the system still allows it. The microphone is asked for only with the camera. */
+  /** Prompts at most once a launch. The microphone is asked for only with the camera. */
   requestPermissions(): Promise<CameraPermissions>;
   openSettings(): Promise<void>;
   /** Runs the camera while mounted, and fills its parent with the preview. */

@@ -1,16 +1,15 @@
 import { useEffect, useRef, type ReactNode } from 'react';
-import type { CameraPosition } from '../../../src/services/Camera';
+import type { PreviewProps } from '../../video/FakeCamera';
 import { NetPainter } from './NetPainter';
 import { HISTORY_DELAY_MS, type SwingHistory } from './SwingHistory';
 
 const FRAME_INTERVAL_MS = 66;
 
-interface NetPreviewProps {
+interface NetPreviewProps extends PreviewProps {
   history: SwingHistory;
-  position: CameraPosition;
 }
 
-export function NetPreview({ history, position }: NetPreviewProps): ReactNode {
+export function NetPreview({ history, position, resizeMode }: NetPreviewProps): ReactNode {
   const canvasRef = useRef<HTMLCanvasElement>(null);
 
   useEffect(() => {
@@ -29,7 +28,7 @@ export function NetPreview({ history, position }: NetPreviewProps): ReactNode {
   return (
     <canvas
       ref={canvasRef}
-      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' }}
+      style={{ position: 'absolute', width: '100%', height: '100%', objectFit: resizeMode }}
     />
   );
 }

@@ -21,7 +21,7 @@ export function createBrowserVideoServices(
   const files = new BrowserVideoFiles(phoneName);
   const history = new SwingHistory(swings);
   const camera = new FakeCamera({
-    Preview: ({ position }) => <NetPreview history={history} position={position} />,
+    Preview: (props) => <NetPreview history={history} {...props} />,
     openFile: (localPath, position, firstFrameAt) =>
       startEncoding({
         history,

@@ -91,11 +91,11 @@ function composeTrees(horizonY: number): Shape[] {
       kind: 'circle',
       center: {
         x: x + random.getUniform(-24, 24),
-        y: horizonY - random.getUniform(0, 60 - 24 * layerIndex),
+        y: horizonY - random.getUniform(0, 130 - 52 * layerIndex),
       },
-      radius: random.getUniform(26, 48) - 6 * layerIndex,
+      radius: random.getUniform(48, 76) - 16 * layerIndex,
       fill,
-      blurSigma: 3,
+      blurSigma: 4,
     })),
   );
 }

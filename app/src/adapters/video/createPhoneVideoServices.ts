@@ -1,8 +1,8 @@
 import type { VideoServices } from '../../services/VideoServices';
 import { blobUtilVideoFiles } from './blobUtilVideoFiles';
 import { NativePlayerView } from './NativePlayerView';
-import { visionCamera } from './visionCamera';
+import { createVisionCamera } from './visionCamera';
 
 export function createPhoneVideoServices(): VideoServices {
-  return { camera: visionCamera, files: blobUtilVideoFiles, PlayerView: NativePlayerView };
+  return { camera: createVisionCamera(), files: blobUtilVideoFiles, PlayerView: NativePlayerView };
 }

@@ -56,6 +56,7 @@ async function startRecording(
 function CameraView({
   position,
   hasAudio,
+  resizeMode,
   onReady,
   onInterrupted,
   onError,
@@ -85,7 +86,7 @@ function CameraView({
       mirrorMode="off"
       // Android's default SurfaceView ignores the parent's rounded corners.
       implementationMode="compatible"
-      resizeMode="cover"
+      resizeMode={resizeMode}
       // Spoken announcements play while recording.
       allowBackgroundAudioPlayback
       onSessionConfigSelected={({ selectedFPS }) => {
@@ -107,14 +108,22 @@ function getPermissions(): CameraPermissions {
   };
 }
 
-export const visionCamera: Camera = {
-  getPermissions,
-  async requestPermissions() {
-    const { hasCamera, hasMicrophone } = getPermissions();
-    const isCameraGranted = hasCamera || (await VisionCamera.requestCameraPermission());
-    if (isCameraGranted && !hasMicrophone) await VisionCamera.requestMicrophonePermission();
-    return getPermissions();
-  },
-  openSettings: () => Linking.openSettings(),
-  CameraView,
-};
+async function promptForPermissions(): Promise<void> {
+  const { hasCamera, hasMicrophone } = getPermissions();
+  const isCameraGranted = hasCamera || (await VisionCamera.requestCameraPermission());
+  if (isCameraGranted && !hasMicrophone) await VisionCamera.requestMicrophonePermission();
+}
+
+export function createVisionCamera(): Camera {
+  let prompts: Promise<void> | undefined;
+  return {
+    getPermissions,
+    async requestPermissions() {
+      // Android would prompt again straight after a refusal, and treat a second one as permanent.
+      await (prompts ??= promptForPermissions());
+      return getPermissions();
+    },
+    openSettings: () => Linking.openSettings(),
+    CameraView,
+  };
+}

@@ -65,8 +65,9 @@ interface LibraryScreenProps {
 function LibraryScreen({ library, onLoadNextPage }: LibraryScreenProps): ReactNode {
   const navigation = useStackNavigation();
   const [view, setView] = useState<(typeof VIEW_OPTIONS)[number]['value']>('clips');
-  const { selection, startSelection, cancelSelection, toggleShot } = useClipSelection();
-  const canCompare = view === 'clips' && library.sessions.flatMap(({ clips }) => clips).length >= 2;
+  const allClips = library.sessions.flatMap(({ clips }) => clips);
+  const { selection, startSelection, cancelSelection, toggleShot } = useClipSelection(allClips);
+  const canCompare = view === 'clips' && allClips.length >= 2;
 
   return (
     <Screen

@@ -16,7 +16,7 @@ import { useIsInBackground } from '../useIsInBackground';
 import { useVideoRecorder } from '../VideoProvider';
 import { RecordingCamera } from './RecordingCamera';
 
-const EXPANDED_HEIGHT_SHARE = 0.3;
+const EXPANDED_HEIGHT_SHARE = 0.34;
 
 interface CameraPreviewProps {
   sessionId: string;
@@ -50,6 +50,7 @@ export function CameraPreview({
           sessionId={sessionId}
           position={position}
           hasAudio={hasAudio}
+          resizeMode={isExpanded ? 'contain' : 'cover'}
         />
       )}
       <OverlayTheme>

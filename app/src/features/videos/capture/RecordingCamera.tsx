@@ -4,16 +4,15 @@ import { useServices } from '../../../services/Services';
 import { useVideoRecorder } from '../VideoProvider';
 import { CAMERA_RETRY_DELAY_MS } from './VideoRecorder';
 
-interface RecordingCameraProps extends Pick<CameraViewProps, 'position' | 'hasAudio'> {
+interface RecordingCameraProps extends Pick<
+  CameraViewProps,
+  'position' | 'hasAudio' | 'resizeMode'
+> {
   sessionId: string;
 }
 
 /** Records whenever the camera is running. After an error it closes the camera and opens it again. */
-export function RecordingCamera({
-  sessionId,
-  position,
-  hasAudio,
-}: RecordingCameraProps): ReactNode {
+export function RecordingCamera({ sessionId, ...viewProps }: RecordingCameraProps): ReactNode {
   const { CameraView } = useServices().video.camera;
   const recorder = useVideoRecorder();
   const [output, setOutput] = useState<CameraOutput | null>(null);
@@ -33,8 +32,7 @@ export function RecordingCamera({
   if (hasFailed) return null;
   return (
     <CameraView
-      position={position}
-      hasAudio={hasAudio}
+      {...viewProps}
       // Android reports both a start and the end of an interruption when the camera reopens.
       onReady={(readyOutput) => setOutput((currentOutput) => currentOutput ?? readyOutput)}
       onInterrupted={() => {

@@ -35,6 +35,7 @@ export function ComparePlayer({ shots }: { shots: ComparedShots }): ReactNode {
           controller={controller}
           range={range}
           impactTimesMs={[0]}
+          curveSources={shots.map((shot) => ({ ...shot, offsetMs: 0 }))}
           formatTime={(timeMs) => formatImpactOffset(timeMs, 1)}
         />
         <TransportControls controller={controller} />

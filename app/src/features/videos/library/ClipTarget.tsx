@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.full,
     borderColor: OVERLAY_COLORS.textPrimary,
-    backgroundColor: OVERLAY_COLORS.scrim,
+    backgroundColor: `${OVERLAY_COLORS.background}59`,
   },
 });

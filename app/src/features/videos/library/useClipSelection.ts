@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { locateShot, type Clip } from '../clips';
 import type { ShotReference } from '../videoRoutes';
 
 interface ClipSelection {
@@ -10,8 +11,10 @@ interface ClipSelection {
   toggleShot: (shot: ShotReference) => void;
 }
 
-export function useClipSelection(): ClipSelection {
-  const [selection, setSelection] = useState<ShotReference[] | null>(null);
+/** A selected shot that leaves `clips` leaves the selection. */
+export function useClipSelection(clips: Clip<unknown>[]): ClipSelection {
+  const [storedSelection, setSelection] = useState<ShotReference[] | null>(null);
+  const selection = storedSelection?.filter(({ shotId }) => locateShot(clips, shotId)) ?? null;
 
   function toggleShot(shot: ShotReference): void {
     const selectedShots = selection ?? [];

@@ -193,7 +193,7 @@ export class PlaybackController {
 
     if (players.some(({ status }) => status === 'seeking')) {
       this.store.setState({ players });
-      this.seekTimeout = setTimeout(() => this.abandonSeeks(), SEEK_TIMEOUT_MS);
+      this.seekTimeout = setTimeout(() => this.expireSeeks(), SEEK_TIMEOUT_MS);
     } else if (isPlaying) {
       this.driftMeter = new DriftMeter(rate);
       this.store.setState({
@@ -203,7 +203,7 @@ export class PlaybackController {
     }
   }
 
-  private abandonSeeks(): void {
+  private expireSeeks(): void {
     this.updatePlayers((player) =>
       player.status === 'seeking' ? { ...player, status: 'ready' } : player,
     );

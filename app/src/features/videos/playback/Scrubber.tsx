@@ -1,6 +1,6 @@
 import type { TimeRange } from '@cricket/core/clips/cutClips';
 import { scaleLinear } from 'd3-scale';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
@@ -10,12 +10,15 @@ import {
 } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import { MIN_TARGET_SIZE, RADII, useTheme } from '../../../ui/theme';
+import { useLayoutSize } from '../../swing/useLayoutSize';
 import type { PlaybackController } from './PlaybackController';
 import { ScrubberTrack, TRACK_BASELINE, type ScrubberTrackProps } from './ScrubberTrack';
 
 const THUMB_SIZE = 16;
 /** A drag scrubs once it has moved this far sideways. A vertical drag scrolls the screen. */
 const DRAG_THRESHOLD = 4;
+/** A tap this near an impact mark goes to that impact. */
+const IMPACT_SNAP_DISTANCE = 16;
 /** The number of screen reader adjustments that cross the range. */
 const ADJUSTMENT_COUNT = 20;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -25,22 +28,31 @@ interface ScrubberProps extends Omit<ScrubberTrackProps, 'width'> {
 }
 
 export function Scrubber({ controller, ...trackProps }: ScrubberProps): ReactNode {
-  const { range, formatTime } = trackProps;
-  const [width, setWidth] = useState(0);
+  const { range, impactTimesMs, formatTime } = trackProps;
+  const [size, onLayout] = useLayoutSize();
+  const width = size?.width ?? 0;
   const toTimeMs = scaleLinear([0, width], [range.startMs, range.endMs]);
-  const seekToTouch = ({ x }: { x: number }): void => controller.seekTo(toTimeMs(x));
+
+  function seekToTap({ x }: { x: number }): void {
+    const getDistance = (timeMs: number): number => Math.abs(toTimeMs.invert(timeMs) - x);
+    const nearbyImpactsMs = impactTimesMs
+      .filter((timeMs) => getDistance(timeMs) <= IMPACT_SNAP_DISTANCE)
+      .sort((a, b) => getDistance(a) - getDistance(b));
+    controller.seekTo(nearbyImpactsMs.at(0) ?? toTimeMs(x));
+  }
+
   const gesture = useCompetingGestures(
     usePanGesture({
       disableReanimated: true,
       activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
-      onUpdate: seekToTouch,
+      onUpdate: ({ x }) => controller.seekTo(toTimeMs(x)),
     }),
-    useTapGesture({ disableReanimated: true, onActivate: seekToTouch }),
+    useTapGesture({ disableReanimated: true, onActivate: seekToTap }),
   );
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View collapsable={false} onLayout={onLayout}>
         <ScrubberTrack {...trackProps} width={width} />
         <Playhead controller={controller} range={range} width={width} formatTime={formatTime} />
       </View>

@@ -7,6 +7,7 @@ import Svg, { Line } from 'react-native-svg';
 import { Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
+import { ClipSpeedCurve, type CurveSource } from './ClipSpeedCurve';
 
 export const TRACK_BASELINE = 44;
 const TRACK_HEIGHT = 52;
@@ -17,6 +18,8 @@ const MAX_LABEL_FONT_SCALE = 1.25;
 export interface ScrubberTrackProps {
   range: TimeRange;
   impactTimesMs: number[];
+  /** Up to two shots whose bat speed is drawn. */
+  curveSources: CurveSource[];
   formatTime: (timeMs: number) => string;
   width: number;
 }
@@ -24,6 +27,7 @@ export interface ScrubberTrackProps {
 export function ScrubberTrack({
   range,
   impactTimesMs,
+  curveSources,
   formatTime,
   width,
 }: ScrubberTrackProps): ReactNode {
@@ -37,7 +41,8 @@ export function ScrubberTrack({
     impactLabelLeft !== null && Math.abs(left - impactLabelLeft) < LABEL_WIDTH;
 
   return (
-    <View aria-hidden>
+    <View aria-hidden style={styles.track}>
+      <ClipSpeedCurve sources={curveSources} toX={toX} height={TRACK_BASELINE} />
       <Svg width={width} height={TRACK_HEIGHT}>
         <Line
           x2={width}
@@ -89,4 +94,7 @@ function EdgeLabel({ text, isHidden }: { text: string; isHidden: boolean }): Rea
   );
 }
 
-const styles = StyleSheet.create({ impactLabel: { position: 'absolute', width: LABEL_WIDTH } });
+const styles = StyleSheet.create({
+  track: { overflow: 'hidden' },
+  impactLabel: { position: 'absolute', width: LABEL_WIDTH },
+});

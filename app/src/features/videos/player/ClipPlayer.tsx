@@ -60,6 +60,7 @@ export function ClipPlayer({ playlist }: { playlist: Playlist }): ReactNode {
           controller={controller}
           range={clip}
           impactTimesMs={clip.shots.map(({ offsetMs }) => offsetMs)}
+          curveSources={clipShot && !isFullRecording ? [{ ...clipShot, session }] : []}
           formatTime={formatTime}
         />
         <TransportControls controller={controller} />
