@@ -94,7 +94,7 @@ test('check 7: two compared clips play in step above their differences', async (
       pausedCount: players.filter(({ isPaused }) => isPaused).length,
       isInStep: Math.abs(firstMs - secondMs) <= 2 * FRAME_MS,
       isAtImpact: Math.abs(firstMs) < 100,
-      isInFirstSecond: firstMs < -1500,
+      isNearStart: firstMs < -800,
     };
   }
   const expectInStep = (state) =>
@@ -102,9 +102,9 @@ test('check 7: two compared clips play in step above their differences', async (
 
   await expectInStep({ pausedCount: 2, isAtImpact: true });
   await phone.getByRole('slider', 'Video position').click({ position: { x: 40, y: 40 } });
-  await expectInStep({ pausedCount: 2, isInFirstSecond: true });
+  await expectInStep({ pausedCount: 2, isNearStart: true });
   await phone.pressButton('Play');
-  await expectInStep({ pausedCount: 0, isInFirstSecond: false });
+  await expectInStep({ pausedCount: 0, isNearStart: false });
   await phone.selectOption('0.5×');
   await phone.selectOption('0.25×');
   await expectInStep({ pausedCount: 0 });

@@ -10,16 +10,23 @@ import { videosTable } from '../../src/database/videoTables';
 import { updateVideo } from '../../src/database/videoWrites';
 import { VideoStorage } from '../../src/features/videos/storage/VideoStorage';
 import { VideoProvider } from '../../src/features/videos/VideoProvider';
+import { DeviceContext } from '../../src/lifecycle/Device';
+import { createUnavailableError } from '../../src/services/ApiTransport';
 import { createTestDatabase } from '../memoryStorage';
 import { renderComponent } from '../renderComponent';
 import { createMemoryVideoServices } from './memoryVideoServices';
 
+const DEVICE = {
+  auth: { createRequestSender: () => () => Promise.reject(createUnavailableError()) },
+};
 const TEMPLATE = createSessionWithShots({ shotCount: 1 });
 
 function wrapElement(element) {
   return (
     <GestureHandlerRootView>
-      <VideoProvider>{element}</VideoProvider>
+      <DeviceContext value={DEVICE}>
+        <VideoProvider>{element}</VideoProvider>
+      </DeviceContext>
     </GestureHandlerRootView>
   );
 }

@@ -54,9 +54,9 @@ test('the aligned range is the part that both clips cover', () => {
   expect(getAlignedRange([early, late])).toEqual({ startMs: -1000, endMs: 500 });
 });
 
-test('the aligned range of merged clips spans one shot', () => {
+test('the aligned range of merged clips spans one stroke', () => {
   const merged = { startMs: 0, offsetMs: 6000, endMs: 12_000 };
-  expect(getAlignedRange([merged, merged])).toEqual({ startMs: -2500, endMs: 1500 });
+  expect(getAlignedRange([merged, merged])).toEqual({ startMs: -1200, endMs: 800 });
 });
 
 test('a shot is the one on screen from its start to its impact', () => {

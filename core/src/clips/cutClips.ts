@@ -1,5 +1,7 @@
 const CLIP_LEAD_IN_MS = 2500;
 export const CLIP_LEAD_OUT_MS = 1500;
+/** From the batter's first movement to the finish, counted from impact. */
+const STROKE_RANGE: TimeRange = { startMs: -1200, endMs: 800 };
 
 /** Times on a video's clock. */
 export interface TimeRange {
@@ -38,11 +40,11 @@ export function cutClips<Shot extends Impact>(
   return clips;
 }
 
-/** Returns the range around impact, with impact at 0, that every one of `clips` covers. */
+/** Returns the part of the stroke, with impact at 0, that every one of `clips` covers. */
 export function getAlignedRange(clips: (TimeRange & Impact)[]): TimeRange {
   return {
-    startMs: Math.max(-CLIP_LEAD_IN_MS, ...clips.map((clip) => clip.startMs - clip.offsetMs)),
-    endMs: Math.min(CLIP_LEAD_OUT_MS, ...clips.map((clip) => clip.endMs - clip.offsetMs)),
+    startMs: Math.max(STROKE_RANGE.startMs, ...clips.map((clip) => clip.startMs - clip.offsetMs)),
+    endMs: Math.min(STROKE_RANGE.endMs, ...clips.map((clip) => clip.endMs - clip.offsetMs)),
   };
 }
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
+import { mockAppState } from '../../../../test/mockAppState';
 import {
   advanceTime,
   awaitWithTimers,
@@ -10,11 +11,12 @@ import { LiveCamera } from './LiveCamera';
 
 let fixture;
 let session;
+let emitAppState;
 
 beforeEach(async () => {
   jest.useFakeTimers();
   AppState.currentState = 'active';
-  AppState.addEventListener.mockClear();
+  emitAppState = mockAppState();
   fixture = createVideoFixture();
   session = await fixture.addSession({ state: 'live' });
 });
@@ -32,7 +34,7 @@ async function stopCamera() {
 
 function setAppState(state) {
   AppState.currentState = state;
-  for (const [, onChange] of AppState.addEventListener.mock.calls) onChange(state);
+  emitAppState(state);
 }
 
 test.each([0, 300, 1600])(
@@ -147,7 +149,8 @@ test('resizing the preview does not end the recording', async () => {
 
 test('after 10 minutes the file ends with the next clip', async () => {
   await startCamera();
-  await advanceTime(605_000, 605_000);
+  jest.advanceTimersByTime(600_000);
+  await advanceTime(1000);
   const { timestamp } = await fixture.addShot(session, Date.now());
   await advanceTime(4000);
   const [first, second] = await stopCamera();

@@ -1,8 +1,15 @@
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
+import type { CameraPermissions } from '../../../services/Camera';
 import { SwitchRow } from '../../../ui/SwitchRow';
 import { CameraRefusedBanner } from './CameraRefusedBanner';
 import { useCameraPermissions } from './useCameraPermissions';
+
+function getSubtitle(permissions: CameraPermissions | null): string {
+  if (permissions?.hasCamera === false) return 'Allow the camera in Settings first';
+  if (permissions?.hasMicrophone === false) return 'No sound: microphone access is off';
+  return 'Auto-cut to a clip for every shot';
+}
 
 interface RecordVideoRowProps {
   isOn: boolean;
@@ -12,15 +19,12 @@ interface RecordVideoRowProps {
 /** Asks for the permissions when switched on, while the phone is still in the player's hand. */
 export function RecordVideoRow({ isOn, onChange }: RecordVideoRowProps): ReactNode {
   const { permissions, requestPermissions, openSettings } = useCameraPermissions();
-  const isSilent = isOn && permissions?.hasCamera && !permissions.hasMicrophone;
   return (
     <>
       <SwitchRow
         icon={Video}
         title="Record video"
-        subtitle={
-          isSilent ? 'No sound: microphone access is off' : 'Auto-cut to a clip for every shot'
-        }
+        subtitle={getSubtitle(isOn ? permissions : null)}
         isOn={isOn}
         onChange={(isSwitchedOn) => {
           onChange(isSwitchedOn);

@@ -6,21 +6,21 @@ import { Banner } from '../../../ui/Banner';
 import { useVideoRecorder } from '../VideoProvider';
 import type { VideoProblem } from './VideoRecorder';
 
-const SAVED_MESSAGE = 'The video from before the break is saved.';
+const SAVED_MESSAGE = 'Any video from before the break is saved.';
 const LOST_MESSAGE = 'The last recording was cut off and can’t be played. Its shots are saved.';
 
 const PAUSED_TEXTS: Record<VideoProblem, { title: string; message: string }> = {
   interrupted: {
     title: 'Video paused',
-    message: 'The video so far is saved. It resumes when the camera is free.',
+    message: 'Any video so far is saved. It resumes when the camera is free.',
   },
   failed: {
     title: 'Camera stopped – restarting',
-    message: 'The video so far is saved. Shots still count.',
+    message: 'Any video so far is saved. Shots still count.',
   },
   storageFull: {
     title: 'Video paused – storage is full',
-    message: 'The video so far is saved. It resumes when you free some space.',
+    message: 'Any video so far is saved. It resumes when you free some space.',
   },
   fileLost: { title: 'Some video was lost', message: LOST_MESSAGE },
 };

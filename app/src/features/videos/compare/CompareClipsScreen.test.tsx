@@ -33,6 +33,13 @@ async function pressControl(label) {
   await advanceTime(500, 25);
 }
 
+function rewindToStart() {
+  const slider = screen.getByRole('slider');
+  for (let count = 0; count < 20; count++) {
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
+  }
+}
+
 function getDriftMs() {
   const [first, second] = fixture.players.map(
     (player, index) => player.getPositionMs() - IMPACTS_MS[index],
@@ -65,18 +72,17 @@ test.each([
 
 test('the faster player waits for the slower one to seek', async () => {
   await openCompare();
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
-    nativeEvent: { actionName: 'decrement' },
-  });
+  rewindToStart();
   fireEvent.press(screen.getByLabelText('Play'));
   await advanceTime(100, 25);
   expect(fixture.players.map(({ props }) => props.isPaused)).toEqual([true, true]);
-  await advanceTime(100, 25);
+  await advanceTime(300, 25);
   expect(fixture.players.map(({ props }) => props.isPaused)).toEqual([false, false]);
 });
 
 test('realigns after one player stalls', async () => {
   await openCompare();
+  rewindToStart();
   await pressControl('Play');
   fixture.players[1].stallFor(300);
   await advanceTime(900, 25);
@@ -85,8 +91,9 @@ test('realigns after one player stalls', async () => {
 
 test('compensates for a player that always starts late', async () => {
   await openCompare({ startDelayMs: 70 });
+  rewindToStart();
   await pressControl('Play');
-  await advanceTime(200, 25);
+  await advanceTime(600, 25);
   const { seekCount } = fixture.players[1];
   await advanceTime(700, 25);
   expect(getDriftMs()).toBeLessThanOrEqual(TWO_FRAMES_MS);

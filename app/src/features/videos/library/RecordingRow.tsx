@@ -75,7 +75,7 @@ function DeleteRecordingButton({ video, label }: { video: Video; label: string }
       {isConfirming && (
         <ConfirmSheet
           title="Delete this recording?"
-          message={`Its clips go with it, which frees ${formatByteCount(video.byteCount)}. The shots and their numbers stay. This can’t be undone.`}
+          message={`This deletes its clips too, and frees ${formatByteCount(video.byteCount)}. The shots and their numbers stay. This can’t be undone.`}
           confirmTitle="Delete"
           onConfirm={() => storage.deleteVideo(video)}
           onClose={() => setIsConfirming(false)}
