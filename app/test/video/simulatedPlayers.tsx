@@ -24,7 +24,7 @@ class SimulatedPlayer {
     const previous = this.props;
     this.props = props;
     if (props.uri !== previous.uri) {
-      this.moveTo(0, Infinity);
+      this.moveTo(0);
       setTimeout(() => this.props.onLoad(16 / 9), this.loadDelayMs);
     } else if (props.isPaused !== previous.isPaused || props.rate !== previous.rate) {
       this.moveTo(positionMs, this.startDelayMs);

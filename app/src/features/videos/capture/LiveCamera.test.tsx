@@ -149,7 +149,7 @@ test('resizing the preview does not end the recording', async () => {
 
 test('after 10 minutes the file ends with the next clip', async () => {
   await startCamera();
-  jest.advanceTimersByTime(600_000);
+  act(() => jest.advanceTimersByTime(600_000));
   await advanceTime(1000);
   const { timestamp } = await fixture.addShot(session, Date.now());
   await advanceTime(4000);

@@ -111,6 +111,10 @@ export class PlaybackController {
     this.updatePlayers((player) => (player.status === 'failed' ? LOADING_PLAYER : player));
   }
 
+  handleSourceChange(trackIndex: number): void {
+    this.replacePlayer(trackIndex, LOADING_PLAYER);
+  }
+
   handleLoad(trackIndex: number): void {
     this.replacePlayer(trackIndex, { status: 'ready', seekTarget: null });
   }

@@ -42,7 +42,9 @@ export function ScrubberTrack({
 
   return (
     <View aria-hidden style={styles.track}>
-      <ClipSpeedCurve sources={curveSources} toX={toX} height={TRACK_BASELINE} />
+      {curveSources.length > 0 && (
+        <ClipSpeedCurve sources={curveSources} toX={toX} height={TRACK_BASELINE} />
+      )}
       <Svg width={width} height={TRACK_HEIGHT}>
         <Line
           x2={width}

@@ -37,6 +37,9 @@ export function TrackView({
   const isRunning = useStore(controller.store, (state) => state.isRunning);
   const rate = useStore(controller.store, (state) => state.rate);
 
+  // A new source reports position 0 until its first seek.
+  useEffect(() => controller.handleSourceChange(trackIndex), [controller, trackIndex, uri]);
+
   // An effect, so that the player is paused before it seeks.
   useEffect(() => {
     if (seekTarget) playerRef.current?.seekTo(seekTarget.positionMs);
