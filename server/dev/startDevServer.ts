@@ -32,14 +32,17 @@ export interface DevServer {
 
 interface DevServerOptions extends Partial<Dependencies> {
   databaseUrl: string;
+  /** Defaults to loopback. */
+  host?: string;
   /** Defaults to any free port. */
   port?: number;
   mediaDirectory?: string;
 }
 
-/** Migrates the database and starts the server on loopback. */
+/** Migrates the database and starts the server. */
 export async function startDevServer({
   databaseUrl,
+  host = '127.0.0.1',
   port = 0,
   mediaDirectory = DEV_MEDIA_DIRECTORY,
   ...overrides
@@ -61,7 +64,7 @@ export async function startDevServer({
     ...overrides,
   };
   const server = await createServer(dependencies);
-  const serverUrl = await server.listen({ host: '127.0.0.1', port });
+  const serverUrl = await server.listen({ host, port });
   return {
     serverUrl,
     databaseUrl,
