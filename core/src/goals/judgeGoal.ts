@@ -2,6 +2,7 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { toLocalDate, type LocalDate } from '../calendar/localDate';
 import type { Goal, GoalState, JudgedGoal, PeriodResult } from '../contracts/goal';
+import { groupItems } from './groupItems';
 import type { SessionSum } from './sessionSum';
 
 /** Absorbs floating-point error, so that an average exactly on target meets it. */
@@ -20,15 +21,11 @@ function getPeriodKey({ period }: Goal, { sessionId, localDate }: SessionSum): s
   return period === 'day' ? localDate : localDate.slice(0, 'yyyy-MM'.length);
 }
 
-function groupByPeriod(goal: Goal, sessions: SessionSum[]): SessionSum[][] {
-  const groups = new Map<string, SessionSum[]>();
-  for (const session of sessions) {
-    const key = getPeriodKey(goal, session);
-    const group = groups.get(key);
-    if (group) group.push(session);
-    else groups.set(key, [session]);
-  }
-  return [...groups.values()];
+/** Weighs every shot equally. `sessions` must not be empty. */
+export function averageSessions(sessions: SessionSum[]): { shotCount: number; average: number } {
+  const shotCount = sessions.reduce((total, session) => total + session.shotCount, 0);
+  const sum = sessions.reduce((total, session) => total + session.sum, 0);
+  return { shotCount, average: sum / shotCount };
 }
 
 /** A month is cut to the goal's dates. */
@@ -50,9 +47,7 @@ function judgePeriod(goal: Goal, sessions: SessionSum[], today: LocalDate): Peri
   const { firstDate, lastDate } = getPeriodDates(goal, sessions[0].localDate);
   const endedSessions = sessions.filter(({ isLive }) => !isLive);
   const hasEnded = endedSessions.length > 0 && (goal.period === 'session' || lastDate < today);
-  const countedSessions = hasEnded ? endedSessions : sessions;
-  const shotCount = countedSessions.reduce((total, session) => total + session.shotCount, 0);
-  const average = countedSessions.reduce((total, session) => total + session.sum, 0) / shotCount;
+  const { shotCount, average } = averageSessions(hasEnded ? endedSessions : sessions);
   const verdict = meetsTarget(goal, average) ? 'met' : 'missed';
   return {
     firstDate,
@@ -81,7 +76,7 @@ export function coversDate({ startDate, endDate, archivedDate }: Goal, date: Loc
  */
 export function judgeGoal(goal: Goal, sessions: SessionSum[], today: LocalDate): JudgedGoal {
   const coveredSessions = sessions.filter(({ localDate }) => coversDate(goal, localDate));
-  const periods = groupByPeriod(goal, coveredSessions)
+  const periods = groupItems(coveredSessions, (session) => getPeriodKey(goal, session))
     .map((group) => judgePeriod(goal, group, goal.archivedDate ?? today))
     .filter(({ verdict }) => verdict !== null || goal.archivedDate === null);
   return { goal, state: getGoalState(goal, periods, today), periods };

@@ -8,3 +8,16 @@ export function toZonedDate(time: number, timeZone: string): LocalDate {
   // Swedish dates have the ISO 8601 form.
   return new Date(time).toLocaleDateString('sv-SE', { timeZone });
 }
+
+export function isTimeZone(name: string): boolean {
+  try {
+    toZonedDate(0, name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function getDeviceTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

@@ -9,6 +9,7 @@ import {
   pgEnum,
   pgTable,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../auth/tables';
@@ -20,11 +21,12 @@ export const goalPeriodEnum = pgEnum('goal_period', GOAL_PERIODS);
 export const goals = pgTable(
   'goals',
   {
-    id: uuid().primaryKey(),
+    id: uuid().primaryKey().defaultRandom(),
     playerId: uuid()
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     coachId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    assignmentId: uuid(),
     parameter: parameterEnum().notNull(),
     comparison: goalComparisonEnum().notNull(),
     target: doublePrecision().notNull(),
@@ -34,7 +36,7 @@ export const goals = pgTable(
     archivedDate: date(),
   },
   (table) => [
-    index().on(table.playerId),
+    uniqueIndex().on(table.playerId, table.coachId, table.assignmentId),
     index().on(table.coachId),
     check('goals_date_order', sql`${table.startDate} <= ${table.endDate}`),
   ],

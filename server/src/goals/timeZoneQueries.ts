@@ -19,3 +19,10 @@ export async function getPlayerDates(
     playerIds.map((id) => [id, toZonedDate(time, timeZones.get(id) ?? DEFAULT_TIME_ZONE)]),
   );
 }
+
+export async function saveTimeZone(database: QueryExecutor, playerId: string, timeZone: string): Promise<void> {
+  await database
+    .insert(playerTimeZones)
+    .values({ playerId, timeZone })
+    .onConflictDoUpdate({ target: playerTimeZones.playerId, set: { timeZone } });
+}
