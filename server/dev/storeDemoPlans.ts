@@ -1,7 +1,7 @@
-import type { Session } from '@cricket/core/contracts/session';
 import { createDemoGoals } from '@cricket/core/dev/demo/demoGoals';
 import { createDemoSchedule } from '@cricket/core/dev/demo/demoSchedule';
 import { DEMO_USERS } from '@cricket/core/dev/demo/demoUsers';
+import type { SimulatedSession } from '@cricket/core/dev/simulateSession';
 import { getDeviceTimeZone } from '@cricket/core/goals/timeZone';
 import type { QueryExecutor } from '../src/database/database';
 import { goals } from '../src/goals/tables';
@@ -14,7 +14,7 @@ import { writePlayerData } from '../src/sync/writePlayerData';
 export async function storeDemoPlans(
   database: QueryExecutor,
   now: number,
-  sessions: Session[],
+  sessions: SimulatedSession[],
 ): Promise<void> {
   const demoGoals = createDemoGoals(now);
   const demoItems = createDemoSchedule(now, sessions);

@@ -1,7 +1,12 @@
 import { canViewSession } from '@cricket/core/access/access';
 import type { LocalDate } from '@cricket/core/calendar/localDate';
 import type { HandlersOf } from '@cricket/core/contracts/endpoint';
-import { goalSchema, type Goal, type goalEndpoints, type JudgedGoal } from '@cricket/core/contracts/goal';
+import {
+  goalSchema,
+  type Goal,
+  type goalEndpoints,
+  type JudgedGoal,
+} from '@cricket/core/contracts/goal';
 import type { Session } from '@cricket/core/contracts/session';
 import { getCurrentAverage } from '@cricket/core/goals/currentAverage';
 import { judgeGoal } from '@cricket/core/goals/judgeGoal';
@@ -56,7 +61,10 @@ export class FakeGoals {
     listCurrentAverages: ({ userId, query: { parameter } }) => {
       const entries = this.table.getLinkedPlayerIds(userId).map((playerId) => {
         const sessions = this.getVisibleSessions(userId, playerId);
-        return [playerId, getCurrentAverage(toSessionSums(sessions, parameter), this.getPlayerDate(playerId))];
+        return [
+          playerId,
+          getCurrentAverage(toSessionSums(sessions, parameter), this.getPlayerDate(playerId)),
+        ];
       });
       return { averages: Object.fromEntries(entries) };
     },

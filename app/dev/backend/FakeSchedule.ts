@@ -1,5 +1,9 @@
 import type { HandlersOf } from '@cricket/core/contracts/endpoint';
-import { scheduleItemSchema, type scheduleEndpoints, type ScheduleItem } from '@cricket/core/contracts/schedule';
+import {
+  scheduleItemSchema,
+  type scheduleEndpoints,
+  type ScheduleItem,
+} from '@cricket/core/contracts/schedule';
 import { applySeriesChange } from '@cricket/core/schedule/applySeriesChange';
 import { mergePushedItem } from '@cricket/core/schedule/mergePushedItem';
 import { selectWeekItems } from '@cricket/core/schedule/selectWeekItems';
@@ -26,7 +30,9 @@ export class FakeSchedule {
     changeSeries: ({ userId: coachId, params: { seriesId }, body: { playerIds, change } }) => {
       this.table.requireLinkedPlayers(coachId, playerIds);
       for (const playerId of playerIds) {
-        const items = this.getCoachItems(coachId, playerId).filter((item) => item.seriesId === seriesId);
+        const items = this.getCoachItems(coachId, playerId).filter(
+          (item) => item.seriesId === seriesId,
+        );
         const series = { seriesId, playerId, coachId, items };
         const { upsertedItems, deletedIds } = applySeriesChange(series, change, createUuid);
         for (const item of upsertedItems) this.table.saveRow(item);

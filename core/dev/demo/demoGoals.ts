@@ -17,9 +17,28 @@ const ASSIGNMENTS: DemoAssignment[] = [
   { ...SPEED_GOAL, target: 88, dayOffsets: [-56, 56], firstNames: ['Tom', 'Zara'] },
   { ...SPEED_GOAL, target: 79, dayOffsets: [-56, 56], firstNames: ['Ellie'] },
   { ...SPEED_GOAL, target: 88, dayOffsets: [-84, -29], firstNames: ['Arjun', 'Priya'] },
-  { parameter: 'backliftAngle', comparison: 'atLeast', target: 145, period: 'session', dayOffsets: [-42, 42] },
-  { parameter: 'impactLiftAngle', comparison: 'atMost', target: 5, period: 'day', dayOffsets: [-42, 42] },
-  { parameter: 'followThroughAngle', comparison: 'atLeast', target: 162, period: 'month', dayOffsets: [-84, 56], firstNames: ['Arjun', 'Priya', 'Kagiso'] },
+  {
+    parameter: 'backliftAngle',
+    comparison: 'atLeast',
+    target: 145,
+    period: 'session',
+    dayOffsets: [-42, 42],
+  },
+  {
+    parameter: 'impactLiftAngle',
+    comparison: 'atMost',
+    target: 5,
+    period: 'day',
+    dayOffsets: [-42, 42],
+  },
+  {
+    parameter: 'followThroughAngle',
+    comparison: 'atLeast',
+    target: 162,
+    period: 'month',
+    dayOffsets: [-84, 56],
+    firstNames: ['Arjun', 'Priya', 'Kagiso'],
+  },
 ];
 
 /** Each target lies near the players' demo sessions, so that some periods are met and some missed. */

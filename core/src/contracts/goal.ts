@@ -81,7 +81,8 @@ export const goalEndpoints = {
   listSquadGoals: {
     method: 'GET',
     path: '/goals',
-    summary: 'Get the unarchived goals that the caller set for linked players, each with only its latest period',
+    summary:
+      'Get the unarchived goals that the caller set for linked players, each with only its latest period',
     response: z.object({ goals: z.array(judgedGoalSchema) }),
   },
   assignGoal: {
@@ -103,7 +104,8 @@ export const goalEndpoints = {
   listCurrentAverages: {
     method: 'GET',
     path: '/current-averages',
-    summary: 'Get each linked player’s average of one parameter over the last 4 weeks, by player id',
+    summary:
+      'Get each linked player’s average of one parameter over the last 4 weeks, by player id',
     query: z.object({ parameter: z.enum(PARAMETER_NAMES) }),
     response: z.object({ averages: z.record(idSchema, z.number().nullable()) }),
   },

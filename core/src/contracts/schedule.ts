@@ -76,7 +76,8 @@ export const scheduleEndpoints = {
   changeSeries: {
     method: 'PATCH',
     path: '/schedule-series/:seriesId',
-    summary: 'Create, update or delete weekly items for each of the given linked players. Safe to repeat',
+    summary:
+      'Create, update or delete weekly items for each of the given linked players. Safe to repeat',
     params: z.object({ seriesId: idSchema }),
     body: z.object({ playerIds: playerIdsSchema, change: seriesChangeSchema }),
     response: emptyResponseSchema,

@@ -14,6 +14,8 @@ export function getCurrentAverageDates(today: LocalDate): {
 /** Returns null when the player has no shots within `getCurrentAverageDates`. */
 export function getCurrentAverage(sessions: SessionSum[], today: LocalDate): number | null {
   const { startDate, endDate } = getCurrentAverageDates(today);
-  const recentSessions = sessions.filter(({ localDate }) => startDate <= localDate && localDate <= endDate);
+  const recentSessions = sessions.filter(
+    ({ localDate }) => startDate <= localDate && localDate <= endDate,
+  );
   return recentSessions.length > 0 ? averageSessions(recentSessions).average : null;
 }

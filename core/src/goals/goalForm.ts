@@ -25,7 +25,10 @@ export interface GoalFormResult {
 
 /** Accepts a decimal comma and the dashes that keyboards offer for a minus. Returns NaN for other text. */
 function parseDecimal(text: string): number {
-  const normalizedText = text.trim().replace(/^[-−–]\s*/, '-').replace(',', '.');
+  const normalizedText = text
+    .trim()
+    .replace(/^[-−–]\s*/, '-')
+    .replace(',', '.');
   return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : NaN;
 }
 

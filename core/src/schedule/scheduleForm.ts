@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { playerIdsSchema } from '../contracts/planFields';
 import { scheduleFieldsSchema, weekCountSchema } from '../contracts/schedule';
 
-const integerTextSchema = z.string().transform((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN));
+const integerTextSchema = z
+  .string()
+  .transform((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN));
 
 export const scheduleFormSchema = scheduleFieldsSchema.extend({
   playerIds: playerIdsSchema,

@@ -19,7 +19,13 @@ export async function getAssignedGoals(database: QueryExecutor, coachId: string)
   return database
     .select()
     .from(goals)
-    .where(and(eq(goals.coachId, coachId), inArray(goals.playerId, playerIds), isNull(goals.archivedDate)));
+    .where(
+      and(
+        eq(goals.coachId, coachId),
+        inArray(goals.playerId, playerIds),
+        isNull(goals.archivedDate),
+      ),
+    );
 }
 
 /** Judges each goal at `time` in its player's time zone, from the sessions that `viewerId` may see. */
@@ -43,7 +49,13 @@ export async function getCurrentAverages(
 ): Promise<Record<string, number | null>> {
   const playerIds = await getLinkedPlayerIds(database, coachId);
   const playerDates = await getPlayerDates(database, playerIds, time);
-  const ranges = playerIds.map((playerId) => ({ playerId, parameter, ...getCurrentAverageDates(playerDates[playerId]) }));
+  const ranges = playerIds.map((playerId) => ({
+    playerId,
+    parameter,
+    ...getCurrentAverageDates(playerDates[playerId]),
+  }));
   const sums = await getSessionSums(database, coachId, ranges);
-  return Object.fromEntries(playerIds.map((id, index) => [id, getCurrentAverage(sums[index], playerDates[id])]));
+  return Object.fromEntries(
+    playerIds.map((id, index) => [id, getCurrentAverage(sums[index], playerDates[id])]),
+  );
 }

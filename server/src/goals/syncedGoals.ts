@@ -20,7 +20,11 @@ export const syncedGoals: SyncedTable<Goal> = {
         write.transaction
           .insert(goals)
           .values(row)
-          .onConflictDoUpdate({ target: goals.id, set: row, setWhere: eq(goals.playerId, row.playerId) }),
+          .onConflictDoUpdate({
+            target: goals.id,
+            set: row,
+            setWhere: eq(goals.playerId, row.playerId),
+          }),
     }),
 
   deleteRows: async (_, ids) => ids.map((id) => ({ id, message: SYNC_MESSAGES.notDeletable })),

@@ -20,7 +20,11 @@ export async function getPlayerDates(
   );
 }
 
-export async function saveTimeZone(database: QueryExecutor, playerId: string, timeZone: string): Promise<void> {
+export async function saveTimeZone(
+  database: QueryExecutor,
+  playerId: string,
+  timeZone: string,
+): Promise<void> {
   await database
     .insert(playerTimeZones)
     .values({ playerId, timeZone })

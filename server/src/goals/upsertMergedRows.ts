@@ -18,7 +18,10 @@ export async function upsertMergedRows<Row extends { id: string; playerId: strin
 ): Promise<Rejection[]> {
   const { transaction, playerId } = write;
   const coach = await findCoach(transaction, playerId);
-  const storedRows = await table.getRows(transaction, pushedRows.map(({ id }) => id));
+  const storedRows = await table.getRows(
+    transaction,
+    pushedRows.map(({ id }) => id),
+  );
   const acceptedRows: Row[] = [];
   const rejections: Rejection[] = [];
   for (const pushed of pushedRows) {

@@ -28,7 +28,10 @@ export const syncedScheduleItems: SyncedTable<ScheduleItem> = {
     const coach = await findCoach(write.transaction, write.playerId);
     const items = await syncedScheduleItems.getRows(write.transaction, ids);
     const readOnlyItems = items.filter((item) => getEditorId(item, coach?.id) !== write.playerId);
-    await deleteItems(write, ids.filter((id) => !readOnlyItems.some((item) => item.id === id)));
+    await deleteItems(
+      write,
+      ids.filter((id) => !readOnlyItems.some((item) => item.id === id)),
+    );
     return rejectRows(readOnlyItems, SYNC_MESSAGES.notDeletable);
   },
 };
