@@ -60,9 +60,10 @@ CREATE TABLE "users" (
 );
 --> statement-breakpoint
 CREATE TABLE "goals" (
-	"id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"player_id" uuid NOT NULL,
 	"coach_id" uuid,
+	"assignment_id" uuid,
 	"parameter" "swing_parameter" NOT NULL,
 	"comparison" "goal_comparison" NOT NULL,
 	"target" double precision NOT NULL,
@@ -118,6 +119,21 @@ CREATE TABLE "rate_limit_counters" (
 	"key" varchar(255) PRIMARY KEY NOT NULL,
 	"points" integer DEFAULT 0 NOT NULL,
 	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "schedule_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"player_id" uuid NOT NULL,
+	"coach_id" uuid,
+	"series_id" uuid NOT NULL,
+	"week_index" smallint NOT NULL,
+	"date" date NOT NULL,
+	"drill" text NOT NULL,
+	"target_shots" integer NOT NULL,
+	"focus_parameter" "swing_parameter" NOT NULL,
+	"notes" text NOT NULL,
+	"done" boolean NOT NULL,
+	CONSTRAINT "schedule_items_target_shots_positive" CHECK ("schedule_items"."target_shots" > 0)
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -197,6 +213,8 @@ ALTER TABLE "presence_entries" ADD CONSTRAINT "presence_entries_session_id_sessi
 ALTER TABLE "presence_entries" ADD CONSTRAINT "presence_entries_link_id_coach_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."coach_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "videos" ADD CONSTRAINT "videos_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "videos" ADD CONSTRAINT "videos_link_id_coach_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."coach_links"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shot_motions" ADD CONSTRAINT "shot_motions_shot_id_shots_id_fk" FOREIGN KEY ("shot_id") REFERENCES "public"."shots"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shots" ADD CONSTRAINT "shots_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -207,7 +225,7 @@ CREATE INDEX "coach_links_player_id_index" ON "coach_links" USING btree ("player
 CREATE UNIQUE INDEX "coach_links_one_active_per_player" ON "coach_links" USING btree ("player_id") WHERE "coach_links"."state" = 'active';--> statement-breakpoint
 CREATE INDEX "sign_ins_user_id_index" ON "sign_ins" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "token_pairs_sign_in_id_index" ON "token_pairs" USING btree ("sign_in_id");--> statement-breakpoint
-CREATE INDEX "goals_player_id_index" ON "goals" USING btree ("player_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "goals_player_id_coach_id_assignment_id_index" ON "goals" USING btree ("player_id","coach_id","assignment_id");--> statement-breakpoint
 CREATE INDEX "goals_coach_id_index" ON "goals" USING btree ("coach_id");--> statement-breakpoint
 CREATE INDEX "messages_link_id_index" ON "messages" USING btree ("link_id");--> statement-breakpoint
 CREATE INDEX "messages_sender_id_index" ON "messages" USING btree ("sender_id");--> statement-breakpoint
@@ -215,6 +233,9 @@ CREATE INDEX "presence_entries_session_id_index" ON "presence_entries" USING btr
 CREATE INDEX "presence_entries_link_id_index" ON "presence_entries" USING btree ("link_id");--> statement-breakpoint
 CREATE INDEX "videos_session_id_index" ON "videos" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "videos_link_id_index" ON "videos" USING btree ("link_id");--> statement-breakpoint
+CREATE INDEX "schedule_items_player_id_date_index" ON "schedule_items" USING btree ("player_id","date");--> statement-breakpoint
+CREATE INDEX "schedule_items_series_id_player_id_week_index_index" ON "schedule_items" USING btree ("series_id","player_id","week_index");--> statement-breakpoint
+CREATE INDEX "schedule_items_coach_id_date_index" ON "schedule_items" USING btree ("coach_id","date");--> statement-breakpoint
 CREATE INDEX "sessions_player_id_started_at_id_index" ON "sessions" USING btree ("player_id","started_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_player_id_local_date_index" ON "sessions" USING btree ("player_id","local_date");--> statement-breakpoint
 CREATE INDEX "shots_session_id_timestamp_seq_index" ON "shots" USING btree ("session_id","timestamp","seq");--> statement-breakpoint

@@ -1,0 +1,107 @@
+import type { LocalDate } from '@cricket/core/calendar/localDate';
+import type { GoalFields, JudgedGoal, PeriodResult } from '@cricket/core/contracts/goal';
+import type { SpeedUnit } from '@cricket/core/contracts/user';
+import { toDisplayProgress } from '@cricket/core/goals/goalProgress';
+import { meetsTarget } from '@cricket/core/goals/judgeGoal';
+import { formatDecimal, formatDecimalWithUnit, toDisplayTarget } from '@cricket/core/goals/targets';
+import { getUnitLabel } from '@cricket/core/swing/units';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
+import { formatDay } from '../../ui/format';
+
+export const COMPARISON_LABELS = { atLeast: 'At least', atMost: 'At most' };
+
+/** "At least 100 km/h". */
+export function describeTarget(goal: GoalFields, speedUnit: SpeedUnit): string {
+  const target = formatDecimalWithUnit(goal.parameter, toDisplayTarget(goal, speedUnit), speedUnit);
+  return `${COMPARISON_LABELS[goal.comparison]} ${target}`;
+}
+
+/** "At least 100 km/h · session". */
+export function describeGoalRule(goal: GoalFields, speedUnit: SpeedUnit): string {
+  return `${describeTarget(goal, speedUnit)} · ${goal.period}`;
+}
+
+function formatWithYear(date: LocalDate, pattern: string, today: LocalDate): string {
+  const isThisYear = isSameYear(parseISO(date), parseISO(today));
+  return format(parseISO(date), isThisYear ? pattern : `${pattern} yyyy`);
+}
+
+/** "11 Dec 2026 – 5 Mar". */
+export function formatGoalDates({ startDate, endDate }: GoalFields, today: LocalDate): string {
+  return [startDate, endDate].map((date) => formatWithYear(date, 'd MMM', today)).join(' – ');
+}
+
+/** "January", "Today" or "Thu 7 Jan". */
+export function formatPeriod(
+  goal: GoalFields,
+  { firstDate }: PeriodResult,
+  today: LocalDate,
+): string {
+  return goal.period === 'month'
+    ? formatWithYear(firstDate, 'MMMM', today)
+    : formatDay(firstDate, today);
+}
+
+/** Like `describeGoalRule`, but names the day or month of the latest result: "At most 10° · today". */
+export function describeLatestRule(
+  { goal, periods }: JudgedGoal,
+  speedUnit: SpeedUnit,
+  today: LocalDate,
+): string {
+  const period = periods.at(-1);
+  if (!period || goal.period === 'session') return describeGoalRule(goal, speedUnit);
+  return `${describeTarget(goal, speedUnit)} · ${formatPeriod(goal, period, today).replace('Today', 'today')}`;
+}
+
+export interface ResultText {
+  value: string;
+  unit: string;
+  status: string;
+  /** Null when there is no result. */
+  isOnTarget: boolean | null;
+}
+
+export function describePeriodResult(
+  goal: GoalFields,
+  { average, verdict }: PeriodResult,
+  speedUnit: SpeedUnit,
+): ResultText {
+  const progress = toDisplayProgress(goal, average, speedUnit);
+  const distance = formatDecimal(goal.parameter, progress.distance);
+  const isOnTarget = meetsTarget(goal, average);
+  const shortfall = `${distance} ${goal.comparison === 'atLeast' ? 'to go' : 'over'}`;
+  const statuses = {
+    met: 'Met',
+    missed: `Missed by ${distance}`,
+    open: isOnTarget ? 'On track' : shortfall,
+  };
+  return {
+    value: formatDecimal(goal.parameter, progress.value),
+    unit: getUnitLabel(goal.parameter, speedUnit),
+    status: statuses[verdict ?? 'open'],
+    isOnTarget,
+  };
+}
+
+function describeEmptyGoal({ goal, state }: JudgedGoal, today: LocalDate): string {
+  if (state === 'archived') return 'No results';
+  if (state === 'missed') return 'Missed';
+  return goal.startDate > today ? `Starts ${formatDay(goal.startDate, today)}` : 'No shots yet';
+}
+
+export function describeLatestResult(
+  judged: JudgedGoal,
+  speedUnit: SpeedUnit,
+  today: LocalDate,
+): ResultText {
+  const period = judged.periods.at(-1);
+  if (period) return describePeriodResult(judged.goal, period, speedUnit);
+  return { value: '–', unit: '', status: describeEmptyGoal(judged, today), isOnTarget: null };
+}
+
+/** For screen readers: "105 km/h, Met". */
+export function formatResultLabel({ value, unit, status, isOnTarget }: ResultText): string {
+  return isOnTarget === null ? status : `${`${value} ${unit}`.trim()}, ${status}`;
+}

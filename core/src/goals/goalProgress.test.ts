@@ -1,0 +1,41 @@
+import fc from 'fast-check';
+import { createParams } from '../../test/factories';
+import { createGoal } from '../../test/goalFactories';
+import { getShotVerdicts, toDisplayProgress } from './goalProgress';
+
+test.each([
+  [95.6, { value: 96, distance: 4 }],
+  [99.6, { value: 99.6, distance: 0.4 }],
+  [99.99, { value: 99.9, distance: 0.1 }],
+  [100, { value: 100, distance: 0 }],
+])('an average of %d against at least 100 is shown as %j', (average, expectedProgress) => {
+  expect(toDisplayProgress(createGoal(), average, 'kmh')).toEqual(expectedProgress);
+});
+
+test('a miss is never shown with a distance of zero', () => {
+  const shortfalls = fc.double({ min: 0.0001, max: 5, noNaN: true });
+  fc.assert(
+    fc.property(shortfalls, fc.constantFrom('kmh', 'mph'), (shortfall, speedUnit) => {
+      expect(toDisplayProgress(createGoal(), 100 - shortfall, speedUnit).distance).toBeGreaterThan(
+        0,
+      );
+    }),
+  );
+});
+
+describe('a shot', () => {
+  const params = createParams({ maxBatSpeed: 104 });
+
+  test('has a verdict only for a parameter with a goal', () => {
+    expect(getShotVerdicts([createGoal()], '2027-01-08', params)).toEqual({ maxBatSpeed: true });
+  });
+
+  test('must meet both goals on one parameter', () => {
+    const goals = [createGoal({ comparison: 'atMost', target: 102 }), createGoal()];
+    expect(getShotVerdicts(goals, '2027-01-08', params)).toEqual({ maxBatSpeed: false });
+  });
+
+  test('has no verdict from a goal that started later', () => {
+    expect(getShotVerdicts([createGoal()], '2026-12-31', params)).toEqual({});
+  });
+});
