@@ -5,6 +5,7 @@ import { coachLinks } from '../src/access/tables';
 import { hashPassword } from '../src/auth/passwords';
 import { users } from '../src/auth/tables';
 import type { Dependencies } from '../src/dependencies';
+import { storeDemoPlans } from './storeDemoPlans';
 import { storeSession } from './storeSession';
 
 /** Leaves a database that already has users unchanged. */
@@ -13,5 +14,7 @@ export async function loadDemoData({ database, getTime }: Dependencies): Promise
   const passwordHash = await hashPassword(DEMO_PASSWORD);
   await database.insert(users).values(DEMO_USERS.map((user) => ({ ...user, passwordHash })));
   await database.insert(coachLinks).values(createDemoLinks());
-  for (const session of createDemoSessions(getTime())) await storeSession(database, session);
+  const demoSessions = createDemoSessions(getTime());
+  for (const session of demoSessions) await storeSession(database, session);
+  await storeDemoPlans(database, getTime(), demoSessions);
 }

@@ -2,8 +2,10 @@ import type { FastifyInstance } from 'fastify';
 import { registerAuthRoutes } from './auth/routes';
 import { registerCoachingRoutes } from './coaching/routes';
 import type { Dependencies } from './dependencies';
+import { registerGoalRoutes } from './goals/routes';
 import { registerLiveRoutes } from './live/routes';
 import { registerMediaRoutes } from './media/routes';
+import { registerScheduleRoutes } from './schedule/routes';
 import { registerSessionRoutes } from './sessions/routes';
 import { registerSyncRoutes } from './sync/routes';
 
@@ -16,6 +18,8 @@ export async function registerFeatures(
   registerAuthRoutes(server, dependencies);
   registerSessionRoutes(server, dependencies);
   registerCoachingRoutes(server, dependencies);
+  registerGoalRoutes(server, dependencies);
+  registerScheduleRoutes(server, dependencies);
   await registerSyncRoutes(server, dependencies);
   await registerMediaRoutes(server, dependencies);
 }

@@ -1,5 +1,7 @@
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import { coachTable } from './coach';
+import { goalsTable } from './goals';
+import { scheduleItemsTable } from './scheduleItems';
 import { SENSOR_TABLES } from './sensors';
 import { sessionsTable, shotMotionsTable, shotsTable } from './sessionTables';
 import { SYNC_TABLES } from './syncTables';
@@ -12,6 +14,8 @@ export const ACCOUNT_TABLES = [
   sessionsTable,
   shotsTable,
   shotMotionsTable,
+  goalsTable,
+  scheduleItemsTable,
   ...SENSOR_TABLES,
   ...SYNC_TABLES,
   ...VIDEO_TABLES,

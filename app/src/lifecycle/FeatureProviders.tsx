@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { CoachingRefresher } from '../features/coaching/CoachingRefresher';
+import { TimeZoneReporter } from '../features/goals/TimeZoneReporter';
 import { RecordingProvider } from '../features/recording/RecordingProvider';
 import { VideoProvider } from '../features/videos/VideoProvider';
 import { SyncProvider } from '../sync/SyncProvider';
@@ -9,6 +10,7 @@ export function FeatureProviders({ children }: PropsWithChildren): ReactNode {
   return (
     <SyncProvider>
       <CoachingRefresher />
+      <TimeZoneReporter />
       <RecordingProvider>
         <VideoProvider>{children}</VideoProvider>
       </RecordingProvider>
