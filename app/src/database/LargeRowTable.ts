@@ -1,4 +1,5 @@
 import type { Database, Model, Q } from '@nozbe/watermelondb';
+import { sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
 import { switchMap, type Observable } from 'rxjs';
 import { Table, type Change } from './Table';
 
@@ -27,5 +28,14 @@ export class LargeRowTable<Row extends { id: string }> extends Table<Row> {
     const clearCachedRecord = (record: Model): void => void Object.assign(record._raw, emptyValues);
     const changes = await super.prepareUpsert(database, rows);
     return changes.map((change) => ({ ...change, afterCommit: clearCachedRecord }));
+  }
+
+  /** Reads only the ids. */
+  override async prepareDelete(database: Database, ...clauses: Q.Clause[]): Promise<Change[]> {
+    const collection = this.getCollection(database);
+    const ids = await collection.query(clauses).fetchIds();
+    return ids
+      .map((id) => new this.modelClass(collection, sanitizedRaw({ id }, this.schema)))
+      .map((record) => ({ prepareRecord: () => record.prepareDestroyPermanently() }));
   }
 }
