@@ -1,5 +1,6 @@
-import { syncEndpoints } from '@cricket/core/contracts/sync';
+import { INITIAL_PULL_CURSOR, syncEndpoints, toSyncedSession } from '@cricket/core/contracts/sync';
 import { summarizeSession } from '@cricket/core/sessions/summarizeSession';
+import { insertRecording } from '../../app/src/database/recordings';
 import { shotMotionsTable, shotsTable, toMotionRow } from '../../app/src/database/sessionTables';
 import { deleteSession } from '../../app/src/database/sessionWrites';
 import { deleteShot, insertShot } from '../../app/src/database/shotWrites';
@@ -48,6 +49,28 @@ test('stores a session that another phone is recording as live', async () => {
   await syncBothPhones();
 
   expect((await phone.findSession(session)).state).toBe('live');
+});
+
+describe('a session that the server has marked as interrupted', () => {
+  let session;
+
+  beforeEach(async () => {
+    ({ session } = await phone.startSession());
+    await insertRecording(phone.database, session.id);
+    await phone.requestSync();
+    const row = toSyncedSession({ ...session, state: 'interrupted', endedAt: null });
+    const changes = [{ tableName: 'sessions', id: row.id, row }];
+    jest.spyOn(backend, 'sendRequest').mockResolvedValue({ changes, cursor: INITIAL_PULL_CURSOR });
+    await syncBothPhones();
+  });
+
+  test('stays live on the recording phone', async () => {
+    expect((await phone.findSession(session)).state).toBe('live');
+  });
+
+  test('is interrupted on another phone', async () => {
+    expect((await otherPhone.findSession(session)).state).toBe('interrupted');
+  });
 });
 
 test('does not push pulled rows back', async () => {

@@ -15,10 +15,12 @@ export async function signUpPlayer(backend) {
 
     createSession: (plan) => createSessionWithShots({ playerId: credentials.user.id, ...plan }),
 
+    /** By default, pushes as a client that has received every version. */
+    sendPush: (changes, baseVersion = Number.MAX_SAFE_INTEGER) =>
+      api.pushChanges({ body: { clientId: player.clientId, baseVersion, changes } }),
+
     /** Returns the rejections. */
-    async pushChanges(changes) {
-      return (await api.pushChanges({ body: { clientId: player.clientId, changes } })).rejections;
-    },
+    pushChanges: async (changes) => (await player.sendPush(changes)).rejections,
 
     /** Pushes a new session, and returns `{ session, shots, changes }`. */
     async pushSession(plan) {

@@ -5,7 +5,7 @@ CREATE TYPE "public"."speed_unit" AS ENUM('kmh', 'mph');--> statement-breakpoint
 CREATE TYPE "public"."goal_comparison" AS ENUM('atLeast', 'atMost');--> statement-breakpoint
 CREATE TYPE "public"."goal_period" AS ENUM('session', 'day', 'month');--> statement-breakpoint
 CREATE TYPE "public"."swing_parameter" AS ENUM('maxBatSpeed', 'impactBatSpeed', 'powerIndex', 'backliftAngle', 'backliftDirection', 'downswingAngle', 'impactFaceAngle', 'impactLiftAngle', 'followThroughAngle', 'timeToImpact', 'swingDuration');--> statement-breakpoint
-CREATE TYPE "public"."session_state" AS ENUM('live', 'ended');--> statement-breakpoint
+CREATE TYPE "public"."session_state" AS ENUM('live', 'interrupted', 'ended');--> statement-breakpoint
 CREATE TABLE "coach_links" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"coach_id" uuid NOT NULL,
@@ -155,7 +155,7 @@ CREATE TABLE "sessions" (
 	"calibration" jsonb NOT NULL,
 	"summary" jsonb NOT NULL,
 	CONSTRAINT "sessions_field_setup_range" CHECK ("sessions"."field_setup_id" BETWEEN 1 AND 7),
-	CONSTRAINT "sessions_ended_has_time" CHECK (("sessions"."state" = 'live') = ("sessions"."ended_at" IS NULL))
+	CONSTRAINT "sessions_ended_has_time" CHECK (("sessions"."state" = 'ended') = ("sessions"."ended_at" IS NOT NULL))
 );
 --> statement-breakpoint
 CREATE TABLE "shot_motions" (

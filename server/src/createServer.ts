@@ -1,13 +1,13 @@
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { scheduleExpiredRowPurge } from './auth/purgeExpiredRows';
 import type { Dependencies } from './dependencies';
 import { handleError, handleUnknownRoute } from './http/handleError';
 import { registerHealthRoute } from './http/health';
 import { LOG_SERIALIZERS } from './http/logSerializers';
 import { registerOpenApi } from './http/openApi';
 import { registerFeatures } from './registerFeatures';
+import { scheduleMaintenance } from './scheduleMaintenance';
 
 export async function createServer(dependencies: Dependencies): Promise<FastifyInstance> {
   const server = Fastify({
@@ -24,6 +24,6 @@ export async function createServer(dependencies: Dependencies): Promise<FastifyI
   await registerOpenApi(server);
   registerHealthRoute(server, dependencies);
   await registerFeatures(server, dependencies);
-  scheduleExpiredRowPurge(server, dependencies);
+  scheduleMaintenance(server, dependencies);
   return server;
 }

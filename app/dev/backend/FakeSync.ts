@@ -13,6 +13,7 @@ import {
   type TableContract,
 } from '@cricket/core/sync/parseChanges';
 import { TOP_PRIORITY } from '@cricket/core/sync/priority';
+import { hashKey } from '@tanstack/react-query';
 
 export interface FakeWrite {
   playerId: string;
@@ -52,9 +53,14 @@ export class FakeSync {
   private version = 0;
 
   readonly handlers: HandlersOf<typeof syncEndpoints> = {
-    pushChanges: ({ userId, body: { clientId, changes } }) => ({
-      rejections: this.pushChanges({ playerId: userId, clientId }, changes),
-    }),
+    pushChanges: ({ userId, body: { clientId, baseVersion, changes } }) => {
+      const staleIds = changes
+        .filter((change) => this.isStale(userId, change, baseVersion))
+        .map(({ id }) => id);
+      const currentChanges = changes.filter(({ id }) => !staleIds.includes(id));
+      const rejections = this.pushChanges({ playerId: userId, clientId }, currentChanges);
+      return { rejections, staleIds, version: this.version };
+    },
     pullChanges: ({ userId, body }) => this.pullChanges(userId, body),
   };
 
@@ -97,6 +103,20 @@ export class FakeSync {
     return changeLog;
   }
 
+  private findRow(tableName: string, id: string): { id: string } | undefined {
+    return this.tables.find(({ name }) => name === tableName)?.findRow(id);
+  }
+
+  private isStale(
+    playerId: string,
+    { tableName, id, row }: RowChange,
+    baseVersion: number,
+  ): boolean {
+    const entry = this.getChangeLog(playerId).get(id);
+    if (row === null || !entry || entry.isDeleted || entry.version <= baseVersion) return false;
+    return hashKey([row]) !== hashKey([this.findRow(tableName, id)]);
+  }
+
   private upsertEntry(entry: Omit<ChangeLogEntry, 'version'>): void {
     this.version += 1;
     this.getChangeLog(entry.playerId).set(entry.rowId, { ...entry, version: this.version });
@@ -110,10 +130,11 @@ export class FakeSync {
       .filter((entry) => !cursor.scan || comparePositions(entry, cursor.scan) > 0)
       .sort(comparePositions)
       .slice(0, maxRowCount);
-    const changes = entries.map(({ tableName, rowId, isDeleted }) => {
-      const table = this.tables.find(({ name }) => name === tableName);
-      return { tableName, id: rowId, row: isDeleted ? null : table?.findRow(rowId) };
-    });
+    const changes = entries.map(({ tableName, rowId, isDeleted }) => ({
+      tableName,
+      id: rowId,
+      row: isDeleted ? null : this.findRow(tableName, rowId),
+    }));
     return {
       changes: changes.filter(({ row }) => row !== undefined),
       cursor: advanceCursor(request, entries, this.version),

@@ -4,17 +4,23 @@ import { v4 as createUuid } from 'uuid';
 import { outboxTable, tombstonesTable, type OutboxEntry } from './syncTables';
 import { combineChanges, matchIds, type Change, type Table } from './Table';
 
-export type OutboxOptions = Pick<OutboxEntry, 'sessionId' | 'priority'>;
+export type OutboxOptions = Partial<Pick<OutboxEntry, 'sessionId' | 'priority' | 'fieldNames'>>;
 
-const DEFAULT_OPTIONS: OutboxOptions = { sessionId: null, priority: TOP_PRIORITY };
+const DEFAULT_OPTIONS = { sessionId: null, priority: TOP_PRIORITY, fieldNames: null };
 
 function prepareOutboxEntries(
   database: Database,
   tableName: string,
   ids: string[],
-  options: OutboxOptions,
+  options?: OutboxOptions,
 ): Promise<Change[]> {
-  const commonFields = { ...options, tableName, revision: createUuid(), rejectionMessage: null };
+  const commonFields = {
+    ...DEFAULT_OPTIONS,
+    ...options,
+    tableName,
+    revision: createUuid(),
+    rejectionMessage: null,
+  };
   return outboxTable.prepareUpsert(
     database,
     ids.map((id) => ({ ...commonFields, id })),
@@ -37,7 +43,7 @@ export function prepareSyncedUpsert<Row extends { id: string }>(
   database: Database,
   table: Table<Row>,
   rows: Row[],
-  options = DEFAULT_OPTIONS,
+  options?: OutboxOptions,
 ): Promise<Change[]> {
   const ids = rows.map(({ id }) => id);
   return combineChanges(
@@ -51,7 +57,7 @@ export function prepareSyncedDelete<Row extends { id: string }>(
   database: Database,
   table: Table<Row>,
   ids: string[],
-  options = DEFAULT_OPTIONS,
+  options?: OutboxOptions,
 ): Promise<Change[]> {
   return combineChanges(
     table.prepareDelete(database, matchIds(ids)),

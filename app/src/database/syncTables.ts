@@ -13,6 +13,8 @@ export interface OutboxEntry {
   /** The session that is not synced while this entry exists. */
   sessionId: string | null;
   priority: number;
+  /** The edited fields, if only these are to be sent. Null sends the whole row. */
+  fieldNames: string[] | null;
   /** Differs after each write of the row, so a change made during a push is not acknowledged. */
   revision: string;
   /** Why the server rejected the row. Such an entry is not sent until it is retried or rewritten. */
@@ -23,6 +25,7 @@ export const outboxTable = new Table<OutboxEntry>('outbox', {
   tableName: { type: 'string' },
   sessionId: { type: 'string', isOptional: true, isIndexed: true },
   priority: { type: 'number', isIndexed: true },
+  fieldNames: { type: 'json' },
   revision: { type: 'string' },
   rejectionMessage: { type: 'string', isOptional: true },
 });

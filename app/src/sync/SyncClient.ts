@@ -1,11 +1,16 @@
 import { ApiError } from '@cricket/core/contracts/ApiError';
-import { INITIAL_PULL_CURSOR, type PullCursor, type Rejection } from '@cricket/core/contracts/sync';
+import {
+  INITIAL_PULL_CURSOR,
+  type PullCursor,
+  type PushResult,
+  type RowChange,
+} from '@cricket/core/contracts/sync';
 import { MAX_BATCH_ROW_COUNT } from '@cricket/core/limits';
 import { rejectRows } from '@cricket/core/sync/parseChanges';
 import type { Database } from '@nozbe/watermelondb';
 import type { DataApi } from '../services/DataApi';
 import { readPullCursor, storePullPage } from './pullQueries';
-import { acknowledgePush, readPushBatch, type PushBatch } from './pushQueries';
+import { acknowledgePush, readPushBatch } from './pushQueries';
 
 interface ExchangeResult {
   cursor: PullCursor;
@@ -17,6 +22,8 @@ interface ExchangeResult {
 export class SyncClient {
   /** Shrinks after a failure, so that a batch fits the request timeout on a slow network. */
   private maxRowCount = MAX_BATCH_ROW_COUNT;
+  /** The latest version received. With it the server detects a push that arrives out of order. */
+  private baseVersion = 0;
 
   constructor(
     private readonly database: Database,
@@ -27,9 +34,9 @@ export class SyncClient {
   /** Pushes one batch, then pulls one page. Once `signal` is aborted, rejects without writing. */
   async exchangeBatch(signal: AbortSignal): Promise<ExchangeResult> {
     try {
-      const pushedRowCount = await this.pushBatch(signal);
+      const hasMoreEntries = await this.pushBatch(signal);
       const cursor = await this.pullPage(signal);
-      const hasMore = pushedRowCount === this.maxRowCount || cursor.scan !== null;
+      const hasMore = hasMoreEntries || cursor.scan !== null;
       this.maxRowCount = Math.min(2 * this.maxRowCount, MAX_BATCH_ROW_COUNT);
       return { cursor, hasMore };
     } catch (error) {
@@ -38,24 +45,26 @@ export class SyncClient {
     }
   }
 
-  /** Returns the number of outbox entries in the batch. */
-  private async pushBatch(signal: AbortSignal): Promise<number> {
-    const batch = await readPushBatch(this.database, this.maxRowCount);
-    if (batch.entries.length === 0) return 0;
-    const rejections = await this.sendBatch(batch);
+  /** Returns true when the outbox may hold another batch. Stale entries stay in it. */
+  private async pushBatch(signal: AbortSignal): Promise<boolean> {
+    const { entries, changes } = await readPushBatch(this.database, this.maxRowCount);
+    if (entries.length === 0) return false;
+    const { rejections, staleIds, version } = await this.sendChanges(changes);
     throwIfAborted(signal);
-    await acknowledgePush(this.database, batch, rejections);
-    return batch.entries.length;
+    this.baseVersion = version;
+    const settledEntries = entries.filter(({ id }) => !staleIds.includes(id));
+    await acknowledgePush(this.database, settledEntries, rejections);
+    return entries.length === this.maxRowCount || staleIds.length > 0;
   }
 
-  private async sendBatch({ changes }: PushBatch): Promise<Rejection[]> {
+  private async sendChanges(changes: RowChange[]): Promise<PushResult> {
+    const { clientId, baseVersion } = this;
     try {
-      const body = { clientId: this.clientId, changes };
-      return (await this.dataApi.pushChanges({ body })).rejections;
+      return await this.dataApi.pushChanges({ body: { clientId, baseVersion, changes } });
     } catch (error) {
       // Shrinking batches isolate a row that makes the server refuse the whole request.
-      if (changes.length === 1 && isRefusal(error)) return rejectRows(changes, error.message);
-      throw error;
+      if (changes.length !== 1 || !isRefusal(error)) throw error;
+      return { rejections: rejectRows(changes, error.message), staleIds: [], version: baseVersion };
     }
   }
 
@@ -64,6 +73,7 @@ export class SyncClient {
     const cursor = (await readPullCursor(this.database)) ?? INITIAL_PULL_CURSOR;
     const page = await this.dataApi.pullChanges({ body: { clientId, cursor, maxRowCount } });
     throwIfAborted(signal);
+    this.baseVersion = Math.max(this.baseVersion, page.cursor.version);
     await storePullPage(this.database, page);
     return page.cursor;
   }

@@ -1,3 +1,4 @@
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
@@ -19,6 +20,7 @@ interface Label {
 
 export const SYNC_STATE_LABELS: Record<SessionSyncState, Label> = {
   live: { text: 'In progress', icon: Radio, color: 'accent' },
+  interrupted: { text: 'Not finished', icon: CirclePause, color: 'textSecondary' },
   waiting: { text: 'Waiting to sync', icon: CloudUpload, color: 'warningText' },
   syncing: { text: 'Syncing…', icon: CloudSync, color: 'warningText' },
   failed: { text: 'Not synced', icon: CloudAlert, color: 'dangerText' },

@@ -7,12 +7,19 @@ import { outboxTable, tombstonesTable, type OutboxEntry } from '../database/sync
 import { commitChanges, matchIds } from '../database/Table';
 import { SYNCED_TABLES } from './syncedTables';
 
-export interface PushBatch {
+interface PushBatch {
   entries: OutboxEntry[];
   changes: RowChange[];
 }
 
 const IS_REJECTED = Q.where('rejectionMessage', Q.notEq(null));
+
+function pickFields(row: object, fieldNames?: string[] | null): object {
+  if (!fieldNames) return row;
+  return Object.fromEntries(
+    Object.entries(row).filter(([name]) => name === 'id' || fieldNames.includes(name)),
+  );
+}
 
 /** Reads the outbox entries of the highest priority with the current values of their rows. */
 export function readPushBatch(database: Database, maxRowCount: number): Promise<PushBatch> {
@@ -23,6 +30,7 @@ export function readPushBatch(database: Database, maxRowCount: number): Promise<
       Q.sortBy('priority', Q.desc),
       Q.take(maxRowCount),
     );
+    const fieldNamesById = new Map(entries.map(({ id, fieldNames }) => [id, fieldNames]));
     const changes: RowChange[] = [];
     for (const table of SYNCED_TABLES) {
       const ids = entries.filter(({ tableName }) => tableName === table.name).map(({ id }) => id);
@@ -31,7 +39,11 @@ export function readPushBatch(database: Database, maxRowCount: number): Promise<
       const rows = await table.getRows(database, ids);
       changes.push(
         ...tombstones.map(({ id }) => ({ tableName: table.name, id, row: null })),
-        ...rows.map((row) => ({ tableName: table.name, id: row.id, row })),
+        ...rows.map((row) => ({
+          tableName: table.name,
+          id: row.id,
+          row: pickFields(row, fieldNamesById.get(row.id)),
+        })),
       );
     }
     return { entries, changes };
@@ -41,11 +53,11 @@ export function readPushBatch(database: Database, maxRowCount: number): Promise<
 /** Removes the acknowledged entries and marks the rejected ones. An entry rewritten since the read stays. */
 export function acknowledgePush(
   database: Database,
-  batch: PushBatch,
+  sentEntries: OutboxEntry[],
   rejections: Rejection[],
 ): Promise<void> {
   return database.write(async () => {
-    const sentRevisions = new Map(batch.entries.map(({ id, revision }) => [id, revision]));
+    const sentRevisions = new Map(sentEntries.map(({ id, revision }) => [id, revision]));
     const messagesById = new Map(rejections.map(({ id, message }) => [id, message]));
     const entries = (await outboxTable.getRows(database, matchIds([...sentRevisions.keys()])))
       .filter(({ id, revision }) => revision === sentRevisions.get(id))

@@ -6,20 +6,27 @@ import {
 } from '@cricket/core/contracts/sync';
 import { EMPTY_SUMMARY } from '@cricket/core/sessions/summarizeSession';
 import { Q, type Database } from '@nozbe/watermelondb';
+import { recordingsTable } from '../database/recordings';
 import { sessionsTable } from '../database/sessionTables';
 import { prepareSessionCascade } from '../database/sessionWrites';
 import { outboxTable } from '../database/syncTables';
 import { combineChanges, matchIds } from '../database/Table';
 import type { SyncedTable } from './SyncedTable';
 
+async function getLocalState(
+  database: Database,
+  { id, state }: SyncedSession,
+): Promise<Session['state']> {
+  // The recording phone resumes or ends its session whatever the server has marked.
+  if (state === 'interrupted' && (await recordingsTable.findRow(database, id))) return 'live';
+  const unsentCount = await outboxTable.countRows(database, Q.where('sessionId', id));
+  return state === 'ended' && unsentCount === 0 ? 'synced' : state;
+}
+
 async function toLocalSession(database: Database, row: SyncedSession): Promise<Session> {
   const storedSession = await sessionsTable.findRow(database, row.id);
-  const unsentCount = await outboxTable.countRows(database, Q.where('sessionId', row.id));
-  return {
-    ...row,
-    state: row.state === 'ended' && unsentCount === 0 ? 'synced' : row.state,
-    summary: storedSession?.summary ?? EMPTY_SUMMARY,
-  };
+  const state = await getLocalState(database, row);
+  return { ...row, state, summary: storedSession?.summary ?? EMPTY_SUMMARY };
 }
 
 export const syncedSessions: SyncedTable<SyncedSession> = {

@@ -7,7 +7,8 @@ import { getErrorMessage } from '../ui/getErrorMessage';
 import { observeRejectedEntries } from './pushQueries';
 import { useSyncEngine } from './SyncProvider';
 
-export type SessionSyncState = 'live' | 'waiting' | 'syncing' | 'failed' | 'restoring' | 'synced';
+export type SessionSyncState =
+  'live' | 'interrupted' | 'waiting' | 'syncing' | 'failed' | 'restoring' | 'synced';
 
 export interface SyncStatus {
   isOnline: boolean;

@@ -8,7 +8,8 @@ import { shotMotionSchema, shotSchema } from './shot';
 import { sessionSummarySchema } from './summary';
 import { BATTING_HANDS } from './user';
 
-export const SESSION_STATES = ['live', 'ended', 'synced'] as const;
+/** `interrupted` is how the server and other phones see a live session whose end is overdue. */
+const SESSION_STATES = ['live', 'interrupted', 'ended', 'synced'] as const;
 
 export const calibrationSchema = z.object({
   sweetSpotDistanceM: z.number().min(0.3).max(1),

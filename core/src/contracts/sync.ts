@@ -4,6 +4,7 @@ import type { EndpointMap } from './endpoint';
 import { idSchema } from './fields';
 import { sessionSchema, type Session } from './session';
 import { shotMotionSchema, shotSchema, type ShotWithMotion } from './shot';
+import { profileSchema } from './user';
 
 /** About twice the size of a full batch of shots with the longest message. */
 export const MAX_PUSH_BYTE_COUNT = 4_000_000;
@@ -20,17 +21,21 @@ export const SYNC_MESSAGES = {
 export const syncedSessionSchema = sessionSchema
   .omit({ summary: true })
   .extend({ state: sessionSchema.shape.state.exclude(['synced']) })
-  .refine(({ state, endedAt }) => (state === 'live') === (endedAt === null), { path: ['endedAt'] })
+  .refine(({ state, endedAt }) => (state === 'ended') === (endedAt !== null), { path: ['endedAt'] })
   // ISO 8601 has a year 0, which PostgreSQL refuses.
   .refine(({ localDate }) => !localDate.startsWith('0000'), { path: ['localDate'] });
 
 export const syncedShotSchema = shotSchema.extend({ motion: shotMotionSchema });
 
+/** The pushed form of a user: only the fields that the phone has edited. */
+export const profileEditSchema = profileSchema.partial().extend({ id: idSchema });
+
+export type ProfileEdit = z.infer<typeof profileEditSchema>;
 export type SyncedSession = z.infer<typeof syncedSessionSchema>;
 export type SyncedShot = z.infer<typeof syncedShotSchema>;
 
 export function toSyncedSession({ summary, state, ...fields }: Session): SyncedSession {
-  return { ...fields, state: state === 'live' ? 'live' : 'ended' };
+  return { ...fields, state: state === 'synced' ? 'ended' : state };
 }
 
 export function toSyncedShot({ shot, motion }: ShotWithMotion): SyncedShot {
@@ -53,6 +58,14 @@ const rejectionSchema = z.object({ id: idSchema, message: z.string() });
 
 const versionSchema = z.int().min(0);
 
+const pushResultSchema = z.object({
+  rejections: z.array(rejectionSchema),
+  staleIds: z
+    .array(idSchema)
+    .describe('Rows that changed after baseVersion and were not stored. Push them again.'),
+  version: versionSchema.describe('The baseVersion of the next push.'),
+});
+
 const pullCursorSchema = z.object({
   /** The client has every change up to this version. */
   version: versionSchema,
@@ -71,6 +84,7 @@ const pullPageSchema = z.object({ changes: z.array(rowChangeSchema), cursor: pul
 
 export type RowChange = z.infer<typeof rowChangeSchema>;
 export type Rejection = z.infer<typeof rejectionSchema>;
+export type PushResult = z.infer<typeof pushResultSchema>;
 export type PullCursor = z.infer<typeof pullCursorSchema>;
 export type PullRequest = z.infer<typeof pullRequestSchema>;
 export type PullPage = z.infer<typeof pullPageSchema>;
@@ -81,9 +95,13 @@ export const syncEndpoints = {
   pushChanges: {
     method: 'POST',
     path: '/sync/push',
-    summary: 'Store a batch of the caller’s changes, acknowledging each one that is not rejected',
+    summary:
+      'Store a batch of the caller’s changes, acknowledging each one that is neither rejected nor stale',
     body: z.object({
       clientId: idSchema,
+      baseVersion: versionSchema
+        .default(0)
+        .describe('The latest version that the client has received from a push or a pull.'),
       changes: z
         .array(rowChangeSchema)
         .max(MAX_BATCH_ROW_COUNT, `A batch can hold at most ${MAX_BATCH_ROW_COUNT} rows.`)
@@ -92,7 +110,7 @@ export const syncEndpoints = {
           'A batch can hold each id once.',
         ),
     }),
-    response: z.object({ rejections: z.array(rejectionSchema) }),
+    response: pushResultSchema,
   },
   pullChanges: {
     method: 'POST',

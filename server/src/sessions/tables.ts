@@ -20,8 +20,8 @@ import {
 import { battingHandEnum, users } from '../auth/tables';
 import { epochTime } from '../database/columns';
 
-/** `synced` is a state of the phone's copy only. */
-export const sessionStateEnum = pgEnum('session_state', ['live', 'ended']);
+/** A session only advances in this order. `synced` is a state of the phone's copy only. */
+export const sessionStateEnum = pgEnum('session_state', ['live', 'interrupted', 'ended']);
 
 export const sessions = pgTable(
   'sessions',
@@ -50,7 +50,10 @@ export const sessions = pgTable(
     index().on(table.playerId, table.startedAt, table.id),
     index().on(table.playerId, table.localDate),
     check('sessions_field_setup_range', sql`${table.fieldSetupId} BETWEEN 1 AND 7`),
-    check('sessions_ended_has_time', sql`(${table.state} = 'live') = (${table.endedAt} IS NULL)`),
+    check(
+      'sessions_ended_has_time',
+      sql`(${table.state} = 'ended') = (${table.endedAt} IS NOT NULL)`,
+    ),
   ],
 );
 

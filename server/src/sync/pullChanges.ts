@@ -36,7 +36,7 @@ function getEntries(
     .limit(maxRowCount);
 }
 
-async function loadChanges(
+export async function loadChanges(
   database: QueryExecutor,
   entries: ChangeLogEntry[],
 ): Promise<RowChange[]> {

@@ -2,6 +2,7 @@ import { MAX_PUSH_BYTE_COUNT, syncEndpoints } from '@cricket/core/contracts/sync
 import type { FastifyInstance } from 'fastify';
 import type { Dependencies } from '../dependencies';
 import { registerEndpoints } from '../http/registerEndpoints';
+import { getStaleIds } from './getStaleIds';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { writePlayerData } from './writePlayerData';
@@ -19,10 +20,13 @@ export async function registerSyncRoutes(
     });
 
     registerEndpoints(scope, dependencies, syncEndpoints, {
-      pushChanges: ({ userId, body: { clientId, changes } }) =>
-        writePlayerData(database, { playerId: userId, clientId }, async (write) => ({
-          rejections: await pushChanges(write, changes),
-        })),
+      pushChanges: ({ userId, body: { clientId, baseVersion, changes } }) =>
+        writePlayerData(database, { playerId: userId, clientId }, async (write) => {
+          const staleIds = await getStaleIds(write, changes, baseVersion);
+          const currentChanges = changes.filter(({ id }) => !staleIds.includes(id));
+          const rejections = await pushChanges(write, currentChanges);
+          return { rejections, staleIds, version: write.version };
+        }),
 
       pullChanges: ({ userId, body }) => pullChanges(database, userId, body),
     });

@@ -12,7 +12,7 @@ export interface PlayerWrite {
 }
 
 /** Versions follow the clock, so they still exceed the clients' cursors after a backup is restored. */
-const CLOCK_VERSION = sql`(extract(epoch FROM clock_timestamp()) * 1000)::bigint`;
+export const CLOCK_VERSION = sql`(extract(epoch FROM clock_timestamp()) * 1000)::bigint`;
 
 /**
  * Runs `writeRows` in a transaction that holds the lock on the player's version row. Writers of one
