@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { Avatar } from '../../ui/Avatar';
@@ -9,7 +9,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
-import { useSaveCoach } from './coachQueries';
+import { COACH_QUERY_KEY, useSaveCoach } from './coachQueries';
 import { SharingTerms } from './SharingTerms';
 import { useCoachingApi } from './useCoachingApi';
 
@@ -26,8 +26,11 @@ export function AcceptInviteSheet({
 }: AcceptInviteSheetProps): ReactNode {
   const api = useCoachingApi();
   const saveCoach = useSaveCoach();
+  const queryClient = useQueryClient();
   const acceptance = useMutation({
     mutationFn: async () => saveCoach(await api.acceptInvite({ body: { inviteCode } })),
+    // The link exists if only the response was lost.
+    onError: () => void queryClient.invalidateQueries({ queryKey: COACH_QUERY_KEY }),
   });
   return (
     <Sheet title="Is this your coach?" onClose={onClose}>

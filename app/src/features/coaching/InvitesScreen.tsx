@@ -32,9 +32,7 @@ export function InvitesScreen(): ReactNode {
     return (
       <Screen header={header} footer={footer}>
         <QueryView query={query}>
-          {() => (
-            <EmptyState icon={Ticket} title="One code for each player" message={INSTRUCTIONS} />
-          )}
+          {() => <EmptyState icon={Ticket} title="Build your squad" message={INSTRUCTIONS} />}
         </QueryView>
       </Screen>
     );

@@ -36,11 +36,7 @@ export function PlayerList({ players, searchText }: PlayerListProps): ReactNode 
         )
       }
       ListEmptyComponent={
-        <EmptyState
-          icon={SearchX}
-          title="No player by that name"
-          message="Check the spelling, or invite them."
-        />
+        <EmptyState icon={SearchX} title="No match" message="Check the spelling, or invite them." />
       }
       ListFooterComponent={isSearching ? null : <OwnCoachRow />}
       renderItem={({ item }) => <PlayerRow player={item} today={today} />}

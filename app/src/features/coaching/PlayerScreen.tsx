@@ -54,7 +54,7 @@ function LinkedPlayerScreen({ player }: { player: Player }): ReactNode {
             <EmptyState
               icon={BatIcon}
               title="No sessions yet"
-              message={`${getFirstName(player.displayName)}’s sessions appear here as soon as they sync.`}
+              message={`${getFirstName(player.displayName)}’s sessions will appear here.`}
             />
           )}
         </QueryView>

@@ -16,10 +16,11 @@ import { QuickReplies } from './QuickReplies';
 
 const WORDING = {
   coach: {
-    hint: 'Send a cue, then tap it a few shots later to see if it worked.',
+    hint: 'Send a cue. Tap it later to see if it worked.',
     quickReplies: [
       'Good shot',
       'Higher backlift',
+      'Head still',
       'Play straighter',
       'Swing faster',
       'Keep it down',
@@ -87,7 +88,7 @@ export function Chat({ feed, session, shots, recipientName }: ChatProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: 3 * GUTTER, overflow: 'hidden' },
+  hint: { paddingHorizontal: 2 * GUTTER, overflow: 'hidden' },
   list: { flex: 1 },
   content: { paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
 });

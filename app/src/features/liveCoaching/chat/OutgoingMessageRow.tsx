@@ -1,6 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { ErrorText } from '../../../ui/ErrorText';
 import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/Stack';
@@ -27,20 +28,20 @@ export function OutgoingMessageRow({ feed, message }: OutgoingMessageRowProps): 
     );
 
   return (
-    <Column>
-      <Row justify="flex-end">
-        <IconButton
-          icon={Trash}
-          label="Discard message"
-          color="textSecondary"
-          onPress={() => feed.discardMessage(id)}
-        />
-        <IconButton icon={RotateCw} label="Send again" onPress={() => feed.sendMessage(text, id)} />
-        <ChatBubble text={text} isOwn />
-      </Row>
-      <Column align="flex-end">
+    <Row justify="flex-end">
+      <Column style={styles.reason}>
         <ErrorText message={reason ?? 'Not sent'} />
       </Column>
-    </Column>
+      <IconButton
+        icon={Trash}
+        label="Discard message"
+        color="textSecondary"
+        onPress={() => feed.discardMessage(id)}
+      />
+      <IconButton icon={RotateCw} label="Send again" onPress={() => feed.sendMessage(text, id)} />
+      <ChatBubble text={text} isOwn />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ reason: { maxWidth: '40%' } });

@@ -5,6 +5,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../ui/Button';
+import { StumpsIllustration } from '../../../ui/illustrations/StumpsIllustration';
 import { LiveBadge } from '../../../ui/LiveBadge';
 import { Numeral } from '../../../ui/Numeral';
 import { Column } from '../../../ui/Stack';
@@ -25,7 +26,7 @@ export function LiveNowCard(props: LivePlayer & { onWatch: () => void }): ReactN
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
       <View style={styles.swing}>
-        {latestShot && <LatestSwing session={session} shot={latestShot} />}
+        {latestShot ? <LatestSwing session={session} shot={latestShot} /> : <StumpsIllustration />}
       </View>
       <Column align="flex-start" gap={SPACING.sm} style={styles.text}>
         <LiveBadge text="Live now" />

@@ -103,7 +103,7 @@ function ShotSpeed({ session, shot, shotNumber }: ShotSpeedProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  stage: { paddingBottom: SPACING.xs },
+  stage: { paddingBottom: SPACING.md },
   figures: { width: 160 },
   speed: { marginTop: -6, marginBottom: -2 },
   swing: { alignSelf: 'stretch', marginLeft: -SPACING.md, marginRight: -GUTTER },

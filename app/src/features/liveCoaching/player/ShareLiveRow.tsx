@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../../services/Services';
 import { SwitchRow } from '../../../ui/SwitchRow';
-import { useCoach } from '../../coaching/coachQueries';
+import { useCoach, useCoachRefresh } from '../../coaching/coachQueries';
 
 interface ShareLiveRowProps {
   isOn: boolean;
@@ -12,6 +12,8 @@ interface ShareLiveRowProps {
 
 export function ShareLiveRow({ isOn, onChange }: ShareLiveRowProps): ReactNode {
   const coach = useCoach();
+  // The coach may have unlinked since the last refresh.
+  useCoachRefresh();
   const { isOnline } = useStore(useServices().network);
   const ability = isOnline ? 'can watch and chat' : 'can watch once you’re online';
   return (
