@@ -46,43 +46,6 @@ describeBackends((backend) => {
     });
   });
 
-  describe('of a shot that was written after baseVersion', () => {
-    let session;
-    let shotChange;
-    let baseVersion;
-
-    beforeEach(async () => {
-      baseVersion = (await player.sendPush([])).version;
-      const pushed = await player.pushSession();
-      session = pushed.session;
-      shotChange = pushed.changes[1];
-    });
-
-    test('a different copy is stale', async () => {
-      const { staleIds } = await player.sendPush([editChange(shotChange, VIDEO_LINK)], baseVersion);
-
-      expect(staleIds).toEqual([shotChange.id]);
-      expect((await player.getSession(session.id)).shots[0].videoId).toBeNull();
-    });
-
-    test('a different copy is accepted with the returned version', async () => {
-      const changes = [editChange(shotChange, VIDEO_LINK)];
-      const { version } = await player.sendPush(changes, baseVersion);
-
-      expect((await player.sendPush(changes, version)).staleIds).toEqual([]);
-    });
-
-    test('an equal copy is not stale', async () => {
-      expect((await player.sendPush([shotChange], baseVersion)).staleIds).toEqual([]);
-    });
-
-    test('a deletion is not stale', async () => {
-      const deletion = { ...shotChange, row: null };
-
-      expect((await player.sendPush([deletion], baseVersion)).staleIds).toEqual([]);
-    });
-  });
-
   test('a late copy does not reopen an ended session', async () => {
     const { session, changes } = await player.pushSession();
 

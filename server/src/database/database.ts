@@ -2,7 +2,7 @@ import path from 'node:path';
 import { drizzle, type NodePgDatabase, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import type { PgDatabase } from 'drizzle-orm/pg-core';
-import { Pool } from 'pg';
+import { Pool, type PoolClient } from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 5000;
 const MIGRATIONS_DIRECTORY = path.join(__dirname, '../../migrations');
@@ -23,12 +23,14 @@ export function connectDatabase(databaseUrl: string): Database {
   pool.on('connect', (client) => client.on('error', () => undefined));
 
   const database = drizzle(pool, DRIZZLE_OPTIONS);
+  // Reused, because each drizzle instance converts every column name to snake case anew.
+  const databasesByClient = new WeakMap<PoolClient, NodePgDatabase>();
   // drizzle never releases a connection that is lost during BEGIN, which would exhaust the pool.
   database.transaction = async (runQueries, config) => {
     const client = await pool.connect();
-    return drizzle(client, DRIZZLE_OPTIONS)
-      .transaction(runQueries, config)
-      .finally(() => client.release());
+    const clientDatabase = databasesByClient.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+    databasesByClient.set(client, clientDatabase);
+    return clientDatabase.transaction(runQueries, config).finally(() => client.release());
   };
   return database;
 }

@@ -4,13 +4,16 @@ import { SYNC_MESSAGES, type Rejection } from '@cricket/core/contracts/sync';
 import { MAX_SHOTS_PER_SESSION } from '@cricket/core/limits';
 import { addShotsToSummary } from '@cricket/core/sessions/addShotsToSummary';
 import { getShotPriority } from '@cricket/core/sync/priority';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
 import { selectExcluded } from '../database/selectExcluded';
-import { getDeletedIds, recordChanges } from '../sync/changeLog';
+import { selectUnnested } from '../database/selectUnnested';
+import { getDeletedIds, raiseVersions, recordChanges } from '../sync/changeLog';
 import type { PlayerWrite } from '../sync/writePlayerData';
 import { findSession, getLatestShots, updateSummary } from './queries';
 import { shotMotions, shots } from './tables';
+
+type VideoLink = Pick<Shot, 'videoId' | 'videoOffsetMs'>;
 
 interface UpsertOptions {
   /** Leaves stored shots unchanged. For a caller whose copy can be older than the one that sync sent. */
@@ -50,25 +53,17 @@ async function upsertSessionShots(
   { isInsertOnly }: UpsertOptions,
 ): Promise<Rejection[]> {
   const { transaction } = write;
-  const storedIds = await getStoredIds(transaction, session.id, getShotIds(uploads));
-  const updates = isInsertOnly ? [] : uploads.filter(({ shot }) => storedIds.has(shot.id));
-  await updateVideoLinks(
-    transaction,
-    updates.map(({ shot }) => shot),
-  );
+  const storedLinks = await getStoredVideoLinks(transaction, session.id, getShotIds(uploads));
+  const updatedIds = isInsertOnly ? [] : await updateVideoLinks(write, uploads, storedLinks);
 
-  const newUploads = uploads.filter(({ shot }) => !storedIds.has(shot.id));
+  const newUploads = uploads.filter(({ shot }) => !storedLinks.has(shot.id));
   const remainingShotCount = MAX_SHOTS_PER_SESSION - session.summary.shotCount;
   const inserts = newUploads.slice(0, remainingShotCount);
   const insertedIds = await insertShots(transaction, session, inserts);
 
   const priority = getShotPriority(session);
-  const changedIds = [...getShotIds(updates), ...insertedIds];
-  await recordChanges(
-    write,
-    'shots',
-    changedIds.map((id) => ({ id, priority })),
-  );
+  const changedRows = [...updatedIds, ...insertedIds].map((id) => ({ id, priority }));
+  await recordChanges(write, 'shots', changedRows);
 
   const conflicts = inserts.filter(({ shot }) => !insertedIds.has(shot.id));
   return [
@@ -87,7 +82,7 @@ async function insertShots(
   const latestShots = await getLatestShots(transaction, session.id);
   const insertedRows = await transaction
     .insert(shots)
-    .values(uploads.map(({ shot }) => shot))
+    .select(selectShots(uploads))
     .onConflictDoNothing()
     .returning({ id: shots.id });
   const insertedIds = new Set(insertedRows.map(({ id }) => id));
@@ -106,24 +101,43 @@ async function insertShots(
   return insertedIds;
 }
 
-async function updateVideoLinks(transaction: QueryExecutor, storedShots: Shot[]): Promise<void> {
-  if (storedShots.length === 0) return;
-  await transaction
+/** Returns the ids of the stored shots whose link has changed. */
+async function updateVideoLinks(
+  write: PlayerWrite,
+  uploads: ShotWithMotion[],
+  storedLinks: Map<string, VideoLink>,
+): Promise<string[]> {
+  const storedUploads = uploads.filter(({ shot }) => storedLinks.has(shot.id));
+  const isUnchanged = ({ shot }: ShotWithMotion): boolean => {
+    const storedLink = storedLinks.get(shot.id);
+    return storedLink?.videoId === shot.videoId && storedLink.videoOffsetMs === shot.videoOffsetMs;
+  };
+  await raiseVersions(write, getShotIds(storedUploads.filter(isUnchanged)));
+  const updates = storedUploads.filter((upload) => !isUnchanged(upload));
+  if (updates.length === 0) return [];
+  await write.transaction
     .insert(shots)
-    .values(storedShots)
+    .select(selectShots(updates))
     .onConflictDoUpdate({ target: shots.id, set: selectExcluded(['videoId', 'videoOffsetMs']) });
+  return getShotIds(updates);
 }
 
-async function getStoredIds(
+/** Returns an entry, by shot id, for each of `shotIds` that the session holds. */
+async function getStoredVideoLinks(
   transaction: QueryExecutor,
   sessionId: string,
   shotIds: string[],
-): Promise<Set<string>> {
+): Promise<Map<string, VideoLink>> {
   const rows = await transaction
-    .select({ id: shots.id })
+    .select({ id: shots.id, videoId: shots.videoId, videoOffsetMs: shots.videoOffsetMs })
     .from(shots)
     .where(and(inArray(shots.id, shotIds), eq(shots.sessionId, sessionId)));
-  return new Set(rows.map(({ id }) => id));
+  return new Map(rows.map((row) => [row.id, row]));
+}
+
+function selectShots(uploads: ShotWithMotion[]): SQL {
+  const rows = uploads.map(({ shot }) => shot);
+  return selectUnnested(shots, rows);
 }
 
 function getShotIds(uploads: ShotWithMotion[]): string[] {

@@ -1,6 +1,7 @@
 import { TOP_PRIORITY } from '@cricket/core/sync/priority';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { selectExcluded } from '../database/selectExcluded';
+import { selectUnnested } from '../database/selectUnnested';
 import { notifyPlayerChange } from '../live/notifications';
 import { changeLog } from './tables';
 import type { PlayerWrite } from './writePlayerData';
@@ -11,6 +12,10 @@ interface ChangedRow {
   priority?: number;
 }
 
+export function matchEntries(playerId: string, rowIds: string[]): SQL {
+  return sql`${changeLog.playerId} = ${playerId} AND ${changeLog.rowId} = ANY(${sql.param(rowIds)})`;
+}
+
 async function upsertEntries(
   { transaction, playerId, version, clientId }: PlayerWrite,
   { tableName, isDeleted }: { tableName: string; isDeleted: boolean },
@@ -18,11 +23,14 @@ async function upsertEntries(
 ): Promise<void> {
   if (rows.length === 0) return;
   const commonFields = { playerId, tableName, version, isDeleted, clientId };
+  const entries = rows.map(({ id, priority = TOP_PRIORITY }) => ({
+    ...commonFields,
+    rowId: id,
+    priority,
+  }));
   await transaction
     .insert(changeLog)
-    .values(
-      rows.map(({ id, priority = TOP_PRIORITY }) => ({ ...commonFields, rowId: id, priority })),
-    )
+    .select(selectUnnested(changeLog, entries))
     .onConflictDoUpdate({
       target: [changeLog.rowId, changeLog.playerId, changeLog.tableName],
       set: { version, isDeleted, clientId, ...selectExcluded(['priority']) },
@@ -52,6 +60,15 @@ export function recordDeletions(
   );
 }
 
+/** For pushed rows that equal the stored ones: makes an earlier push stale, and notifies no coach. */
+export async function raiseVersions(
+  { transaction, playerId, version, clientId }: PlayerWrite,
+  ids: string[],
+): Promise<void> {
+  if (ids.length === 0) return;
+  await transaction.update(changeLog).set({ version, clientId }).where(matchEntries(playerId, ids));
+}
+
 /** Returns those of `ids` that have a tombstone. */
 export async function getDeletedIds(
   { transaction, playerId }: PlayerWrite,
@@ -60,13 +77,7 @@ export async function getDeletedIds(
   const tombstones = await transaction
     .select({ rowId: changeLog.rowId })
     .from(changeLog)
-    .where(
-      and(
-        inArray(changeLog.rowId, ids),
-        eq(changeLog.playerId, playerId),
-        eq(changeLog.isDeleted, true),
-      ),
-    );
+    .where(and(matchEntries(playerId, ids), eq(changeLog.isDeleted, true)));
   return new Set(tombstones.map(({ rowId }) => rowId));
 }
 

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { RowChange } from '@cricket/core/contracts/sync';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
+import { matchEntries } from './changeLog';
 import { loadChanges } from './pullChanges';
 import { changeLog } from './tables';
 import type { PlayerWrite } from './writePlayerData';
@@ -21,10 +22,9 @@ export async function getStaleIds(
     .from(changeLog)
     .where(
       and(
-        eq(changeLog.playerId, playerId),
+        matchEntries(playerId, [...pushedRowsById.keys()]),
         gt(changeLog.version, baseVersion),
         eq(changeLog.isDeleted, false),
-        inArray(changeLog.rowId, [...pushedRowsById.keys()]),
       ),
     );
   return (await loadChanges(transaction, newerEntries))
