@@ -153,7 +153,7 @@ test('counts no shot twice when a page is pulled again', async () => {
 
 describe('a restore that is interrupted after its first page', () => {
   beforeEach(async () => {
-    await otherPhone.recordSession({ shotCount: 110 });
+    await otherPhone.recordLongSession({ shotCount: 110 });
     phone.sendRequest
       .mockImplementationOnce((...request) => backend.sendRequest(...request))
       .mockRejectedValueOnce(createUnavailableError());

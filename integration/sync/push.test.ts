@@ -41,8 +41,8 @@ describe('with two sessions of 60 shots', () => {
   let newer;
 
   beforeEach(async () => {
-    newer = await phone.recordSession({ shotCount: 60, startedAt: Date.UTC(2027, 0, 2) });
-    older = await phone.recordSession({ shotCount: 60, startedAt: Date.UTC(2027, 0, 1) });
+    newer = await phone.recordLongSession({ shotCount: 60, startedAt: Date.UTC(2027, 0, 2) });
+    older = await phone.recordLongSession({ shotCount: 60, startedAt: Date.UTC(2027, 0, 1) });
   });
 
   test('a batch holds 100 rows', async () => {
@@ -58,8 +58,8 @@ describe('with two sessions of 60 shots', () => {
 
     await phone.requestSync();
 
-    expect(await getSessionState(newer.session)).toBe('synced');
-    expect(await getSessionState(older.session)).toBe('ended');
+    expect(await getSessionState(newer)).toBe('synced');
+    expect(await getSessionState(older)).toBe('ended');
   });
 
   test('batches restart smaller after a timeout', async () => {

@@ -8,7 +8,7 @@ import { startDevServer } from '../../server/dev/startDevServer';
 
 export const FAULTS = [
   'droppedRequest',
-  'lostReply',
+  'lostResponse',
   'serverError',
   'expiredToken',
   'serverRestart',
@@ -49,7 +49,7 @@ export class FaultyServer {
       createHttpTransport(this.devServer.serverUrl).sendRequest(...request);
     if (fault === 'lostConnections') return this.terminateConnectionsDuring(sendToServer);
     const response = await sendToServer();
-    if (fault === 'lostReply') throw createUnavailableError();
+    if (fault === 'lostResponse') throw createUnavailableError();
     return response;
   }
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createSessionWithShots } from '@cricket/core/test/factories';
 import { EMPTY_SUMMARY } from '@cricket/core/sessions/summarizeSession';
 import logger from '@nozbe/watermelondb/utils/common/logger';
@@ -74,6 +75,15 @@ export class TestPhone {
     for (const shot of shots) await insertShot(this.database, shot);
     await endSession(this.database, session.id, session.endedAt);
     return { session, shots };
+  }
+
+  /** Repeats one shot under new ids, which is much faster than simulating each swing. */
+  async recordLongSession({ shotCount, ...plan }) {
+    const { session, shots } = await this.recordSession({ ...plan, shotCount: 1 });
+    const [{ shot, motion }] = shots;
+    for (let index = 1; index < shotCount; index++)
+      await insertShot(this.database, { shot: { ...shot, id: randomUUID() }, motion });
+    return session;
   }
 
   findSession({ id }) {

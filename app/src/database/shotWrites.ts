@@ -11,7 +11,7 @@ import { sessionsTable, shotMotionsTable, shotsTable, toMotionRow } from './sess
 import { tombstonesTable } from './syncTables';
 import { commitChanges, matchIds, type Change } from './Table';
 
-export type InsertShotResult = 'inserted' | 'duplicate' | 'deleted' | 'sessionFull';
+type InsertShotResult = 'inserted' | 'duplicate' | 'deleted' | 'sessionFull';
 
 function getOutboxOptions(session: Session): OutboxOptions {
   return { sessionId: session.id, priority: getShotPriority(session) };

@@ -17,7 +17,7 @@ export const calibrationSchema = z.object({
   stanceAngleDeg: z.number().min(-360).max(360),
 });
 
-export const chaseSchema = z.object({
+const chaseSchema = z.object({
   overs: z.int().min(1).max(50),
   wickets: z.int().min(1).max(10),
   targetRuns: z.int().min(1).max(1800),

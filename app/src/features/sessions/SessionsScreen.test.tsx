@@ -36,7 +36,11 @@ beforeEach(async () => {
   await auth.signIn({ email: DEMO_PLAYER.email, password: DEMO_PASSWORD });
 });
 
+afterEach(() => jest.useRealTimers());
+
 function renderScreen() {
+  // Testing Library advances fake timers inside `act`, which then covers the list's layout frames.
+  jest.useFakeTimers();
   renderComponent(
     <DeviceContext value={{ auth }}>
       <SyncProvider>
