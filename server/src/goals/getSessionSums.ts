@@ -2,6 +2,8 @@ import type { Goal } from '@cricket/core/contracts/goal';
 import type { SessionSum } from '@cricket/core/goals/sessionSum';
 import { sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
+import { matchVisibleSessions } from '../reports/queries';
+import { sessionTotals } from '../reports/tables';
 import { sessions } from '../sessions/tables';
 
 export type SumRange = Pick<Goal, 'playerId' | 'parameter' | 'startDate' | 'endDate'>;
@@ -15,25 +17,26 @@ export async function getSessionSums(
   viewerId: string,
   ranges: SumRange[],
 ): Promise<SessionSum[][]> {
-  const { id, playerId, localDate, startedAt, state, sharedLive, summary } = sessions;
+  const { id, playerId, localDate, startedAt, state } = sessions;
   const { rows } = await database.execute<{ sums: SessionSum[] }>(sql`
     SELECT (
       SELECT coalesce(json_agg(json_build_object(
         'sessionId', ${id},
         'localDate', ${localDate},
         'isLive', ${state} = 'live',
-        'shotCount', ${summary} -> 'shotCount',
-        'sum', ${summary} -> 'parameters' -> ranges.parameter -> 'sum'
+        'shotCount', ${sessionTotals.shotCount},
+        'sum', ${sessionTotals.sums} -> ranges.parameter
       ) ORDER BY ${startedAt}), '[]')
-      FROM ${sessions}
+      FROM ${sessions} JOIN ${sessionTotals} ON ${sessionTotals.sessionId} = ${id}
       WHERE ${playerId} = ranges."playerId"
         AND ${localDate} BETWEEN ranges."startDate" AND ranges."endDate"
-        AND (${playerId} = ${viewerId} OR ${state} <> 'live' OR ${sharedLive})
+        AND ${sessionTotals.shotCount} > 0
+        AND ${matchVisibleSessions(viewerId)}
     ) AS sums
     FROM ROWS FROM (
       json_to_recordset(${JSON.stringify(ranges)})
         AS ("playerId" uuid, parameter text, "startDate" date, "endDate" date)
     ) WITH ORDINALITY AS ranges
     ORDER BY ranges.ordinality`);
-  return rows.map(({ sums }) => sums.filter(({ shotCount }) => shotCount > 0));
+  return rows.map(({ sums }) => sums);
 }
