@@ -121,6 +121,14 @@ CREATE TABLE "rate_limit_counters" (
 	"expire" bigint
 );
 --> statement-breakpoint
+CREATE TABLE "session_totals" (
+	"session_id" uuid PRIMARY KEY NOT NULL,
+	"shot_count" integer NOT NULL,
+	"sums" jsonb NOT NULL,
+	"regions" json NOT NULL,
+	"region_sums" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "schedule_items" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"player_id" uuid NOT NULL,
@@ -213,6 +221,7 @@ ALTER TABLE "presence_entries" ADD CONSTRAINT "presence_entries_session_id_sessi
 ALTER TABLE "presence_entries" ADD CONSTRAINT "presence_entries_link_id_coach_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."coach_links"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "videos" ADD CONSTRAINT "videos_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "videos" ADD CONSTRAINT "videos_link_id_coach_links_id_fk" FOREIGN KEY ("link_id") REFERENCES "public"."coach_links"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_totals" ADD CONSTRAINT "session_totals_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "schedule_items" ADD CONSTRAINT "schedule_items_coach_id_users_id_fk" FOREIGN KEY ("coach_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_player_id_users_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

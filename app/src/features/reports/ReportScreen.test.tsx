@@ -1,0 +1,89 @@
+import { createGoal } from '@cricket/core/test/goalFactories';
+import { createSessionAtSpeeds } from '@cricket/core/test/reportFactories';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { createTestDatabase } from '../../../test/memoryStorage';
+import { renderComponent } from '../../../test/renderComponent';
+import { saveOwnGoal } from '../../database/goals';
+import { insertSession } from '../../database/sessionWrites';
+import { ReportScreen } from './ReportScreen';
+
+jest.mock('../../ui/useToday', () => ({ useToday: () => '2027-01-22' }));
+
+const SESSIONS = [
+  createSessionAtSpeeds('2026-10-06', [70]),
+  createSessionAtSpeeds('2027-01-05', [104, 106], { direction: 60 }),
+  createSessionAtSpeeds('2027-01-19', [95]),
+];
+
+/** Has no services, so a request to the server would throw. */
+async function renderOwnReport(user) {
+  const database = createTestDatabase();
+  for (const { session } of SESSIONS) await insertSession(database, session);
+  await saveOwnGoal(database, createGoal());
+  renderComponent(
+    <GestureHandlerRootView>
+      <ReportScreen route={{}} />
+    </GestureHandlerRootView>,
+    { database, user },
+  );
+  await screen.findByRole('slider');
+}
+
+function findReading(text) {
+  return screen.findByRole('slider', { value: { text } });
+}
+
+function selectPreviousPeriod() {
+  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'decrement' },
+  });
+}
+
+test('opens on the latest week, in the player’s speed unit', async () => {
+  await renderOwnReport({ speedUnit: 'mph' });
+
+  expect(await findReading('This week: 59 mph, 1 shot')).toBeOnTheScreen();
+});
+
+describe('a player’s own report', () => {
+  beforeEach(() => renderOwnReport());
+
+  test('reads out a week without shots as a gap', async () => {
+    selectPreviousPeriod();
+
+    expect(await findReading('11–17 January: no shots')).toBeOnTheScreen();
+  });
+
+  test('gives the change since the first week with shots', () => {
+    expect(screen.getByText('−10 km/h since 4 Jan')).toBeOnTheScreen();
+  });
+
+  test('labels the goal line with what is left', () => {
+    expect(screen.getByText('Goal 100 km/h · 5 to go')).toBeOnTheScreen();
+  });
+
+  test('gives the percentage of goals met', () => {
+    expect(screen.getByText('50%')).toBeOnTheScreen();
+  });
+
+  test('filters by scoring region', async () => {
+    fireEvent.press(screen.getByLabelText('Scoring region: All regions'));
+    fireEvent.press(screen.getByLabelText('Cover'));
+
+    expect(await findReading('4–10 January: 105 km/h, 2 shots')).toBeOnTheScreen();
+  });
+
+  test('pages to earlier dates', async () => {
+    fireEvent.press(screen.getByLabelText('Earlier dates'));
+
+    expect(await findReading('5–11 October 2026: 70 km/h, 1 shot')).toBeOnTheScreen();
+  });
+
+  test('returns to the present when grouped by month', async () => {
+    fireEvent.press(screen.getByLabelText('Earlier dates'));
+    fireEvent.press(screen.getByLabelText('Month'));
+
+    expect(await findReading('This month: 102 km/h, 3 shots')).toBeOnTheScreen();
+  });
+});

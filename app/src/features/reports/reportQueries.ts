@@ -1,0 +1,65 @@
+import type { LocalDate } from '@cricket/core/calendar/localDate';
+import type { ApiOf } from '@cricket/core/contracts/endpoint';
+import {
+  reportEndpoints,
+  type Report,
+  type ReportQuery,
+  type SquadQuery,
+  type SquadReport,
+} from '@cricket/core/contracts/report';
+import { toTrendSession } from '@cricket/core/insights/assessTrend';
+import { buildReport } from '@cricket/core/reports/buildReport';
+import { getPeriods, joinPeriods } from '@cricket/core/reports/periods';
+import type { Database } from '@nozbe/watermelondb';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { combineLatest, map, type Observable } from 'rxjs';
+import { observeJudgedGoals } from '../../database/goals';
+import { observeSessionsBetween } from '../../database/sessionReads';
+import { useDevice } from '../../lifecycle/Device';
+import { createApi } from '../../services/createApi';
+import { getPlayerQueryKey, PLAYERS_QUERY_KEY } from '../coaching/playerQueries';
+import { useUser } from '../profile/useUser';
+
+/** A report stays on screen while the next one loads, so it carries the query that labels it. */
+export type LoadedReport = Report & { query: ReportQuery };
+export type LoadedSquadReport = SquadReport & { query: SquadQuery };
+
+export function observeOwnReport(
+  database: Database,
+  query: ReportQuery,
+  today: LocalDate,
+): Observable<LoadedReport> {
+  const periods = getPeriods(query, today);
+  const { firstDate, lastDate } = joinPeriods(periods);
+  return combineLatest({
+    sessions: observeSessionsBetween(database, firstDate, lastDate).pipe(
+      map((sessions) => sessions.map((session) => toTrendSession(session, query.parameter))),
+    ),
+    judgedGoals: observeJudgedGoals(database, today),
+  }).pipe(map((rows) => ({ ...buildReport({ ...rows, periods, region: query.region }), query })));
+}
+
+function useReportApi(): ApiOf<typeof reportEndpoints> {
+  return createApi(reportEndpoints, useDevice().auth.createRequestSender(useUser().id));
+}
+
+export function usePlayerReport(
+  playerId: string,
+  query: ReportQuery,
+): UseQueryResult<LoadedReport> {
+  const api = useReportApi();
+  return useQuery({
+    queryKey: getPlayerQueryKey(playerId, 'report', query),
+    queryFn: async () => ({ ...(await api.getReport({ params: { playerId }, query })), query }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+export function useSquadReport(query: SquadQuery): UseQueryResult<LoadedSquadReport> {
+  const api = useReportApi();
+  return useQuery({
+    queryKey: [...PLAYERS_QUERY_KEY, 'report', query],
+    queryFn: async () => ({ ...(await api.getSquadReport({ query })), query }),
+    placeholderData: keepPreviousData,
+  });
+}

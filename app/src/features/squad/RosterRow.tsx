@@ -1,0 +1,109 @@
+import type { LocalDate } from '@cricket/core/calendar/localDate';
+import { ATTENTION_QUERY, type AttentionReason } from '@cricket/core/reports/attention';
+import { SQUAD_PERIOD_COUNT } from '@cricket/core/reports/buildSquadRow';
+import { STALLED_MISS_COUNT } from '@cricket/core/reports/goalHistory';
+import { PARAMETERS } from '@cricket/core/swing/parameters';
+import { formatValue, formatValueWithUnit } from '@cricket/core/swing/units';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { useStackNavigation } from '../../navigation/routes';
+import { Avatar } from '../../ui/Avatar';
+import { ListRow } from '../../ui/ListRow';
+import { Numeral } from '../../ui/Numeral';
+import { SectionHeader } from '../../ui/SectionHeader';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { describeLastSession } from '../coaching/coachingText';
+import { useUser } from '../profile/useUser';
+import { formatChange } from '../reports/reportText';
+import { getTrendColor } from '../reports/trendStyle';
+import { Sparkline } from './Sparkline';
+import type { PlayerForm, RosterItem } from './useRosterItems';
+
+const { parameter } = ATTENTION_QUERY;
+/** With larger text, the name needs the sparkline's width. */
+const MAX_SPARKLINE_FONT_SCALE = 1.3;
+const MIN_FIGURE_WIDTH = 38;
+
+function describeReason(reason: AttentionReason): string {
+  switch (reason.kind) {
+    case 'absent':
+      return reason.dayCount === null
+        ? `No shots for ${SQUAD_PERIOD_COUNT - 1} weeks or more`
+        : `No session for ${reason.dayCount} days`;
+    case 'speedFalling':
+      return 'Bat speed is falling';
+    case 'goalStalled':
+      return `${PARAMETERS[reason.parameter].label} goal missed ${STALLED_MISS_COUNT} times running`;
+  }
+}
+
+/** A row of the Players tab, under its section's header if it is the first. */
+export function RosterRow({ item, today }: { item: RosterItem; today: LocalDate }): ReactNode {
+  const navigation = useStackNavigation();
+  const { speedUnit } = useUser();
+  const { player, form, section } = item;
+  const lastSession = describeLastSession(player, today);
+  const reason = player.lastSessionDate === null ? null : form?.attentionReason;
+  const warning = reason && describeReason(reason);
+  const { average = null, change = null } = form?.entry ?? {};
+  const labelParts = [
+    player.displayName,
+    warning,
+    lastSession,
+    average !== null && `average ${formatValueWithUnit(parameter, average, speedUnit)}`,
+    change !== null && `change ${formatChange(parameter, change, speedUnit)}`,
+  ];
+  return (
+    <View>
+      {section && <SectionHeader {...section} />}
+      <ListRow
+        title={player.displayName}
+        subtitle={lastSession}
+        label={labelParts.filter(Boolean).join(', ')}
+        leading={<Avatar name={player.displayName} />}
+        trailing={
+          form && average !== null ? <FormFigures form={form} average={average} /> : undefined
+        }
+        onPress={() => navigation.navigate('Player', { playerId: player.id })}
+      >
+        {warning ? (
+          <Text variant="caption" color="warningText">
+            {warning}
+          </Text>
+        ) : null}
+      </ListRow>
+    </View>
+  );
+}
+
+function FormFigures({
+  form: { entry, attentionReason, valueSpan },
+  average,
+}: {
+  form: PlayerForm;
+  average: number;
+}): ReactNode {
+  const { speedUnit } = useUser();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row gap={SPACING.sm}>
+      {fontScale <= MAX_SPARKLINE_FONT_SCALE && (
+        <Sparkline
+          values={entry.averages}
+          valueSpan={valueSpan}
+          color={attentionReason ? 'warningText' : 'accent'}
+        />
+      )}
+      <Column align="flex-end" style={{ minWidth: MIN_FIGURE_WIDTH }}>
+        <Numeral size="parameter" value={formatValue(parameter, average, speedUnit)} />
+        {entry.change !== null && (
+          <Text variant="labelStrong" color={getTrendColor(parameter, entry.trend)}>
+            {formatChange(parameter, entry.change, speedUnit)}
+          </Text>
+        )}
+      </Column>
+    </Row>
+  );
+}

@@ -1,0 +1,126 @@
+import type { SpeedUnit } from '@cricket/core/contracts/user';
+import { PARAMETERS } from '@cricket/core/swing/parameters';
+import { toDisplayValue } from '@cricket/core/swing/units';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Numeral } from '../../ui/Numeral';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { RADII, SPACING, useTheme } from '../../ui/theme';
+import { useToday } from '../../ui/useToday';
+import { useUser } from '../profile/useUser';
+import { CHART_HEIGHT, type ChartData } from '../reports/chart/chartLayout';
+import { LineChart } from '../reports/chart/LineChart';
+import type { SeriesStyle } from '../reports/chart/seriesStyles';
+import type { LoadedSquadReport } from '../reports/reportQueries';
+import { formatOptionalValue, formatPeriod, formatPeriodStart } from '../reports/reportText';
+import { usePeriodSelection } from '../reports/usePeriodSelection';
+import { SeriesSwatch } from './SeriesSwatch';
+import type { ChartedPlayer } from './useChartedPlayers';
+
+interface SquadChartProps {
+  report: LoadedSquadReport;
+  players: ChartedPlayer[];
+  /** Shown beside the title. */
+  children: ReactNode;
+}
+
+function toChartData(
+  { periods, query }: LoadedSquadReport,
+  players: ChartedPlayer[],
+  speedUnit: SpeedUnit,
+): ChartData {
+  return {
+    periodLabels: periods.map((period) => formatPeriodStart(period, query.interval)),
+    series: players.map(({ entry, style }) => ({
+      style,
+      values: entry.averages.map((average) =>
+        average === null ? null : toDisplayValue(query.parameter, average, speedUnit),
+      ),
+    })),
+  };
+}
+
+export function SquadChart({ report, players, children }: SquadChartProps): ReactNode {
+  const { speedUnit } = useUser();
+  const today = useToday();
+  const {
+    periods,
+    query: { parameter, interval },
+  } = report;
+  const [selectedIndex, selectPeriod] = usePeriodSelection(periods, periods.length - 1);
+  const data = useMemo(() => toChartData(report, players, speedUnit), [report, players, speedUnit]);
+  const periodTitle = formatPeriod(periods[selectedIndex], interval, today);
+  const readings = players.map(({ entry, style }) => ({
+    name: entry.name,
+    value: formatOptionalValue(parameter, entry.averages[selectedIndex], speedUnit),
+    style,
+  }));
+  return (
+    <View>
+      <Row justify="space-between" gap={SPACING.sm}>
+        <Text variant="overline" color="textSecondary">
+          {periodTitle}
+        </Text>
+        {children}
+      </Row>
+      {players.some(({ entry }) => entry.shotCount > 0) ? (
+        <>
+          <Legend readings={readings} />
+          <LineChart
+            data={data}
+            label={`${PARAMETERS[parameter].label} by ${interval}`}
+            selectionText={`${periodTitle}: ${readings.map(({ name, value }) => `${name} ${value}`).join(', ')}`}
+            selectedIndex={selectedIndex}
+            onSelect={selectPeriod}
+          />
+        </>
+      ) : (
+        <EmptyChart
+          message={
+            players.length === 0
+              ? 'Tick up to five players to compare them here.'
+              : 'No shots to show for the ticked players. Try other players or another region.'
+          }
+        />
+      )}
+    </View>
+  );
+}
+
+function Legend({
+  readings,
+}: {
+  readings: { name: string; value: string; style: SeriesStyle }[];
+}): ReactNode {
+  return (
+    <Row isWrapping aria-hidden justify="space-between">
+      {readings.map(({ name, value, style }) => (
+        <Row key={style.color} gap={6} style={styles.legendItem}>
+          <SeriesSwatch style={style} hasLine />
+          <Text variant="caption" numberOfLines={1} style={styles.legendName}>
+            {name}
+          </Text>
+          <Numeral size="table" value={value} color={style.color} />
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+function EmptyChart({ message }: { message: string }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Column justify="center" style={[styles.empty, { backgroundColor: colors.surface }]}>
+      <Text color="textSecondary" align="center">
+        {message}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  legendItem: { width: '47%', minHeight: 24 },
+  legendName: { flex: 1 },
+  empty: { minHeight: CHART_HEIGHT, padding: SPACING.xl, borderRadius: RADII.card },
+});

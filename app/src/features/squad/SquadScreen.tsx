@@ -1,0 +1,70 @@
+import type { SquadQuery } from '@cricket/core/contracts/report';
+import { ATTENTION_QUERY } from '@cricket/core/reports/attention';
+import Users from 'lucide-react-native/icons/users';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../ui/EmptyState';
+import { StackHeader } from '../../ui/Header';
+import { QueryFallback } from '../../ui/QueryView';
+import { Screen } from '../../ui/Screen';
+import { Column } from '../../ui/Stack';
+import { GUTTER, SPACING } from '../../ui/theme';
+import { usePlayers } from '../coaching/playerQueries';
+import { RegionPill } from '../reports/FilterPill';
+import { ReportControls } from '../reports/ReportControls';
+import { useSquadReport } from '../reports/reportQueries';
+import { formatRange } from '../reports/reportText';
+import { StaleReportBanner } from '../reports/StaleReportBanner';
+import { SquadTable } from './SquadTable';
+
+export function SquadScreen(): ReactNode {
+  const [query, setQuery] = useState(ATTENTION_QUERY);
+  const playersQuery = usePlayers();
+  const result = useSquadReport(query);
+  const [players, report] = [playersQuery.data, result.data];
+  const changeQuery = (changes: Partial<SquadQuery>): void => setQuery({ ...query, ...changes });
+  const regionControl = (
+    <RegionPill value={query.region} onChange={(region) => changeQuery({ region })} />
+  );
+  const header = (
+    <>
+      <StackHeader
+        title="Squad"
+        subtitle={report?.rows.length ? formatRange(report.periods) : undefined}
+      />
+      <Column gap={SPACING.sm} style={styles.controls}>
+        <StaleReportBanner result={result} />
+        <ReportControls query={query} onChange={changeQuery} />
+      </Column>
+    </>
+  );
+
+  if (!players || !report)
+    return (
+      <Screen header={header}>
+        <Column align="flex-end">{regionControl}</Column>
+        <QueryFallback query={players ? result : playersQuery} />
+      </Screen>
+    );
+
+  if (report.rows.length === 0)
+    return (
+      <Screen header={<StackHeader title="Squad" />}>
+        <EmptyState
+          icon={Users}
+          title="No players to compare"
+          message="Invite players from the Players tab."
+        />
+      </Screen>
+    );
+
+  return (
+    <Screen header={header} isScrollable={false}>
+      <SquadTable players={players} report={report} regionControl={regionControl} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
+});

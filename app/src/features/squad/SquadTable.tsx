@@ -1,0 +1,70 @@
+import type { Player } from '@cricket/core/contracts/coaching';
+import { SQUAD_PERIOD_COUNT } from '@cricket/core/reports/buildSquadRow';
+import { getUnitLabel } from '@cricket/core/swing/units';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useStackNavigation } from '../../navigation/routes';
+import { List } from '../../ui/List';
+import { Column } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
+import { useUser } from '../profile/useUser';
+import type { LoadedSquadReport } from '../reports/reportQueries';
+import { SquadChart } from './SquadChart';
+import { createSquadEntries, sortSquadEntries, type SquadSort } from './squadEntries';
+import { SquadTableHeader } from './SquadTableHeader';
+import { SquadTableRow } from './SquadTableRow';
+import { useChartedPlayers } from './useChartedPlayers';
+
+interface SquadTableProps {
+  players: Player[];
+  report: LoadedSquadReport;
+  regionControl: ReactNode;
+}
+
+/** The sortable table of all players, under a chart of the ticked ones. */
+export function SquadTable({ players, report, regionControl }: SquadTableProps): ReactNode {
+  const navigation = useStackNavigation();
+  const { speedUnit } = useUser();
+  const [sort, setSort] = useState<SquadSort>({ column: 'average', isAscending: false });
+  const entries = useMemo(
+    () => createSquadEntries(players, report, speedUnit),
+    [players, report, speedUnit],
+  );
+  const { chartedPlayers, isFull, togglePlayer } = useChartedPlayers(entries);
+  const { parameter, interval } = report.query;
+  const unit = getUnitLabel(parameter, speedUnit);
+  return (
+    <List
+      data={sortSquadEntries(entries, sort)}
+      keyExtractor={({ playerId }) => playerId}
+      ListHeaderComponent={
+        <Column gap={SPACING.xs}>
+          <SquadChart report={report} players={chartedPlayers}>
+            {regionControl}
+          </SquadChart>
+          {isFull && entries.length > chartedPlayers.length && (
+            <Text variant="caption" color="textSecondary" aria-live="polite">
+              The chart holds five players. Untick one to add another.
+            </Text>
+          )}
+          <SquadTableHeader sort={sort} onSort={setSort} />
+        </Column>
+      }
+      ListFooterComponent={
+        <Text variant="caption" color="textSecondary" style={{ paddingTop: SPACING.md }}>
+          {`Avg is each player’s latest ${interval} with shots${unit && `, in ${unit}`}. Trend is the change over ${SQUAD_PERIOD_COUNT} ${interval}s: an arrow marks a real one, beyond the player’s normal variation.`}
+        </Text>
+      }
+      renderItem={({ item }) => (
+        <SquadTableRow
+          entry={item}
+          parameter={parameter}
+          seriesStyle={chartedPlayers.find(({ entry }) => entry === item)?.style}
+          isChartFull={isFull}
+          onToggle={() => togglePlayer(item.playerId)}
+          onOpen={() => navigation.navigate('Report', { ...report.query, playerId: item.playerId })}
+        />
+      )}
+    />
+  );
+}
