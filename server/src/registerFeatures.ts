@@ -5,6 +5,7 @@ import type { Dependencies } from './dependencies';
 import { registerGoalRoutes } from './goals/routes';
 import { registerLiveRoutes } from './live/routes';
 import { registerMediaRoutes } from './media/routes';
+import { registerReportRoutes } from './reports/routes';
 import { registerScheduleRoutes } from './schedule/routes';
 import { registerSessionRoutes } from './sessions/routes';
 import { registerSyncRoutes } from './sync/routes';
@@ -20,6 +21,7 @@ export async function registerFeatures(
   registerCoachingRoutes(server, dependencies);
   registerGoalRoutes(server, dependencies);
   registerScheduleRoutes(server, dependencies);
+  registerReportRoutes(server, dependencies);
   await registerSyncRoutes(server, dependencies);
   await registerMediaRoutes(server, dependencies);
 }

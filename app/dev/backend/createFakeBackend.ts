@@ -3,6 +3,7 @@ import { coachingEndpoints } from '@cricket/core/contracts/coaching';
 import { goalEndpoints } from '@cricket/core/contracts/goal';
 import { liveEndpoints } from '@cricket/core/contracts/live';
 import { mediaEndpoints } from '@cricket/core/contracts/media';
+import { reportEndpoints } from '@cricket/core/contracts/report';
 import { scheduleEndpoints } from '@cricket/core/contracts/schedule';
 import { sessionEndpoints } from '@cricket/core/contracts/session';
 import { syncEndpoints } from '@cricket/core/contracts/sync';
@@ -15,6 +16,7 @@ import { toRowChanges } from '@cricket/core/dev/toRowChanges';
 import { getDeviceTimeZone } from '@cricket/core/goals/timeZone';
 import type { LiveChannel } from '../../src/services/LiveChannel';
 import { createFakeLiveChannel } from './createFakeLiveChannel';
+import { createFakeReportHandlers } from './createFakeReportHandlers';
 import { createFakeSyncedUsers } from './createFakeSyncedUsers';
 import { FakeAccess } from './FakeAccess';
 import { FakeAccounts, type FakeAccountsOptions } from './FakeAccounts';
@@ -71,6 +73,7 @@ export function createFakes(options: FakeAccountsOptions): Fakes {
   backend.registerEndpoints(mediaEndpoints, media.handlers);
   backend.registerEndpoints(goalEndpoints, goals.handlers);
   backend.registerEndpoints(scheduleEndpoints, schedule.handlers);
+  backend.registerEndpoints(reportEndpoints, createFakeReportHandlers({ access, sessions, goals }));
   return { backend, liveChannel, accounts, access, sync, sessions, media, goals, schedule };
 }
 

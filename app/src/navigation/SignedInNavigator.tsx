@@ -8,8 +8,10 @@ import { WatchLiveScreen } from '../features/liveCoaching/coach/WatchLiveScreen'
 import { NewSessionScreen } from '../features/newSession/NewSessionScreen';
 import { PairSensorScreen } from '../features/pairing/PairSensorScreen';
 import { useRecorder } from '../features/recording/RecordingProvider';
+import { ReportScreen } from '../features/reports/ReportScreen';
 import { SessionSummaryScreen } from '../features/sessions/SessionSummaryScreen';
 import { ShotDetailScreen } from '../features/shotDetail/ShotDetailScreen';
+import { SquadScreen } from '../features/squad/SquadScreen';
 import { CompareClipsScreen } from '../features/videos/compare/CompareClipsScreen';
 import { VideoPlayerScreen } from '../features/videos/player/VideoPlayerScreen';
 import { HomeTabs } from './HomeTabs';
@@ -40,6 +42,8 @@ export function SignedInNavigator(): ReactNode {
       <Stack.Screen name="ShotDetail" component={ShotDetailScreen} />
       <Stack.Screen name="Player" component={PlayerScreen} />
       <Stack.Screen name="WatchLive" component={WatchLiveScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="Squad" component={SquadScreen} />
       <Stack.Screen name="Invites" component={InvitesScreen} />
       <Stack.Screen name="OwnCoach" component={OwnCoachScreen} />
       <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />

@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { ReportRoutes } from '../features/reports/reportRoutes';
 import type { VideoRoutes } from '../features/videos/videoRoutes';
 
 export type TabRoutes = {
@@ -13,23 +14,24 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
-export type StackRoutes = VideoRoutes & {
-  SignIn: undefined;
-  SignUp: undefined;
-  ResetPassword: { email: string };
-  Home: NavigatorScreenParams<TabRoutes> | undefined;
-  PairSensor: { isFromProfile: boolean } | undefined;
-  Calibration: { isAfterPairing: boolean } | undefined;
-  NewSession: undefined;
-  LiveSession: { sessionId: string };
-  /** With `playerId`, a coach views that player's data read-only. */
-  SessionSummary: { sessionId: string; playerId?: string };
-  ShotDetail: { sessionId: string; shotId: string; playerId?: string };
-  Player: { playerId: string };
-  WatchLive: { playerId: string; sessionId: string };
-  Invites: undefined;
-  OwnCoach: undefined;
-};
+export type StackRoutes = ReportRoutes &
+  VideoRoutes & {
+    SignIn: undefined;
+    SignUp: undefined;
+    ResetPassword: { email: string };
+    Home: NavigatorScreenParams<TabRoutes> | undefined;
+    PairSensor: { isFromProfile: boolean } | undefined;
+    Calibration: { isAfterPairing: boolean } | undefined;
+    NewSession: undefined;
+    LiveSession: { sessionId: string };
+    /** With `playerId`, a coach views that player's data read-only. */
+    SessionSummary: { sessionId: string; playerId?: string };
+    ShotDetail: { sessionId: string; shotId: string; playerId?: string };
+    Player: { playerId: string };
+    WatchLive: { playerId: string; sessionId: string };
+    Invites: undefined;
+    OwnCoach: undefined;
+  };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 

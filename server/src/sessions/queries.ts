@@ -10,6 +10,7 @@ import { parseSessionCursor } from '@cricket/core/sessions/createSessionPage';
 import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { requireAccess } from '../access/requireAccess';
 import type { QueryExecutor } from '../database/database';
+import { upsertSessionTotals } from '../reports/queries';
 import { sessions, shotMotions, shots } from './tables';
 
 export async function findSession(
@@ -58,6 +59,7 @@ export async function updateSummary(
   summary: SessionSummary,
 ): Promise<void> {
   await database.update(sessions).set({ summary }).where(eq(sessions.id, sessionId));
+  await upsertSessionTotals(database, sessionId, summary);
 }
 
 /** Returns the shots in the order played. */

@@ -3,12 +3,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { EmptyState } from '../../ui/EmptyState';
 import { List } from '../../ui/List';
-import { SectionHeader } from '../../ui/SectionHeader';
 import { useToday } from '../../ui/useToday';
 import { LiveNowList } from '../liveCoaching/coach/LiveNowList';
 import { useLivePlayers } from '../liveCoaching/liveQueries';
+import { CompareSquadRow } from '../reports/ReportLinks';
+import { RosterRow } from '../squad/RosterRow';
+import { useRosterItems } from '../squad/useRosterItems';
 import { OwnCoachRow } from './OwnCoachRow';
-import { PlayerRow } from './PlayerRow';
 import { searchPlayers } from './searchPlayers';
 
 interface PlayerListProps {
@@ -21,17 +22,17 @@ export function PlayerList({ players, searchText }: PlayerListProps): ReactNode 
   const today = useToday();
   const livePlayers = useLivePlayers();
   const isSearching = searchText !== null;
-  const matches = searchPlayers(players, searchText ?? '');
+  const items = useRosterItems(searchPlayers(players, searchText ?? ''));
   return (
     <List
-      data={matches}
-      keyExtractor={({ id }) => id}
+      data={items}
+      keyExtractor={({ player }) => player.id}
       keyboardDismissMode="on-drag"
       ListHeaderComponent={
         isSearching ? null : (
           <>
             <LiveNowList livePlayers={livePlayers} />
-            <SectionHeader title={`Squad · ${players.length}`} />
+            <CompareSquadRow />
           </>
         )
       }
@@ -39,7 +40,7 @@ export function PlayerList({ players, searchText }: PlayerListProps): ReactNode 
         <EmptyState icon={SearchX} title="No match" message="Check the spelling, or invite them." />
       }
       ListFooterComponent={isSearching ? null : <OwnCoachRow />}
-      renderItem={({ item }) => <PlayerRow player={item} today={today} />}
+      renderItem={({ item }) => <RosterRow item={item} today={today} />}
     />
   );
 }

@@ -9,6 +9,7 @@ import { Screen } from '../../ui/Screen';
 import { useToday } from '../../ui/useToday';
 import { LiveNowList } from '../liveCoaching/coach/LiveNowList';
 import { useLivePlayers } from '../liveCoaching/liveQueries';
+import { PlayerReportRow } from '../reports/ReportLinks';
 import { SessionList } from '../sessions/SessionList';
 import { describeLastSession, getFirstName } from './coachingText';
 import { usePlayers, usePlayerSessions } from './playerQueries';
@@ -42,6 +43,7 @@ function LinkedPlayerScreen({ player }: { player: Player }): ReactNode {
     <>
       <LiveNowList livePlayers={livePlayers} />
       <RecentForm sessions={query.data ?? []} />
+      <PlayerReportRow playerId={player.id} />
     </>
   );
 

@@ -13,9 +13,10 @@ import { Button, type ButtonProps } from '../../ui/Button';
 import { TabHeader } from '../../ui/Header';
 import { QueryFallback } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
-import { Column } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
 import { SensorStatusPill } from '../pairing/SensorStatusPill';
+import { OwnReportButton } from '../reports/ReportLinks';
 import { NoSessionsView } from './NoSessionsView';
 import { SessionList } from './SessionList';
 import { WeekOverview } from './WeekOverview';
@@ -65,7 +66,10 @@ export function SessionsScreen(): ReactNode {
             {failureMessage ? <SyncFailureBanner message={failureMessage} /> : null}
             {isRestoring && !failureMessage && <RestoreNotice isOnline={isOnline} />}
             <WeekOverview />
-            <Button {...mainAction} />
+            <Row isWrapping gap={SPACING.sm}>
+              <Button {...mainAction} style={{ flexGrow: 1 }} />
+              <OwnReportButton />
+            </Row>
           </Column>
         }
         getSyncState={syncStatus.getSessionSyncState}

@@ -2,13 +2,14 @@ import { PARAMETER_NAMES, PARAMETERS, type ParameterName } from '@cricket/core/s
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
-import { CheckMark } from '../../ui/CheckMark';
 import { Icon } from '../../ui/Icon';
-import { Sheet } from '../../ui/Sheet';
+import { OptionSheet } from '../../ui/OptionSheet';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+
+const OPTIONS = PARAMETER_NAMES.map((value) => ({ value, title: PARAMETERS[value].label }));
 
 interface ParameterPickerProps {
   label: string;
@@ -33,11 +34,6 @@ export function ParameterPicker({
     setIsOpen(true);
   }
 
-  function selectParameter(name: ParameterName): void {
-    setIsOpen(false);
-    onChange(name);
-  }
-
   return (
     <Column gap={SPACING.xs}>
       {isLabelVisible && (
@@ -58,33 +54,14 @@ export function ParameterPicker({
         <Icon source={ChevronDown} size={20} />
       </Touchable>
       {isOpen && (
-        <Sheet title={label} onClose={() => setIsOpen(false)}>
-          <ParameterOptions label={label} value={value} onChange={selectParameter} />
-        </Sheet>
+        <OptionSheet
+          label={label}
+          options={OPTIONS}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsOpen(false)}
+        />
       )}
-    </Column>
-  );
-}
-
-function ParameterOptions({ label, value, onChange }: ParameterPickerProps): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <Column role="radiogroup" aria-label={label}>
-      {PARAMETER_NAMES.map((name) => (
-        <Touchable
-          key={name}
-          role="radio"
-          label={PARAMETERS[name].label}
-          aria-checked={name === value}
-          onPress={() => onChange(name)}
-          style={[styles.row, styles.option, { borderTopColor: colors.divider }]}
-        >
-          <Text variant="rowTitle" color={name === value ? 'accent' : 'textPrimary'}>
-            {PARAMETERS[name].label}
-          </Text>
-          {name === value && <CheckMark size={22} />}
-        </Touchable>
-      ))}
     </Column>
   );
 }
@@ -97,5 +74,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   field: { minHeight: 52, paddingHorizontal: 14, borderWidth: 1.5, borderRadius: RADII.control },
-  option: { borderTopWidth: 1 },
 });
