@@ -2,7 +2,7 @@
 import 'react-native-get-random-values';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import { useState, type ReactNode } from 'react';
-import { AppRegistry, ScrollView, StyleSheet, View } from 'react-native';
+import { AppRegistry, NativeModules, ScrollView, StyleSheet, View } from 'react-native';
 import { name } from '../../app.json';
 import { createPhoneServices } from '../../src/adapters/createPhoneServices';
 import { App } from '../../src/App';
@@ -12,7 +12,9 @@ import { FakeBluetooth } from '../sensor/FakeBluetooth';
 import { createSensorControls } from '../sensor/sensorControls';
 import { SimulatorPanel, type ControlGroup } from '../SimulatorPanel';
 
-const DEV_SERVER_URL = 'http://localhost:3000';
+// The dev server runs on the computer that Metro runs on. An embedded bundle has no host name.
+const metroHostName = new URL(NativeModules.SourceCode.getConstants().scriptURL).hostname;
+const DEV_SERVER_URL = `http://${metroHostName || 'localhost'}:3000`;
 
 const bluetooth = new FakeBluetooth();
 const realServices = createPhoneServices(DEV_SERVER_URL);
