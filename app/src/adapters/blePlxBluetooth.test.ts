@@ -252,6 +252,17 @@ describe('connection', () => {
     expect(nativeModule.cancelDeviceConnection).toHaveBeenCalledTimes(expectedCount);
   });
 
+  test('reports a disconnection when the shot monitor fails on a link that is already down', async () => {
+    (await openConnection()).monitorCharacteristic('shot', jest.fn());
+    const nativeError = createNativeError(BleErrorCode.BluetoothPoweredOff);
+    nativeModule.cancelDeviceConnection.mockRejectedValueOnce(new Error(nativeError));
+
+    emitMonitorEvent(nativeError, null);
+    await flushPromises();
+
+    expect(onDisconnect).toHaveBeenCalledTimes(1);
+  });
+
   test('reports a disconnection once', async () => {
     await openConnection();
 

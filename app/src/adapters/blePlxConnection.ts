@@ -46,13 +46,9 @@ class BlePlxConnection implements BluetoothConnection {
   constructor(
     private readonly manager: BleManager,
     private readonly device: Device,
-    onDisconnect: () => void,
+    private readonly onDisconnect: () => void,
   ) {
-    const subscription = device.onDisconnected(() => {
-      this.markClosed();
-      onDisconnect();
-    });
-    this.subscriptions = [subscription];
+    this.subscriptions = [device.onDisconnected(() => this.reportDisconnection())];
   }
 
   async hasCharacteristic(name: CharacteristicName): Promise<boolean> {
@@ -89,7 +85,7 @@ class BlePlxConnection implements BluetoothConnection {
         if (!this.isOpen) return;
         if (characteristic) onValue(toByteArray(characteristic.value ?? ''));
         // An error ends the monitor. Without shots the link is useless, so this forces a reconnect.
-        if (error && name === 'shot') void cancelConnection(this.manager, this.device.id);
+        if (error && name === 'shot') void this.abortConnection();
       },
     );
     this.subscriptions.push(subscription);
@@ -99,6 +95,18 @@ class BlePlxConnection implements BluetoothConnection {
     if (!this.isOpen) return;
     this.markClosed();
     await cancelConnection(this.manager, this.device.id);
+  }
+
+  /** Cancelling a link that is already down emits no disconnection event. */
+  private async abortConnection(): Promise<void> {
+    await cancelConnection(this.manager, this.device.id);
+    this.reportDisconnection();
+  }
+
+  private reportDisconnection(): void {
+    if (!this.isOpen) return;
+    this.markClosed();
+    this.onDisconnect();
   }
 
   /** `Device` holds only an id, so after closing, its calls would reach the next connection. */

@@ -52,13 +52,13 @@ test('reports the arrival time of the first fragment', () => {
   expect(results.at(-1).firstFragmentAtMs).toBe(1000);
 });
 
-test('recovers from any bytes after a pause of 500 ms', () => {
+test('recovers from any bytes after a pause of 3 s', () => {
   fc.assert(
     fc.property(fc.array(fc.uint8Array({ maxLength: 512, size: 'max' })), (randomFragments) => {
       const assembler = new MessageAssembler();
       addFragments(assembler, randomFragments, 0);
 
-      expect(addFragments(assembler, splitIntoNotifications(secondMessage, 182), 500)).toEqual([
+      expect(addFragments(assembler, splitIntoNotifications(secondMessage, 182), 3000)).toEqual([
         secondMessage,
       ]);
     }),

@@ -1,6 +1,7 @@
 import { getMessageByteCount, HEADER_BYTE_COUNT } from './sensorMessage';
 
-export const FRAGMENT_TIMEOUT_MS = 500;
+/** Generous, because a busy JavaScript thread delays the time at which a fragment is received. */
+const MAX_FRAGMENT_DELAY_MS = 3000;
 const MIN_FRAGMENT_BYTE_COUNT = 20;
 
 export interface AssembledMessage {
@@ -40,10 +41,14 @@ export class MessageAssembler {
     return null;
   }
 
+  discardPartialMessage(): void {
+    this.partial = null;
+  }
+
   private takePartialMessage(nowMs: number): PartialMessage | null {
     const { partial } = this;
     this.partial = null;
-    return partial && nowMs - partial.lastFragmentAtMs < FRAGMENT_TIMEOUT_MS ? partial : null;
+    return partial && nowMs - partial.lastFragmentAtMs < MAX_FRAGMENT_DELAY_MS ? partial : null;
   }
 }
 

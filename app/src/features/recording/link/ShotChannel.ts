@@ -1,10 +1,8 @@
-import {
-  FRAGMENT_TIMEOUT_MS,
-  MessageAssembler,
-  type AssembledMessage,
-} from '@cricket/core/sensor/MessageAssembler';
+import { MessageAssembler, type AssembledMessage } from '@cricket/core/sensor/MessageAssembler';
 import { debounceTime, EMPTY, filter, firstValueFrom, Subject, takeUntil, timeout } from 'rxjs';
 import type { BluetoothConnection } from '../../../services/Bluetooth';
+
+const FRAGMENT_TIMEOUT_MS = 500;
 
 /** The shot characteristic of one connection. Its observables complete when the channel closes. */
 export class ShotChannel {
@@ -26,6 +24,8 @@ export class ShotChannel {
 
   openChannel(): void {
     const assembler = new MessageAssembler();
+    // A timer tells a pause from a busy thread: it runs after the notifications queued before it.
+    this.pauses.subscribe(() => assembler.discardPartialMessage());
     this.connection.monitorCharacteristic('shot', (fragment) => {
       this.lastNotificationAt = Date.now();
       const message = assembler.addFragment(fragment, this.lastNotificationAt);
