@@ -5,6 +5,7 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { RADII, SPACING, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   icon: IconSource;
@@ -17,6 +18,7 @@ interface BannerProps {
 
 export function Banner({ icon, title, message, action, children }: BannerProps): ReactNode {
   const { colors } = useTheme();
+  useAnnouncement(title);
   return (
     <Row gap={10} style={[styles.banner, { backgroundColor: colors.warning }]}>
       <Icon source={icon} color="onWarning" />

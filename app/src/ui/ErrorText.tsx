@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { Icon } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 /** Renders nothing without a `message`. */
 export function ErrorText({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Row gap={6} role="alert" accessible aria-live="polite">

@@ -1,17 +1,19 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACING, useTheme } from './theme';
 
 /** Keeps a field's error line and the control under it above the keyboard. */
 const KEYBOARD_CLEARANCE = 96;
+/** Keeps a field's error line above the footer. */
+const FOOTER_CLEARANCE = 44;
 
 interface ScreenProps {
   /** Stays above the content. */
   header?: ReactNode;
-  /** Stays below the content: the screen's main action. */
+  /** Stays below the content and above the keyboard: the screen's main action. */
   footer?: ReactNode;
   /** False for content that scrolls by itself. Such content applies `GUTTER` itself too. */
   isScrollable?: boolean;
@@ -22,7 +24,8 @@ interface ScreenProps {
 export function Screen({ header, footer, isScrollable = true, children }: ScreenProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View
       style={[
@@ -30,14 +33,15 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
         {
           backgroundColor: colors.background,
           paddingTop: insets.top,
-          paddingBottom: isAboveTabBar ? 0 : insets.bottom,
+          paddingBottom: tabBarHeight === undefined ? insets.bottom : 0,
         },
       ]}
     >
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
-          bottomOffset={KEYBOARD_CLEARANCE}
+          bottomOffset={footer ? footerHeight + FOOTER_CLEARANCE : KEYBOARD_CLEARANCE}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
@@ -46,7 +50,15 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: tabBarHeight ?? insets.bottom }}
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { backgroundColor: colors.background }]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
     </View>
   );
 }

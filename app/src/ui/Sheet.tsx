@@ -16,7 +16,10 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet that is open while mounted. */
+/**
+ * A bottom sheet that is open while mounted. iOS drops a modal transition that starts during
+ * another, so one update must not mount or unmount two sheets.
+ */
 export function Sheet({ title, onClose, isScrollable = true, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -30,6 +33,8 @@ export function Sheet({ title, onClose, isScrollable = true, children }: SheetPr
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the bottom inset, which the sheet already pads.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.backdrop, { backgroundColor: colors.scrim }]}
       >
         <Pressable
@@ -40,6 +45,7 @@ export function Sheet({ title, onClose, isScrollable = true, children }: SheetPr
           style={StyleSheet.absoluteFill}
         />
         <View
+          onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
             !isScrollable && styles.fill,

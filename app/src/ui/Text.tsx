@@ -24,7 +24,8 @@ const variants = StyleSheet.create({
     lineHeight: 36,
     textTransform: 'uppercase',
   },
-  headline: { fontFamily: FONTS.condensedBold, fontSize: 32, lineHeight: 35 },
+  // Android clips descenders at a line height below the font's own, which is 1.2 times its size.
+  headline: { fontFamily: FONTS.condensedBold, fontSize: 32, lineHeight: 39 },
   heading: {
     fontFamily: FONTS.condensedBold,
     fontSize: 22,

@@ -26,11 +26,13 @@ export interface TouchableProps extends Omit<
 /** The base of every control: a role, a label, a 48 pt target and press feedback. */
 export function Touchable({ label, role = 'button', style, ...props }: TouchableProps): ReactNode {
   const [scale] = useState(() => new Animated.Value(1));
-  const [pressOpacity] = useState(() =>
-    scale.interpolate({ inputRange: [PRESS.scale, 1], outputRange: [PRESS.opacity, 1] }),
-  );
+  // Not animated: once the native driver has set a view's opacity, iOS ignores React's value for it.
+  const [isPressed, setIsPressed] = useState(false);
+  const enabledOpacity = isPressed ? PRESS.opacity : 1;
 
-  function animateScale(toValue: number): void {
+  function showPressFeedback(isDown: boolean): void {
+    setIsPressed(isDown);
+    const toValue = isDown ? PRESS.scale : 1;
     Animated.timing(scale, { toValue, duration: PRESS.durationMs, useNativeDriver: true }).start();
   }
 
@@ -38,12 +40,12 @@ export function Touchable({ label, role = 'button', style, ...props }: Touchable
     <AnimatedPressable
       role={role}
       aria-label={label}
-      onPressIn={() => animateScale(PRESS.scale)}
-      onPressOut={() => animateScale(1)}
+      onPressIn={() => showPressFeedback(true)}
+      onPressOut={() => showPressFeedback(false)}
       style={[
         styles.target,
         style,
-        { opacity: props.disabled ? DISABLED_OPACITY : pressOpacity, transform: [{ scale }] },
+        { opacity: props.disabled ? DISABLED_OPACITY : enabledOpacity, transform: [{ scale }] },
       ]}
       {...props}
     />

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+/** Has VoiceOver read `text` when it appears or changes. iOS ignores `aria-live`. */
+export function useAnnouncement(text: string | undefined): void {
+  useEffect(() => {
+    if (text && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
+  }, [text]);
+}
