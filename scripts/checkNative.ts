@@ -2,8 +2,8 @@
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
+import { APP_DIRECTORY, checkNativeProjects } from './checkNativeProjects';
 
-const APP_DIRECTORY = path.join(__dirname, '../app');
 const OUTPUT_DIRECTORY = path.join(__dirname, '../build/native');
 const REACT_NATIVE_DIRECTORY = path.join(__dirname, '../node_modules/react-native');
 const CLI_PATH = path.join(REACT_NATIVE_DIRECTORY, 'cli.js');
@@ -86,6 +86,7 @@ function checkReleaseBundle(platform: Platform): void {
 
 rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+checkNativeProjects();
 checkAutolinking();
 PLATFORMS.forEach(checkCodegen);
 PLATFORMS.forEach(checkReleaseBundle);
