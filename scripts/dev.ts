@@ -1,4 +1,5 @@
 // `npm run dev`: the server and the browser preview, on loopback.
+// DEV_SERVER_HOST moves the server to another interface, for a phone on the same network.
 import { DEMO_PASSWORD, DEMO_USERS } from '@cricket/core/dev/demo/demoUsers';
 import { createDatabaseIfMissing, getDevDatabaseUrl } from '../server/dev/devDatabase';
 import { loadDemoData } from '../server/dev/loadDemoData';
@@ -12,6 +13,7 @@ async function startDevelopment(): Promise<void> {
   await createDatabaseIfMissing(databaseUrl);
   const { serverUrl, dependencies } = await startDevServer({
     databaseUrl,
+    host: process.env.DEV_SERVER_HOST,
     port: Number(process.env.PORT ?? DEFAULT_SERVER_PORT),
   });
   await loadDemoData(dependencies);

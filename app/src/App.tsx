@@ -1,5 +1,5 @@
 import { QueryClientProvider, useQuery } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -56,6 +56,12 @@ function LaunchedApp({ device }: { device: Device }): ReactNode {
   const themePreference = useStore(device.themeSetting.store);
   const systemScheme = useColorScheme();
   const isLight = (themePreference === 'system' ? systemScheme : themePreference) === 'light';
+  const { setColorScheme } = useServices();
+
+  useEffect(() => {
+    setColorScheme(themePreference === 'system' ? 'unspecified' : themePreference);
+  }, [setColorScheme, themePreference]);
+
   return (
     <DeviceContext value={device}>
       <ThemeContext value={isLight ? THEMES.light : THEMES.dark}>

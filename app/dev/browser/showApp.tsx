@@ -45,6 +45,7 @@ const services: Services = {
   bluetooth,
   video,
   keepAwake: createFakeKeepAwake(),
+  setColorScheme: () => undefined,
   shareSheet: browserShareSheet,
   speech: createBrowserSpeech(),
 };

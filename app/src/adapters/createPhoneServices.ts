@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import type { Services } from '../services/Services';
 import { createBlePlxBluetooth } from './blePlxBluetooth';
 import { createHttpTransport } from './httpTransport';
@@ -19,6 +20,7 @@ export function createPhoneServices(serverUrl: string): Services {
     liveChannel: createWebSocketLiveChannel(serverUrl),
     network: createNetInfoNetwork(),
     secureStore: keychainSecureStore,
+    setColorScheme: Appearance.setColorScheme,
     shareSheet: nativeShareSheet,
     speech: nativeSpeech,
     video: createPhoneVideoServices(),

@@ -1,3 +1,4 @@
+import type { Appearance } from 'react-native';
 import { createRequiredContext } from '../ui/createRequiredContext';
 import type { ApiTransport } from './ApiTransport';
 import type { Bluetooth } from './Bluetooth';
@@ -19,6 +20,8 @@ export interface Services {
   liveChannel: LiveChannel;
   network: Network;
   secureStore: SecureStore;
+  /** Applies to what the system draws: the navigation bar, dialogs and the share sheet. */
+  setColorScheme: typeof Appearance.setColorScheme;
   shareSheet: ShareSheet;
   speech: Speech;
   video: VideoServices;
