@@ -19,6 +19,7 @@ test('a right-hander’s shots', async ({ phone }) => {
   await phone.pressButton('Compare with another shot');
   await captureScreen(phone, 'shot-compare-list');
   await phone.pressButton(/^Shot 2,/);
+  await phone.getByText('Timing').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'shot-differences');
   await phone.toggleSwitch('Compare with shot 2');
   await phone.pressButton('Previous shot');
@@ -28,9 +29,11 @@ test('a right-hander’s shots', async ({ phone }) => {
   await captureScreen(phone, 'shot-delete');
 });
 
-test('a left-hander’s only shot', async ({ phone }) => {
+test('a left-hander’s shadow swing', async ({ phone }) => {
   await startBatting(phone, { hand: 'Left-handed' });
-  await phone.playStrokes('pull');
+  await phone.operateServices(({ bluetooth }) =>
+    bluetooth.activeSensor.playStroke('pull', { battingHand: 'left', hasContact: false }),
+  );
   await phone.pressButton('Open the 3D swing of shot 1');
   await captureScreen(phone, 'shot-left-handed');
 });

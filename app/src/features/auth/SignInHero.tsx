@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { Logo } from '../../ui/illustrations/Logo';
@@ -6,16 +6,23 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { GUTTER, SPACING } from '../../ui/theme';
 import { FittedSwing } from '../swing/FittedSwing';
+import { createScene, type Scene } from '../swing/model/scene';
 import { SAMPLE_DRIVE } from '../swing/sampleDrive';
-import { useScene } from '../swing/useScene';
 
-const ORBIT = { azimuthDeg: 50, elevationDeg: 10, zoom: 1 };
+const ORBIT = { azimuthDeg: 46, elevationDeg: 10, zoom: 1 };
 /** The picture continues this far behind the logo and the slogan. */
 const OVERLAP = { top: 24, bottom: 48 };
 const PADDING = { top: OVERLAP.top + 16, bottom: OVERLAP.bottom + 16, horizontal: GUTTER };
 
+const OFF_STUMP_FOOT = { x: 0, y: -0.12, z: 0 };
+
+function createHeroScene(): Scene {
+  const scene = createScene(SAMPLE_DRIVE);
+  return { ...scene, boundingPoints: [...scene.boundingPoints, OFF_STUMP_FOOT] };
+}
+
 export function SignInHero(): ReactNode {
-  const scene = useScene(SAMPLE_DRIVE);
+  const [scene] = useState(createHeroScene);
   const orbit = useSharedValue(ORBIT);
   const impactTimeMs = useSharedValue(0);
   return (

@@ -9,7 +9,7 @@ export interface Comparison {
   shotId: string;
   /** "Best" or "Shot 7". */
   title: string;
-  /** "PB" or "#7". */
+  /** "PB" or "vs". */
   prefix: string;
   params: ShotParameters;
   scene: Scene;
@@ -51,6 +51,6 @@ export function useComparison({
   const shotNumber = shots.findIndex(({ id }) => id === shotId) + 1;
   const names = isBest
     ? { title: 'Best', prefix: 'PB' }
-    : { title: `Shot ${shotNumber}`, prefix: `#${shotNumber}` };
+    : { title: `Shot ${shotNumber}`, prefix: 'vs' };
   return { comparison: { ...names, shotId, params: data.shot.params, scene }, compareWith };
 }

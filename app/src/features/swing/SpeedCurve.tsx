@@ -9,7 +9,7 @@ import { SpeedGradient } from './SpeedGradient';
 
 const TOP_MARGIN = 6;
 
-export interface CurveShot {
+interface CurveShot {
   scene: Scene;
   maxBatSpeed: number;
 }

@@ -57,7 +57,7 @@ export interface Camera extends Size {
   scale: number;
 }
 
-export interface ProjectedPoint extends Point {
+interface ProjectedPoint extends Point {
   /** Points per metre at this depth. */
   scale: number;
 }

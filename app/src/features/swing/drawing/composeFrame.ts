@@ -3,7 +3,7 @@ import { composeGhostBats } from './bat';
 import { composeBatter } from './batter';
 import type { Camera } from './camera';
 import { composeComparisonArc, composeComparisonBat } from './comparison';
-import { composePitchPatch, composeStadium, composeStumps } from './ground';
+import { composeEdgeFades, composePitchPatch, composeStadium, composeStumps } from './ground';
 import type { Palette } from './palette';
 import { composeGlow, composeMarkers, composeRibbon } from './ribbon';
 import { composeShadows } from './shadows';
@@ -66,5 +66,6 @@ export function composeForeground(
       hasEdge && palette.edge ? composeEdge(camera, shapes, palette.edge).concat(shapes) : shapes,
     ),
     comparison ? composeComparisonBat(camera, scene, comparison, palette.comparison, timeMs) : [],
+    hasStadium ? composeEdgeFades(camera, palette) : [],
   );
 }

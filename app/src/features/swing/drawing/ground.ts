@@ -21,8 +21,8 @@ import { BOUNDARY, composeStands } from './stands';
 const LINE_WIDTH = 0.045;
 const RETURN_CREASE_Y = 1.32;
 const FLOODLIGHT = { radius: 2.1, opacity: 0.24, minAspectRatio: 0.3 };
-/** Shares of the height over which the picture fades into the screen's background. */
-const EDGE_FADE = { top: 0.14, bottom: 0.2 };
+/** In points. The picture fades into the screen's background, which keeps text at its edges legible. */
+const EDGE_FADE = { top: 36, bottom: 66 };
 const STUMP = { radius: 0.018, bailRadius: 0.008, offsets: [-0.097, 0, 0.097] };
 
 function createRectangle(fromX: number, toX: number, fromY: number, toY: number): Vector[] {
@@ -79,9 +79,14 @@ function fillBand({ width }: Camera, fromY: number, toY: number, fill: Fill): Pa
   return fillContours([corners], fill);
 }
 
-function createVerticalGradient(fromY: number, toY: number, colors: string[]): Gradient {
+function createVerticalGradient(
+  fromY: number,
+  toY: number,
+  colors: string[],
+  offsets: number[],
+): Gradient {
   'worklet';
-  return createLinearGradient({ x: 0, y: fromY }, { x: 0, y: toY }, colors, [0, 1]);
+  return createLinearGradient({ x: 0, y: fromY }, { x: 0, y: toY }, colors, offsets);
 }
 
 /** Projects the point of the ground between the batter's feet. */
@@ -99,19 +104,15 @@ function composeFloodlight(camera: Camera, center: Point, radii: Point, palette:
   };
 }
 
-function composeEdgeFades(camera: Camera, { background }: Palette): Shape[] {
+export function composeEdgeFades(camera: Camera, { background }: Palette): Shape[] {
   'worklet';
-  const { height } = camera;
+  const colors = [background, `${background}C0`, `${background}00`];
+  const bottomY = Math.ceil(camera.height);
   return [
-    { edgeY: 0, innerY: EDGE_FADE.top * height },
-    { edgeY: Math.ceil(height), innerY: (1 - EDGE_FADE.bottom) * height },
+    { edgeY: 0, innerY: EDGE_FADE.top },
+    { edgeY: bottomY, innerY: bottomY - EDGE_FADE.bottom },
   ].map(({ edgeY, innerY }) =>
-    fillBand(
-      camera,
-      edgeY,
-      innerY,
-      createVerticalGradient(edgeY, innerY, [background, `${background}00`]),
-    ),
+    fillBand(camera, edgeY, innerY, createVerticalGradient(edgeY, innerY, colors, [0, 0.3, 1])),
   );
 }
 
@@ -119,7 +120,7 @@ function composeEdgeFades(camera: Camera, { background }: Palette): Shape[] {
 export function composeStadium(camera: Camera, scene: Scene, palette: Palette): Shape[] {
   'worklet';
   const { worldScale } = scene;
-  const grass = createVerticalGradient(0, camera.height, [palette.farGrass, palette.grass]);
+  const grass = createVerticalGradient(0, camera.height, [palette.farGrass, palette.grass], [0, 1]);
   const lightRadius = FLOODLIGHT.radius * camera.scale;
   const lightRadii = {
     x: lightRadius,
@@ -136,7 +137,6 @@ export function composeStadium(camera: Camera, scene: Scene, palette: Palette): 
     ),
     fillContours(projectPolygons(camera, CREASES, worldScale), palette.crease),
     composeFloodlight(camera, projectStandingPoint(camera, scene), lightRadii, palette),
-    ...composeEdgeFades(camera, palette),
   ];
 }
 

@@ -15,7 +15,7 @@ import { interpolatePosture, type Posture } from './posture';
 type ImpactPostureName = Exclude<keyof typeof KEY_POSTURES, 'stance'>;
 
 /** The weights sum to 1. */
-export type PostureWeights = Record<ImpactPostureName, number>;
+type PostureWeights = Record<ImpactPostureName, number>;
 
 /** Each pair is the range of a measurement over which a weight eases from 0 to 1. */
 const RAMPS = {

@@ -27,6 +27,7 @@ const SPEED_WINDOW_MS = 20;
 const WORLD_SCALE = { min: 0.95, max: 1.4 };
 const PLAYBACK = { maxBackliftMs: 200, minFollowThroughMs: 300 };
 const HELMET_TOP = 0.15;
+const FOOT_MARGIN = 0.08;
 
 /** The plain data from which a shot is drawn. */
 export interface SwingData {
@@ -116,7 +117,7 @@ function createRibbon(animation: Animation, speedShares: Track<number>): RibbonS
 function getExtremities({ head, legs }: Pose): Vector[] {
   return [
     getAxisPoint(head, HELMET_TOP),
-    ...legs.map(({ foot }) => ({ ...foot.origin, z: -0.08 })),
+    ...legs.map(({ foot }) => ({ ...foot.origin, z: -FOOT_MARGIN })),
   ];
 }
 
@@ -150,6 +151,10 @@ export function createScene({ motion, battingHand, calibration, hasContact }: Sw
     ribbon,
     markedBats: markedPoses.map(({ bat }) => bat),
     center: markedPoses[1].waist.origin,
-    boundingPoints: [...ribbon.map(({ toe }) => toe), ...markedPoses.flatMap(getExtremities)],
+    boundingPoints: [
+      getToe(getPose(animation, startMs).bat),
+      ...ribbon.map(({ toe }) => toe),
+      ...markedPoses.flatMap(getExtremities),
+    ],
   };
 }

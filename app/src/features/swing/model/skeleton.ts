@@ -48,7 +48,7 @@ const HEAD_TILT = { forward: 0.14, withSpine: 0.3 };
 /** Each hand's reach is corrected twice, because correcting one can violate the other. */
 const REACH_HAND_ORDER = [0, 1, 0, 1];
 
-export interface Trunk {
+interface Trunk {
   /** Both frames have their origin at the pelvis and their z axis along the spine. */
   waist: Frame;
   chest: Frame;

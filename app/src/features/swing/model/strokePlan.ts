@@ -45,7 +45,7 @@ export interface MeasuredSwing {
 }
 
 /** What the body does during one swing, before reach and clearance are enforced. */
-export interface StrokePlan extends MeasuredSwing {
+interface StrokePlan extends MeasuredSwing {
   stance: Posture;
   impact: Posture;
   footwork: Footwork;
