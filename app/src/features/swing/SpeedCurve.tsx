@@ -9,7 +9,7 @@ import { SpeedGradient } from './SpeedGradient';
 
 const TOP_MARGIN = 6;
 
-interface CurveShot {
+export interface CurveShot {
   scene: Scene;
   maxBatSpeed: number;
 }

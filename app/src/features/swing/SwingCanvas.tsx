@@ -34,27 +34,11 @@ function usePicture(composeShapes: () => Shape[]): SharedValue<SkPicture> {
   return picture;
 }
 
-interface SwingCanvasProps {
-  content: SceneContent;
-  camera: DerivedValue<Camera>;
-  /** Counted from impact. */
-  timeMs: SharedValue<number>;
-}
-
-/** Fills its parent. It draws only when the content, the camera or the time changes. */
-export const SwingCanvas = memo(function SwingCanvas({
-  content,
-  camera,
-  timeMs,
-}: SwingCanvasProps): ReactNode {
-  const background = usePicture(() => {
-    'worklet';
-    return composeBackground(content, camera.get());
-  });
-  const foreground = usePicture(() => {
-    'worklet';
-    return composeForeground(content, camera.get(), timeMs.get());
-  });
+/** Memoized, because each render makes Skia record its tree again on the JavaScript thread. */
+const PictureLayers = memo(function PictureLayers({
+  background,
+  foreground,
+}: Record<'background' | 'foreground', SharedValue<SkPicture>>): ReactNode {
   return (
     // sRGB, so that the faded edges match the colour of the views around the canvas.
     <Canvas colorSpace="srgb" style={styles.canvas}>
@@ -63,6 +47,26 @@ export const SwingCanvas = memo(function SwingCanvas({
     </Canvas>
   );
 });
+
+interface SwingCanvasProps {
+  content: SceneContent;
+  camera: DerivedValue<Camera>;
+  /** Counted from impact. */
+  timeMs: SharedValue<number>;
+}
+
+/** Fills its parent. It draws only when the content, the camera or the time changes. */
+export function SwingCanvas({ content, camera, timeMs }: SwingCanvasProps): ReactNode {
+  const background = usePicture(() => {
+    'worklet';
+    return composeBackground(content, camera.get());
+  });
+  const foreground = usePicture(() => {
+    'worklet';
+    return composeForeground(content, camera.get(), timeMs.get());
+  });
+  return <PictureLayers background={background} foreground={foreground} />;
+}
 
 const styles = StyleSheet.create({
   canvas: { position: 'absolute', inset: 0, pointerEvents: 'none' },
