@@ -1,5 +1,6 @@
 import type { Goal } from '@cricket/core/contracts/goal';
 import type { SessionSum } from '@cricket/core/goals/sessionSum';
+import type { ParameterName } from '@cricket/core/swing/parameters';
 import { sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
 import { matchVisibleSessions } from '../reports/queries';
@@ -7,6 +8,48 @@ import { sessionTotals } from '../reports/tables';
 import { sessions } from '../sessions/tables';
 
 export type SumRange = Pick<Goal, 'playerId' | 'parameter' | 'startDate' | 'endDate'>;
+
+type PlayerSpan = Omit<SumRange, 'parameter'>;
+type SessionRow = Omit<SessionSum, 'sum'> & { sums: Record<ParameterName, number> };
+
+/** Returns one span for each player, so that a session is read once however many ranges hold it. */
+function mergeRanges(ranges: SumRange[]): PlayerSpan[] {
+  const spansByPlayerId: Record<string, PlayerSpan> = {};
+  for (const { playerId, startDate, endDate } of ranges) {
+    spansByPlayerId[playerId] ??= { playerId, startDate, endDate };
+    const span = spansByPlayerId[playerId];
+    if (startDate < span.startDate) span.startDate = startDate;
+    if (endDate > span.endDate) span.endDate = endDate;
+  }
+  return Object.values(spansByPlayerId);
+}
+
+/** Returns the sessions that have shots by player id, in the order played. */
+async function getSessionRows(
+  database: QueryExecutor,
+  viewerId: string,
+  spans: PlayerSpan[],
+): Promise<Record<string, SessionRow[]>> {
+  const { id, playerId, localDate, startedAt, state } = sessions;
+  const { rows } = await database.execute<{ playerId: string; sessionRows: SessionRow[] }>(sql`
+    SELECT spans."playerId", (
+      SELECT coalesce(json_agg(json_build_object(
+        'sessionId', ${id},
+        'localDate', ${localDate},
+        'isLive', ${state} = 'live',
+        'shotCount', ${sessionTotals.shotCount},
+        'sums', ${sessionTotals.sums}
+      ) ORDER BY ${startedAt}), '[]')
+      FROM ${sessions} JOIN ${sessionTotals} ON ${sessionTotals.sessionId} = ${id}
+      WHERE ${playerId} = spans."playerId"
+        AND ${localDate} BETWEEN spans."startDate" AND spans."endDate"
+        AND ${sessionTotals.shotCount} > 0
+        AND ${matchVisibleSessions(viewerId)}
+    ) AS "sessionRows"
+    FROM json_to_recordset(${JSON.stringify(spans)})
+      AS spans ("playerId" uuid, "startDate" date, "endDate" date)`);
+  return Object.fromEntries(rows.map((row) => [row.playerId, row.sessionRows]));
+}
 
 /**
  * The SQL form of `toSessionSums`. Returns one list for each of `ranges`, of the sessions that
@@ -17,26 +60,16 @@ export async function getSessionSums(
   viewerId: string,
   ranges: SumRange[],
 ): Promise<SessionSum[][]> {
-  const { id, playerId, localDate, startedAt, state } = sessions;
-  const { rows } = await database.execute<{ sums: SessionSum[] }>(sql`
-    SELECT (
-      SELECT coalesce(json_agg(json_build_object(
-        'sessionId', ${id},
-        'localDate', ${localDate},
-        'isLive', ${state} = 'live',
-        'shotCount', ${sessionTotals.shotCount},
-        'sum', ${sessionTotals.sums} -> ranges.parameter
-      ) ORDER BY ${startedAt}), '[]')
-      FROM ${sessions} JOIN ${sessionTotals} ON ${sessionTotals.sessionId} = ${id}
-      WHERE ${playerId} = ranges."playerId"
-        AND ${localDate} BETWEEN ranges."startDate" AND ranges."endDate"
-        AND ${sessionTotals.shotCount} > 0
-        AND ${matchVisibleSessions(viewerId)}
-    ) AS sums
-    FROM ROWS FROM (
-      json_to_recordset(${JSON.stringify(ranges)})
-        AS ("playerId" uuid, parameter text, "startDate" date, "endDate" date)
-    ) WITH ORDINALITY AS ranges
-    ORDER BY ranges.ordinality`);
-  return rows.map(({ sums }) => sums);
+  const rowsByPlayerId = await getSessionRows(database, viewerId, mergeRanges(ranges));
+  return ranges.map(({ playerId, parameter, startDate, endDate }) =>
+    rowsByPlayerId[playerId]
+      .filter(({ localDate }) => startDate <= localDate && localDate <= endDate)
+      .map(({ sessionId, localDate, isLive, shotCount, sums }) => ({
+        sessionId,
+        localDate,
+        isLive,
+        shotCount,
+        sum: sums[parameter],
+      })),
+  );
 }

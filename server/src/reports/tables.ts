@@ -12,7 +12,7 @@ export const sessionTotals = pgTable('session_totals', {
     .primaryKey()
     .references(() => sessions.id, { onDelete: 'cascade' }),
   shotCount: integer().notNull(),
-  sums: jsonb().$type<Record<ParameterName, number>>().notNull(),
+  sums: json().$type<Record<ParameterName, number>>().notNull(),
   regions: json().$type<RegionShots[]>().notNull(),
   /** Each list is in the order of `regions`. */
   regionSums: jsonb().$type<Record<ParameterName, number[]>>().notNull(),
