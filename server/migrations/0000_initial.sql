@@ -124,7 +124,7 @@ CREATE TABLE "rate_limit_counters" (
 CREATE TABLE "session_totals" (
 	"session_id" uuid PRIMARY KEY NOT NULL,
 	"shot_count" integer NOT NULL,
-	"sums" jsonb NOT NULL,
+	"sums" json NOT NULL,
 	"regions" json NOT NULL,
 	"region_sums" jsonb NOT NULL
 );

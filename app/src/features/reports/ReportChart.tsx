@@ -149,7 +149,6 @@ function ReadOut({
         layout={layout}
         periodIndex={selectedIndex}
         variant="button"
-        color="textPrimary"
         style={{ top: y - READ_OUT_OFFSET }}
       >
         <Text

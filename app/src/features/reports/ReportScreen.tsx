@@ -116,7 +116,7 @@ function ReportView({
   );
   return (
     <Screen header={header}>
-      <Column gap={SPACING.xs} style={{ flexGrow: 1 }}>
+      <Column gap={SPACING.xs} style={{ flexGrow: 1, paddingTop: SPACING.xs }}>
         {banner}
         <ReportControls {...controlProps} />
         <RangeControls {...controlProps} />

@@ -44,9 +44,9 @@ export function RosterRow({ item, today }: { item: RosterItem; today: LocalDate 
   const navigation = useStackNavigation();
   const { speedUnit } = useUser();
   const { player, form, section } = item;
-  const lastSession = describeLastSession(player, today);
   const reason = player.lastSessionDate === null ? null : form?.attentionReason;
   const warning = reason && describeReason(reason);
+  const lastSession = reason?.kind === 'absent' ? undefined : describeLastSession(player, today);
   const { average = null, change = null } = form?.entry ?? {};
   const labelParts = [
     player.displayName,

@@ -66,5 +66,5 @@ export function SquadScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
+  controls: { paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
 });

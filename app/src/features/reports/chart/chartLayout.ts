@@ -8,8 +8,10 @@ export const CHART_HEIGHT = 180;
 export const PLOT_TOP = 28;
 export const PLOT_BOTTOM = CHART_HEIGHT - 8;
 const TICK_COUNT = 4;
-/** In display units. Keeps the ticks whole, and a steady player's line flat. */
-const MIN_VALUE_SPAN = 8;
+/** In display units. Keeps the ticks whole numbers. */
+const MIN_VALUE_SPAN = 6;
+/** As a share of the values. Keeps a steady player's line flat. */
+const MIN_RELATIVE_SPAN = 0.1;
 const VALUE_SPAN_MARGIN = 1.1;
 
 export interface ChartSeries {
@@ -37,7 +39,8 @@ function getValueDomain({ series, goalValue }: ChartData): [number, number] {
   const values = series.flatMap((line) => line.values).filter((value) => value !== null);
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
   const middle = (lowest + highest) / 2;
-  const halfSpan = Math.max(VALUE_SPAN_MARGIN * (highest - lowest), MIN_VALUE_SPAN) / 2;
+  const minimumSpan = Math.max(MIN_VALUE_SPAN, MIN_RELATIVE_SPAN * Math.abs(middle));
+  const halfSpan = Math.max(VALUE_SPAN_MARGIN * (highest - lowest), minimumSpan) / 2;
   return [
     Math.min(middle - halfSpan, goalValue ?? middle),
     Math.max(middle + halfSpan, goalValue ?? middle),
