@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row } from './Stack';
 import { FONTS, Text, type TextProps } from './Text';
 
@@ -16,6 +17,9 @@ const FONT_SIZES = {
 
 /** System text scaling enlarges a numeral only up to this size. */
 const MAX_SCALED_FONT_SIZE = 36;
+
+/** The font's own line height. Below it iOS raises the digits, and Android keeps them centred. */
+const LINE_HEIGHT_RATIO = 1.2;
 
 interface NumeralProps extends Omit<TextProps, 'variant' | 'children'> {
   size: keyof typeof FONT_SIZES;
@@ -35,6 +39,10 @@ export function Numeral({
 }: NumeralProps): ReactNode {
   const fullSize = FONT_SIZES[size];
   const fontSize = fullSize * Math.min(1, fitLength / String(value).length);
+  const lineHeight = LINE_HEIGHT_RATIO * fullSize;
+  // Negative margins trim the line to 1 pt more than the font size on each side.
+  const trim = (lineHeight - fullSize) / 2 - 1;
+  const { marginTop = 0, marginBottom = 0 } = StyleSheet.flatten([style]);
   const numeral = (
     <Text
       numberOfLines={1}
@@ -44,10 +52,11 @@ export function Numeral({
           fontFamily: FONTS.condensedBold,
           fontVariant: ['tabular-nums'],
           fontSize,
-          lineHeight: fullSize + 2,
+          lineHeight,
           flexShrink: 0,
         },
         style,
+        { marginTop: Number(marginTop) - trim, marginBottom: Number(marginBottom) - trim },
       ]}
       {...props}
     >
