@@ -13,9 +13,7 @@ afterEach(() => jest.clearAllTimers());
 
 function PlayerChat({ feed }) {
   useMessageAnnouncements(feed);
-  return (
-    <Chat feed={feed} session={{ playerId: DEMO_PLAYER.id }} shots={[]} recipientName="Meera" />
-  );
+  return <Chat feed={feed} playerId={DEMO_PLAYER.id} recipientName="Meera" />;
 }
 
 function renderChat() {

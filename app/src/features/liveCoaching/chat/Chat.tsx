@@ -1,13 +1,11 @@
 import type { Message } from '@cricket/core/contracts/live';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Column } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { GUTTER, SPACING } from '../../../ui/theme';
-import { CueSheet } from '../../insights/CueSheet';
 import { useUser } from '../../profile/useUser';
-import type { SessionWithShots } from '../../sessions/useSessionWithShots';
 import type { OutgoingMessage, SessionFeed } from '../channel/SessionFeed';
 import { Composer } from './Composer';
 import { MessageRow } from './MessageRow';
@@ -33,19 +31,20 @@ const WORDING = {
   },
 };
 
-interface ChatProps extends SessionWithShots {
+interface ChatProps {
   feed: SessionFeed;
+  playerId: string;
   recipientName: string;
+  onOpenCue: (message: Message) => void;
 }
 
 /** The messages, quick replies and input of a live session. Fills a parent that keeps it above the keyboard. */
-export function Chat({ feed, session, shots, recipientName }: ChatProps): ReactNode {
-  const { hint, quickReplies } = WORDING[useUser().id === session.playerId ? 'player' : 'coach'];
+export function Chat({ feed, playerId, recipientName, onOpenCue }: ChatProps): ReactNode {
+  const { hint, quickReplies } = WORDING[useUser().id === playerId ? 'player' : 'coach'];
   const messages = useStore(feed.store, (state) => state.messages) ?? [];
   const outgoingMessages = useStore(feed.store, (state) => state.outgoingMessages);
   const items = [...messages, ...outgoingMessages].reverse();
   const listRef = useRef<FlatList<Message | OutgoingMessage>>(null);
-  const [cue, setCue] = useState<Message | null>(null);
 
   function sendText(text: string): void {
     feed.sendMessage(text);
@@ -73,16 +72,13 @@ export function Chat({ feed, session, shots, recipientName }: ChatProps): ReactN
             'state' in item ? (
               <OutgoingMessageRow feed={feed} message={item} />
             ) : (
-              <MessageRow message={item} playerId={session.playerId} onOpenCue={setCue} />
+              <MessageRow message={item} playerId={playerId} onOpenCue={onOpenCue} />
             )
           }
         />
       )}
       <QuickReplies texts={quickReplies} onSend={sendText} />
       <Composer feed={feed} recipientName={recipientName} onSend={sendText} />
-      {cue && (
-        <CueSheet text={cue.text} sentAt={cue.sentAt} shots={shots} onClose={() => setCue(null)} />
-      )}
     </>
   );
 }

@@ -1,12 +1,11 @@
 import type { Message } from '@cricket/core/contracts/live';
 import type { Shot } from '@cricket/core/contracts/shot';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { QueryView, type QueryState } from '../../../ui/QueryView';
-import { Sheet } from '../../../ui/Sheet';
 import { Column } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
-import { CueSheet } from '../../insights/CueSheet';
 import type { SessionWithShots } from '../../sessions/useSessionWithShots';
+import { ChatSheet } from './ChatSheet';
 import { MessageRow } from './MessageRow';
 
 /** The key is the number of shots played before the messages. */
@@ -26,34 +25,32 @@ interface ConversationSheetProps extends SessionWithShots {
 
 export function ConversationSheet(props: ConversationSheetProps): ReactNode {
   const { session, shots, query, onClose } = props;
-  const [cue, setCue] = useState<Message | null>(null);
   return (
-    <Sheet title="Coaching chat" onClose={onClose}>
-      <QueryView query={query}>
-        {(messages) => (
-          <>
-            <Text color="textSecondary">Tap a coach’s message to see what changed after it.</Text>
-            {[...groupByShotCount(messages, shots)].map(([shotCount, group]) => (
-              <Column key={shotCount}>
-                <Text variant="overline" color="textSecondary" align="center" role="heading">
-                  {shotCount === 0 ? 'Before the first shot' : `After shot ${shotCount}`}
-                </Text>
-                {group.map((message) => (
-                  <MessageRow
-                    key={message.id}
-                    message={message}
-                    playerId={session.playerId}
-                    onOpenCue={setCue}
-                  />
-                ))}
-              </Column>
-            ))}
-          </>
-        )}
-      </QueryView>
-      {cue && (
-        <CueSheet text={cue.text} sentAt={cue.sentAt} shots={shots} onClose={() => setCue(null)} />
+    <ChatSheet title="Coaching chat" shots={shots} onClose={onClose}>
+      {(openCue) => (
+        <QueryView query={query}>
+          {(messages) => (
+            <>
+              <Text color="textSecondary">Tap a coach’s message to see what changed after it.</Text>
+              {[...groupByShotCount(messages, shots)].map(([shotCount, group]) => (
+                <Column key={shotCount}>
+                  <Text variant="overline" color="textSecondary" align="center" role="heading">
+                    {shotCount === 0 ? 'Before the first shot' : `After shot ${shotCount}`}
+                  </Text>
+                  {group.map((message) => (
+                    <MessageRow
+                      key={message.id}
+                      message={message}
+                      playerId={session.playerId}
+                      onOpenCue={openCue}
+                    />
+                  ))}
+                </Column>
+              ))}
+            </>
+          )}
+        </QueryView>
       )}
-    </Sheet>
+    </ChatSheet>
   );
 }

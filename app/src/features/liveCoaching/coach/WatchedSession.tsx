@@ -1,6 +1,7 @@
+import type { Message } from '@cricket/core/contracts/live';
 import type { Session } from '@cricket/core/contracts/session';
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -12,6 +13,7 @@ import { Column } from '../../../ui/Stack';
 import { GUTTER, RADII, SPACING, useTheme } from '../../../ui/theme';
 import { ChaseStatus } from '../../chase/ChaseStatus';
 import { useChaseAnnouncement } from '../../handsFree/useChaseAnnouncement';
+import { CueSheet } from '../../insights/CueSheet';
 import { SensorPill } from '../../pairing/SensorStatusPill';
 import type { SessionFeed } from '../channel/SessionFeed';
 import { Chat } from '../chat/Chat';
@@ -34,6 +36,7 @@ export function WatchedSession({ feed, session, name }: WatchedSessionProps): Re
   const shots = useStore(feed.store, (state) => state.shots);
   const lastReceived = useStore(feed.store, (state) => state.lastReceived);
   const sensorStatus = useStore(feed.store, (state) => state.presence?.sensorStatus);
+  const [cue, setCue] = useState<Message | null>(null);
   useChaseAnnouncement({ session, shots });
   const sensorPill = sensorStatus && (
     <SensorPill status={sensorStatus.connection} batteryPercent={sensorStatus.batteryPercent} />
@@ -69,8 +72,11 @@ export function WatchedSession({ feed, session, name }: WatchedSessionProps): Re
         )}
       </ScrollView>
       <View style={[styles.chat, chatStyle]}>
-        <Chat feed={feed} session={session} shots={shots} recipientName={name} />
+        <Chat feed={feed} playerId={session.playerId} recipientName={name} onOpenCue={setCue} />
       </View>
+      {cue && (
+        <CueSheet text={cue.text} sentAt={cue.sentAt} shots={shots} onClose={() => setCue(null)} />
+      )}
     </>
   );
 }

@@ -6,12 +6,12 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../../services/Services';
 import { Banner } from '../../../ui/Banner';
-import { Sheet } from '../../../ui/Sheet';
 import { GUTTER } from '../../../ui/theme';
 import { getFirstName } from '../../coaching/coachingText';
 import { useCoach } from '../../coaching/coachQueries';
 import type { SessionWithShots } from '../../sessions/useSessionWithShots';
 import { Chat } from '../chat/Chat';
+import { ChatSheet } from '../chat/ChatSheet';
 import { CoachStrip } from './CoachStrip';
 import { useBroadcast } from './useBroadcast';
 import { useMessageAnnouncements } from './useMessageAnnouncements';
@@ -52,10 +52,24 @@ function Broadcast({ coach, session, shots }: SessionWithShots & { coach: Coach 
         offlineBanner
       )}
       {isChatOpen && (
-        <Sheet title={coach.displayName} isScrollable={false} onClose={() => setIsChatOpen(false)}>
-          {!isOnline && <View style={{ paddingHorizontal: GUTTER }}>{offlineBanner}</View>}
-          <Chat feed={feed} session={session} shots={shots} recipientName={firstName} />
-        </Sheet>
+        <ChatSheet
+          title={coach.displayName}
+          shots={shots}
+          isScrollable={false}
+          onClose={() => setIsChatOpen(false)}
+        >
+          {(openCue) => (
+            <>
+              {!isOnline && <View style={{ paddingHorizontal: GUTTER }}>{offlineBanner}</View>}
+              <Chat
+                feed={feed}
+                playerId={session.playerId}
+                recipientName={firstName}
+                onOpenCue={openCue}
+              />
+            </>
+          )}
+        </ChatSheet>
       )}
     </>
   );
