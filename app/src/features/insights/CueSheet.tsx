@@ -15,19 +15,28 @@ import { SPACING, useTheme } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
 import { describeCue } from './describeCue';
 
-interface CueSheetProps {
+export const CUE_TITLE = 'Did that cue work?';
+
+interface CueProps {
   text: string;
   sentAt: number;
   /** The session's shots, in the order played. */
   shots: Shot[];
-  onClose: () => void;
+}
+
+export function CueSheet({ onClose, ...cue }: CueProps & { onClose: () => void }): ReactNode {
+  return (
+    <Sheet title={CUE_TITLE} onClose={onClose}>
+      <CueComparison {...cue} />
+    </Sheet>
+  );
 }
 
 /** Compares the shots before and after a coach's message. */
-export function CueSheet({ text, sentAt, shots, onClose }: CueSheetProps): ReactNode {
+export function CueComparison({ text, sentAt, shots }: CueProps): ReactNode {
   const assessment = useMemo(() => assessCue(shots, sentAt), [shots, sentAt]);
   return (
-    <Sheet title="Did that cue work?" onClose={onClose}>
+    <>
       <Text variant="rowTitle" color="secondary">{`“${text}”`}</Text>
       <Notice icon={Lightbulb} {...describeCue(assessment)} />
       {assessment.status === 'compared' && (
@@ -36,7 +45,7 @@ export function CueSheet({ text, sentAt, shots, onClose }: CueSheetProps): React
           <ChangeTable title="Normal variation" changes={assessment.changes} isReal={false} />
         </>
       )}
-    </Sheet>
+    </>
   );
 }
 
