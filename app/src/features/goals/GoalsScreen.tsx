@@ -1,17 +1,53 @@
-import Target from 'lucide-react-native/icons/target';
-import type { ReactNode } from 'react';
-import { EmptyState } from '../../ui/EmptyState';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useStackNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
 import { TabHeader } from '../../ui/Header';
+import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { usePlayers } from '../coaching/playerQueries';
+import { useUser } from '../profile/useUser';
+import { PlayerPlan } from './PlayerPlan';
+import { PlayerSwitcher } from './players/PlayerSwitcher';
+import { SquadPlan } from './squad/SquadPlan';
+import { usePlanRefresh } from './usePlanRefresh';
 
 export function GoalsScreen(): ReactNode {
+  const navigation = useStackNavigation();
+  const user = useUser();
+  const playersQuery = usePlayers();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  usePlanRefresh();
+
+  const linkedIds = playersQuery.data?.map(({ id }) => id) ?? [];
+  const hasSquad = user.role === 'coach' && playersQuery.data?.length !== 0;
+  // Null is the whole squad, which also replaces a chosen player who is no longer linked.
+  const playerId = hasSquad
+    ? ([user.id, ...linkedIds].find((id) => id === chosenId) ?? null)
+    : user.id;
+  const playerIds = playerId === null ? linkedIds : [playerId];
+
   return (
-    <Screen header={<TabHeader title="Goals" />}>
-      <EmptyState
-        icon={Target}
-        title="Not in this version"
-        message="This version has no goals or schedules."
-      />
+    <Screen
+      header={
+        <TabHeader title="Goals">
+          <Button
+            isCompact
+            variant="secondary"
+            title="New goal"
+            icon={Plus}
+            isDisabled={playerIds.length === 0}
+            onPress={() => navigation.navigate('GoalForm', { playerIds })}
+          />
+        </TabHeader>
+      }
+    >
+      {hasSquad && <PlayerSwitcher playerId={playerId} onChange={setChosenId} />}
+      {playerId === null ? (
+        <QueryView query={playersQuery}>{() => <SquadPlan playerIds={linkedIds} />}</QueryView>
+      ) : (
+        <PlayerPlan key={playerId} playerId={playerId} />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@cricket/core/calendar/localDate';
-import type { GoalFields, JudgedGoal, PeriodResult } from '@cricket/core/contracts/goal';
+import type { Goal, GoalFields, JudgedGoal, PeriodResult } from '@cricket/core/contracts/goal';
 import type { SpeedUnit } from '@cricket/core/contracts/user';
 import { toDisplayProgress } from '@cricket/core/goals/goalProgress';
 import { meetsTarget } from '@cricket/core/goals/judgeGoal';
@@ -8,7 +8,7 @@ import { getUnitLabel } from '@cricket/core/swing/units';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
-import { formatDay } from '../../ui/format';
+import { formatCount, formatDay } from '../../ui/format';
 
 export const COMPARISON_LABELS = { atLeast: 'At least', atMost: 'At most' };
 
@@ -28,9 +28,16 @@ function formatWithYear(date: LocalDate, pattern: string, today: LocalDate): str
   return format(parseISO(date), isThisYear ? pattern : `${pattern} yyyy`);
 }
 
-/** "11 Dec 2026 – 5 Mar". */
-export function formatGoalDates({ startDate, endDate }: GoalFields, today: LocalDate): string {
-  return [startDate, endDate].map((date) => formatWithYear(date, 'd MMM', today)).join(' – ');
+/** "11 Dec 2026 – 5 Mar", followed by "archived" or "finished" for a past goal. */
+export function describeGoalDates(
+  { startDate, endDate, archivedDate }: Goal,
+  today: LocalDate,
+): string {
+  const dates = [startDate, endDate]
+    .map((date) => formatWithYear(date, 'd MMM', today))
+    .join(' – ');
+  if (archivedDate !== null) return `${dates} · archived`;
+  return endDate < today ? `${dates} · finished` : dates;
 }
 
 /** "January", "Today" or "Thu 7 Jan". */
@@ -104,4 +111,13 @@ export function describeLatestResult(
 /** For screen readers: "105 km/h, Met". */
 export function formatResultLabel({ value, unit, status, isOnTarget }: ResultText): string {
   return isOnTarget === null ? status : `${`${value} ${unit}`.trim()}, ${status}`;
+}
+
+/** "Met in 7 of 9 sessions". Undefined before any period is judged. */
+export function describeRecord({ goal, periods }: JudgedGoal): string | undefined {
+  const judgedCount = periods.filter(({ verdict }) => verdict !== null).length;
+  const metCount = periods.filter(({ verdict }) => verdict === 'met').length;
+  return judgedCount > 0
+    ? `Met in ${metCount} of ${formatCount(judgedCount, goal.period)}`
+    : undefined;
 }

@@ -1,0 +1,73 @@
+import type { Goal } from '@cricket/core/contracts/goal';
+import { useMutation } from '@tanstack/react-query';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useStackNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import { ErrorText } from '../../ui/ErrorText';
+import { getErrorMessage } from '../../ui/getErrorMessage';
+import { FieldPair } from './form/FieldPair';
+import { useSetGoalsArchived } from './planWrites';
+import { useAuthorship } from './useAuthorship';
+
+/** `goals` is one goal, or equal goals of one assignment. Renders nothing unless the user may edit them. */
+export function GoalActions({ goals }: { goals: Goal[] }): ReactNode {
+  const [goal] = goals;
+  const navigation = useStackNavigation();
+  const { isEditable } = useAuthorship(goal);
+  const setArchived = useSetGoalsArchived(goals);
+  const restore = useMutation({ mutationFn: () => setArchived(false) });
+  const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
+  const playerIds = goals.map(({ playerId }) => playerId);
+
+  async function archiveGoals(): Promise<void> {
+    await setArchived(true);
+    navigation.goBack();
+  }
+
+  if (!isEditable) return null;
+
+  if (goal.archivedDate !== null)
+    return (
+      <>
+        <ErrorText message={getErrorMessage(restore.error)} />
+        <Button
+          variant="secondary"
+          title="Restore goal"
+          icon={ArchiveRestore}
+          isBusy={restore.isPending}
+          onPress={restore.mutate}
+        />
+      </>
+    );
+
+  return (
+    <>
+      <FieldPair>
+        <Button
+          variant="secondary"
+          title="Archive"
+          icon={Archive}
+          onPress={() => setIsConfirmingArchive(true)}
+        />
+        <Button
+          title="Edit"
+          icon={Pencil}
+          onPress={() => navigation.navigate('GoalForm', { playerIds, goal })}
+        />
+      </FieldPair>
+      {isConfirmingArchive && (
+        <ConfirmSheet
+          title={goals.length > 1 ? `Archive for ${goals.length} players?` : 'Archive this goal?'}
+          message="It stops collecting results and moves to Past goals, where you can restore it."
+          confirmTitle="Archive goal"
+          onConfirm={archiveGoals}
+          onClose={() => setIsConfirmingArchive(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { isCurrentGoal } from '@cricket/core/goals/goalProgress';
+import Archive from 'lucide-react-native/icons/archive';
+import type { ReactNode } from 'react';
+import { useStackNavigation } from '../../navigation/routes';
+import { formatCount } from '../../ui/format';
+import { ListRow } from '../../ui/ListRow';
+import { QueryFallback } from '../../ui/QueryView';
+import { ScheduleSection } from '../schedule/ScheduleSection';
+import { usePlayerGoals } from './goalQueries';
+import { GoalRow } from './GoalRow';
+import { NoGoalsCard } from './NoGoalsCard';
+import { OutdatedBanner } from './OutdatedBanner';
+
+/** The goals and the schedule of the user or of a linked player. */
+export function PlayerPlan({ playerId }: { playerId: string }): ReactNode {
+  const navigation = useStackNavigation();
+  const query = usePlayerGoals(playerId);
+  if (!query.data) return <QueryFallback query={query} />;
+
+  const { goals, today } = query.data;
+  const currentGoals = goals.filter(({ goal }) => isCurrentGoal(goal, today));
+  const pastGoalCount = goals.length - currentGoals.length;
+  return (
+    <>
+      <OutdatedBanner query={query} />
+      {currentGoals.map((judged) => (
+        <GoalRow key={judged.goal.id} judged={judged} today={today} />
+      ))}
+      {currentGoals.length === 0 && (
+        <NoGoalsCard
+          playerIds={[playerId]}
+          message="Pick a number to work on, such as bat speed. Every shot that reaches it gets a tick."
+        />
+      )}
+      <ScheduleSection playerId={playerId} today={today} />
+      {pastGoalCount > 0 && (
+        <ListRow
+          icon={Archive}
+          title="Past goals"
+          subtitle={`${formatCount(pastGoalCount, 'goal')} finished or archived`}
+          onPress={() => navigation.navigate('PastGoals', { playerId })}
+        />
+      )}
+    </>
+  );
+}

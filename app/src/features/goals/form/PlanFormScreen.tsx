@@ -1,0 +1,70 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { Button } from '../../../ui/Button';
+import { ConfirmSheet } from '../../../ui/ConfirmSheet';
+import { ErrorText } from '../../../ui/ErrorText';
+import { getErrorMessage } from '../../../ui/getErrorMessage';
+import { StackHeader } from '../../../ui/Header';
+import { Screen } from '../../../ui/Screen';
+import { Column } from '../../../ui/Stack';
+import { SPACING } from '../../../ui/theme';
+
+interface PlanFormScreenProps {
+  title: string;
+  subtitle: string | undefined;
+  submitTitle: string;
+  isDirty: boolean;
+  saving: Pick<UseMutationResult, 'error' | 'isPending' | 'isSuccess'>;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+/** Closes once the form is saved, and asks before it closes with unsaved input. */
+export function PlanFormScreen({
+  title,
+  subtitle,
+  submitTitle,
+  isDirty,
+  saving,
+  onSubmit,
+  children,
+}: PlanFormScreenProps): ReactNode {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(isDirty && !saving.isSuccess, ({ data }) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  useEffect(() => {
+    if (saving.isSuccess) navigation.goBack();
+  }, [saving.isSuccess, navigation]);
+
+  return (
+    <Screen
+      header={<StackHeader title={title} subtitle={subtitle} isModal />}
+      footer={
+        <>
+          <ErrorText
+            message={getErrorMessage(saving.error, 'This couldn’t be saved. Try again.')}
+          />
+          <Button title={submitTitle} isBusy={saving.isPending} onPress={onSubmit} />
+        </>
+      }
+    >
+      <Column gap={SPACING.md}>{children}</Column>
+      {blockedAction && (
+        <ConfirmSheet
+          title="Discard your changes?"
+          message="They haven’t been saved."
+          confirmTitle="Discard"
+          onConfirm={async () => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </Screen>
+  );
+}

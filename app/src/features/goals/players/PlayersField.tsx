@@ -1,0 +1,77 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { Avatar } from '../../../ui/Avatar';
+import { Button } from '../../../ui/Button';
+import { FieldButton } from '../../../ui/FieldButton';
+import { PlayerOption } from './PlayerOption';
+import { PlayerSheet } from './PlayerSheet';
+import { SquadAvatar } from './SquadAvatar';
+import { usePlayerNames, usePlayersTitle } from './usePlayerNames';
+
+interface PlayersFieldProps {
+  playerIds: string[];
+  errorMessage?: string;
+  /** Returns the line under a player's name. */
+  describePlayer?: (playerId: string) => string | undefined;
+  onChange: (playerIds: string[]) => void;
+}
+
+/** Picks one, several or all of the coach's players. */
+export function PlayersField({
+  playerIds,
+  errorMessage,
+  describePlayer,
+  onChange,
+}: PlayersFieldProps): ReactNode {
+  const linkedIds = [...usePlayerNames().keys()];
+  const title = usePlayersTitle(playerIds) ?? 'No longer linked';
+  const [isOpen, setIsOpen] = useState(false);
+  const hasAllPlayers = linkedIds.every((id) => playerIds.includes(id));
+  const summary = hasAllPlayers && playerIds.length > 1 ? `All ${title}` : title;
+
+  function togglePlayer(toggledId: string): void {
+    onChange(
+      linkedIds.filter((id) =>
+        id === toggledId ? !playerIds.includes(id) : playerIds.includes(id),
+      ),
+    );
+  }
+
+  return (
+    <>
+      <FieldButton
+        label="Players"
+        value={playerIds.length === 0 ? 'Choose players' : summary}
+        icon={ChevronDown}
+        errorMessage={errorMessage}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <PlayerSheet
+          title={`Players · ${playerIds.length} of ${linkedIds.length}`}
+          header={
+            <PlayerOption
+              role="checkbox"
+              title="All players"
+              leading={<SquadAvatar />}
+              isChecked={hasAllPlayers}
+              onPress={() => onChange(hasAllPlayers ? [] : linkedIds)}
+            />
+          }
+          renderPlayer={({ id, displayName }) => (
+            <PlayerOption
+              role="checkbox"
+              title={displayName}
+              subtitle={describePlayer?.(id)}
+              leading={<Avatar name={displayName} />}
+              isChecked={playerIds.includes(id)}
+              onPress={() => togglePlayer(id)}
+            />
+          )}
+          footer={<Button title="Done" onPress={() => setIsOpen(false)} />}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

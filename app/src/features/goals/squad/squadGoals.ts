@@ -1,0 +1,40 @@
+import type { JudgedGoal } from '@cricket/core/contracts/goal';
+import { isOnTarget } from '@cricket/core/goals/goalProgress';
+import { groupItems } from '@cricket/core/goals/groupItems';
+import type { ResultText } from '../goalText';
+
+/** Groups the goals of each assignment. A goal that was edited for one player leaves its group, so a group's edit never overwrites it. */
+export function groupSquadGoals(goals: JudgedGoal[]): JudgedGoal[][] {
+  return groupItems(goals, ({ goal: { id, playerId, ...sharedFields } }) =>
+    JSON.stringify(sharedFields),
+  );
+}
+
+export function getOnTargetFraction(group: JudgedGoal[]): number {
+  return group.filter(isOnTarget).length / group.length;
+}
+
+export function describeSquadResult(group: JudgedGoal[]): ResultText {
+  const onTargetCount = group.filter(isOnTarget).length;
+  const hasResults = group.some(({ periods }) => periods.length > 0);
+  if (!hasResults) return { value: '–', unit: '', status: 'No shots yet', isOnTarget: null };
+  return {
+    value: `${onTargetCount}/${group.length}`,
+    unit: '',
+    status: 'on target',
+    isOnTarget: onTargetCount === group.length,
+  };
+}
+
+/** Is negative for a miss, and lowest for a player without a result. */
+function getMargin({ goal, periods }: JudgedGoal): number {
+  const period = periods.at(-1);
+  if (!period) return -Number.MAX_VALUE;
+  return goal.comparison === 'atLeast'
+    ? period.average - goal.target
+    : goal.target - period.average;
+}
+
+export function sortBestFirst(group: JudgedGoal[]): JudgedGoal[] {
+  return [...group].sort((a, b) => getMargin(b) - getMargin(a));
+}

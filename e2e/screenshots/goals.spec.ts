@@ -1,0 +1,118 @@
+import { DEMO_COACH, DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
+import { createAccount, createLinkedPlayer, openSignedInPhone } from '../support/coaching';
+import { expect, test } from '../support/fixtures';
+import { captureScreen, followSystemTheme } from '../support/screenshots';
+
+async function openGoalsTab(openPhone, user) {
+  const phone = await openSignedInPhone(openPhone, { user });
+  await followSystemTheme(phone);
+  await phone.openTab('Goals');
+  return phone;
+}
+
+test('a coach’s goals', async ({ openPhone }) => {
+  const phone = await openGoalsTab(openPhone, DEMO_COACH);
+  await captureScreen(phone, 'goals-squad');
+  await phone.pressButton(/^Backlift angle/);
+  await captureScreen(phone, 'goals-squad-goal');
+  await phone.pressButton('Archive');
+  await captureScreen(phone, 'goals-archive');
+  await phone.pressButton('Cancel');
+  await phone.pressButton('Back');
+  await phone.pressButton('Showing All players');
+  await captureScreen(phone, 'goals-switcher');
+  await phone.selectOption('Arjun Rao');
+  await captureScreen(phone, 'goals-coach');
+  await phone.pressButton(/^Backlift angle/);
+  await captureScreen(phone, 'goals-goal');
+  await phone.pressButton('Back');
+  await phone.pressButton(/^Past goals/);
+  await captureScreen(phone, 'goals-past');
+  await phone.setOnline(false);
+  await phone.pressButton('Back');
+  await phone.getByText('Couldn’t refresh').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'goals-coach-offline');
+});
+
+test('the goal form', async ({ openPhone }) => {
+  const phone = await openGoalsTab(openPhone, DEMO_COACH);
+  await phone.pressButton('New goal');
+  await captureScreen(phone, 'goals-form');
+  await phone.pressButton(/^Players:/);
+  await phone.getByRole('checkbox', 'Ellie Brooks').click();
+  await captureScreen(phone, 'goals-form-players');
+  await phone.pressButton('Done');
+  await phone.pressButton(/^Start date:/);
+  await captureScreen(phone, 'goals-form-date');
+  await phone.pressButton('15');
+  await phone.fillField('Target', '900');
+  await phone.pressButton('Save goal');
+  await captureScreen(phone, 'goals-form-error');
+  await phone.pressButton('Close');
+  await captureScreen(phone, 'goals-form-discard');
+});
+
+test('a coach’s schedule', async ({ openPhone }) => {
+  const phone = await openGoalsTab(openPhone, DEMO_COACH);
+  await phone.getByRole('button', /^High-finish drill/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'schedule-squad');
+  await phone.pressButton(/^Cover drive nets/);
+  await captureScreen(phone, 'schedule-item');
+  await phone.pressButton('Delete');
+  await captureScreen(phone, 'schedule-delete');
+  await phone.pressButton('Cancel');
+  await phone.pressButton('Edit');
+  await captureScreen(phone, 'schedule-edit');
+  await phone.pressButton('Close');
+  await phone.pressButton('Plan a drill');
+  await phone.toggleSwitch('Repeat weekly');
+  await captureScreen(phone, 'schedule-form');
+});
+
+test('a player’s goals and drill', async ({ openPhone }) => {
+  const phone = await openGoalsTab(openPhone, DEMO_PLAYER);
+  await expect(phone.getByRole('button', /^Backlift angle.*Met$/)).toBeVisible();
+  await captureScreen(phone, 'goals-player');
+  await phone.pressButton(/^Lift angle/);
+  await captureScreen(phone, 'goals-goal-read-only');
+  await phone.pressButton('Back');
+  await phone.pressButton(/^High-finish drill/);
+  await captureScreen(phone, 'schedule-item-player');
+});
+
+test('a new player’s first goal and drill', async ({ openPhone }) => {
+  const phone = await openGoalsTab(openPhone, (await createAccount('Zara Khan', 'player')).user);
+  await captureScreen(phone, 'goals-empty');
+  await phone.pressButton('Set a goal');
+  await phone.fillField('Target', '80');
+  await captureScreen(phone, 'goals-form-own');
+  await phone.pressButton('Save goal');
+  await phone.pressButton(/^Max bat speed/);
+  await captureScreen(phone, 'goals-goal-empty');
+  await phone.pressButton('Back');
+  await phone.pressButton('Plan a drill');
+  await phone.fillField('Drill', 'Cover drive nets');
+  await phone.fillField('Target shots', '6');
+  await phone.fillField('Notes', 'Head over the front knee.');
+  await phone.pressButton('Save drill');
+  await phone.pressButton('Start Cover drive nets');
+  await phone.pressButton('Pair Bat Sensor 4F2A');
+  await phone.pressButton('Skip');
+  await captureScreen(phone, 'schedule-new-session');
+  await phone.startSession();
+  await phone.playStrokes('coverDrive', 'pull', 'cut', 'coverDrive');
+  await phone.waitForShot(4);
+  await captureScreen(phone, 'schedule-live');
+});
+
+test('a squad without goals, with a long name', async ({ openPhone }) => {
+  const coach = await createAccount('Meera Nair', 'coach');
+  await createLinkedPlayer(coach, 'Warnakulasuriya Patabendige Ushantha Joseph Fernando');
+  const phone = await openGoalsTab(openPhone, coach.user);
+  await captureScreen(phone, 'goals-squad-empty');
+  await phone.pressButton('Set a goal');
+  await phone.fillField('Target', '92,5');
+  await phone.pressButton('Save goal');
+  await expect(phone.getByText('No shots yet')).toBeVisible();
+  await captureScreen(phone, 'goals-long-name');
+});
