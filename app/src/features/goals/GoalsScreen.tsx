@@ -1,8 +1,10 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { TabHeader } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { usePlayers } from '../coaching/playerQueries';
@@ -27,10 +29,16 @@ export function GoalsScreen(): ReactNode {
     : user.id;
   const playerIds = playerId === null ? linkedIds : [playerId];
 
+  function openReport(): void {
+    if (playerId === null) navigation.navigate('Squad');
+    else navigation.navigate('Report', playerId === user.id ? undefined : { playerId });
+  }
+
   return (
     <Screen
       header={
         <TabHeader title="Goals">
+          <IconButton icon={ChartLine} label="Reports" onPress={openReport} />
           <Button
             isCompact
             variant="secondary"
