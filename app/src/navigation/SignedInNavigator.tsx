@@ -3,12 +3,18 @@ import { CalibrationScreen } from '../features/calibration/CalibrationScreen';
 import { InvitesScreen } from '../features/coaching/InvitesScreen';
 import { OwnCoachScreen } from '../features/coaching/OwnCoachScreen';
 import { PlayerScreen } from '../features/coaching/PlayerScreen';
+import { GoalFormScreen } from '../features/goals/form/GoalFormScreen';
+import { GoalScreen } from '../features/goals/GoalScreen';
+import { PastGoalsScreen } from '../features/goals/PastGoalsScreen';
+import { PlayerPlanScreen } from '../features/goals/PlayerPlanScreen';
+import { SquadGoalScreen } from '../features/goals/squad/SquadGoalScreen';
 import { LiveSessionScreen } from '../features/live/LiveSessionScreen';
 import { WatchLiveScreen } from '../features/liveCoaching/coach/WatchLiveScreen';
 import { NewSessionScreen } from '../features/newSession/NewSessionScreen';
 import { PairSensorScreen } from '../features/pairing/PairSensorScreen';
 import { useRecorder } from '../features/recording/RecordingProvider';
 import { ReportScreen } from '../features/reports/ReportScreen';
+import { ScheduleFormScreen } from '../features/schedule/ScheduleFormScreen';
 import { SessionSummaryScreen } from '../features/sessions/SessionSummaryScreen';
 import { ShotDetailScreen } from '../features/shotDetail/ShotDetailScreen';
 import { SquadScreen } from '../features/squad/SquadScreen';
@@ -44,6 +50,14 @@ export function SignedInNavigator(): ReactNode {
       <Stack.Screen name="WatchLive" component={WatchLiveScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Squad" component={SquadScreen} />
+      <Stack.Screen name="PlayerPlan" component={PlayerPlanScreen} />
+      <Stack.Screen name="Goal" component={GoalScreen} />
+      <Stack.Screen name="SquadGoal" component={SquadGoalScreen} />
+      <Stack.Screen name="PastGoals" component={PastGoalsScreen} />
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="GoalForm" component={GoalFormScreen} />
+        <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
+      </Stack.Group>
       <Stack.Screen name="Invites" component={InvitesScreen} />
       <Stack.Screen name="OwnCoach" component={OwnCoachScreen} />
       <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />

@@ -1,8 +1,10 @@
+import type { ScheduleItem } from '@cricket/core/contracts/schedule';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { PlanRoutes } from '../features/goals/planRoutes';
 import type { ReportRoutes } from '../features/reports/reportRoutes';
 import type { VideoRoutes } from '../features/videos/videoRoutes';
 
@@ -14,15 +16,19 @@ export type TabRoutes = {
   Profile: undefined;
 };
 
-export type StackRoutes = ReportRoutes &
+/** `scheduleItem` travels through pairing and calibration to the session that is started from it. */
+type DrillParams = { scheduleItem?: ScheduleItem };
+
+export type StackRoutes = PlanRoutes &
+  ReportRoutes &
   VideoRoutes & {
     SignIn: undefined;
     SignUp: undefined;
     ResetPassword: { email: string };
     Home: NavigatorScreenParams<TabRoutes> | undefined;
-    PairSensor: { isFromProfile: boolean } | undefined;
-    Calibration: { isAfterPairing: boolean } | undefined;
-    NewSession: undefined;
+    PairSensor: (DrillParams & { isFromProfile: boolean }) | undefined;
+    Calibration: (DrillParams & { isAfterPairing: boolean }) | undefined;
+    NewSession: DrillParams | undefined;
     LiveSession: { sessionId: string };
     /** With `playerId`, a coach views that player's data read-only. */
     SessionSummary: { sessionId: string; playerId?: string };

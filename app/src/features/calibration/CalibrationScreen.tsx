@@ -15,7 +15,9 @@ export function CalibrationScreen({ navigation, route }: ScreenProps<'Calibratio
   const sensorQuery = useDatabaseQuery(observePairedSensor);
   const [step, setStep] = useState<'batSize' | 'drives'>('batSize');
   const leaveScreen = (): void =>
-    route.params?.isAfterPairing ? navigation.replace('NewSession') : navigation.goBack();
+    route.params?.isAfterPairing
+      ? navigation.replace('NewSession', { scheduleItem: route.params.scheduleItem })
+      : navigation.goBack();
 
   if (!sensorQuery.data) {
     return (

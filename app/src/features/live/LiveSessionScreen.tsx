@@ -15,6 +15,7 @@ import { ChaseStatus } from '../chase/ChaseStatus';
 import { HandsFree } from '../handsFree/HandsFree';
 import { LiveSharing } from '../liveCoaching/player/LiveSharing';
 import { useRecorder } from '../recording/RecordingProvider';
+import { DrillProgress } from '../schedule/DrillProgress';
 import { SessionFallbackScreen } from '../sessions/SessionFallbackScreen';
 import { useSessionWithShots } from '../sessions/useSessionWithShots';
 import { LiveCamera } from '../videos/capture/LiveCamera';
@@ -63,6 +64,7 @@ export function LiveSessionScreen({ navigation, route }: ScreenProps<'LiveSessio
       }
     >
       <HandsFree session={session} shots={shots} />
+      {session.drill && <DrillProgress drill={session.drill} shotCount={shots.length} />}
       <ChaseStatus session={session} shots={shots} />
       {shots.length > 0 ? (
         <LatestShot session={session} shots={shots} />

@@ -1,4 +1,5 @@
 import { sessionOptionsSchema, type SessionOptions } from '@cricket/core/contracts/session';
+import { toSessionOptions } from '@cricket/core/schedule/toSessionOptions';
 import { DEFAULT_SESSION_OPTIONS } from '@cricket/core/sessions/sessionOptions';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
@@ -22,16 +23,21 @@ import { ShareLiveRow } from '../liveCoaching/player/ShareLiveRow';
 import { SensorStatusPill } from '../pairing/SensorStatusPill';
 import { useUser } from '../profile/useUser';
 import { useRecorder, useSensorLink } from '../recording/RecordingProvider';
+import { DrillCard } from '../schedule/DrillCard';
 import { DEFAULT_SESSION_TITLE } from '../sessions/sessionText';
 import { RecordVideoRow } from '../videos/capture/RecordVideoRow';
 
-export function NewSessionScreen({ navigation }: ScreenProps<'NewSession'>): ReactNode {
+export function NewSessionScreen({ navigation, route }: ScreenProps<'NewSession'>): ReactNode {
+  const scheduleItem = route.params?.scheduleItem;
   const user = useUser();
   const recorder = useRecorder();
   const link = useSensorLink();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(sessionOptionsSchema),
-    defaultValues: DEFAULT_SESSION_OPTIONS,
+    defaultValues: {
+      ...DEFAULT_SESSION_OPTIONS,
+      ...(scheduleItem && toSessionOptions(scheduleItem)),
+    },
   });
   const { field: scoringOn } = useController({ control, name: 'scoringOn' });
   const { field: fieldSetupId } = useController({ control, name: 'fieldSetupId' });
@@ -78,6 +84,7 @@ export function NewSessionScreen({ navigation }: ScreenProps<'NewSession'>): Rea
           suffix="Name, optional"
           enterKeyHint="done"
         />
+        {scheduleItem && <DrillCard item={scheduleItem} />}
         {scoringOn.value && (
           <FieldPicker
             fieldSetupId={fieldSetupId.value}
