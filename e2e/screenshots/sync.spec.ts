@@ -42,3 +42,22 @@ test('a session that waits, then fails', async ({ phone }) => {
   await expect(phone.getByRole('button', 'Retry')).toBeVisible();
   await captureScreen(phone, 'sync-failed');
 });
+
+test('a session that its recording phone never ended', async ({ phone }) => {
+  await phone.page.route(
+    '**/sync/pull',
+    async (route) => {
+      const response = await route.fetch();
+      const page = await response.json();
+      const { row } = page.changes.find(({ tableName }) => tableName === 'sessions');
+      Object.assign(row, { state: 'interrupted', endedAt: null });
+      await route.fulfill({ response, json: page });
+    },
+    { times: 1 },
+  );
+  await phone.signIn(DEMO_PLAYER.email);
+  await followSystemTheme(phone);
+  await expect(phone.getByText('Not finished')).toBeVisible();
+  await expect(phone.getByText('Restoring older sessions…')).toBeHidden();
+  await captureScreen(phone, 'sync-interrupted');
+});
