@@ -1,8 +1,11 @@
 import type { Database } from '@nozbe/watermelondb';
 import { useEffect, useState } from 'react';
-import type { Observable } from 'rxjs';
+import { timeout, type Observable } from 'rxjs';
 import { createRequiredContext } from '../ui/createRequiredContext';
 import type { QueryState } from '../ui/QueryView';
+
+/** WatermelonDB only logs the failure of an observed query, which then never emits. */
+export const FIRST_RESULT_TIMEOUT_MS = 30_000;
 
 export const [DatabaseContext, useDatabase] = createRequiredContext<Database>('DatabaseContext');
 
@@ -23,10 +26,12 @@ export function useDatabaseQuery<Args extends unknown[], Data>(
   const serializedArgs = JSON.stringify(args);
 
   useEffect(() => {
-    const subscription = observeData(database, ...(JSON.parse(serializedArgs) as Args)).subscribe({
-      next: (data) => setResult({ data, error: null }),
-      error: (error: Error) => setResult({ data: undefined, error }),
-    });
+    const subscription = observeData(database, ...(JSON.parse(serializedArgs) as Args))
+      .pipe(timeout({ first: FIRST_RESULT_TIMEOUT_MS }))
+      .subscribe({
+        next: (data) => setResult({ data, error: null }),
+        error: (error: Error) => setResult({ data: undefined, error }),
+      });
     return () => subscription.unsubscribe();
   }, [database, observeData, serializedArgs, attemptCount]);
 

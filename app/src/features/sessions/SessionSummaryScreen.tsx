@@ -28,10 +28,11 @@ import { SessionTotals } from './SessionTotals';
 import { useSessionWithShots } from './useSessionWithShots';
 
 function formatSubtitle(
-  { localDate, startedAt, endedAt, scoringOn, fieldSetupId }: Session,
+  { localDate, state, startedAt, endedAt, scoringOn, fieldSetupId }: Session,
   today: LocalDate,
 ): string {
-  const duration = endedAt === null ? 'In progress' : formatMinutes(endedAt - startedAt);
+  const stateText = state === 'live' ? 'In progress' : 'Not finished';
+  const duration = endedAt === null ? stateText : formatMinutes(endedAt - startedAt);
   const field = scoringOn && `${getFieldSetup(fieldSetupId).name} field`;
   return [formatDay(localDate, today), duration, field].filter(Boolean).join(' · ');
 }
