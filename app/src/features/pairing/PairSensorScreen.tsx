@@ -13,12 +13,13 @@ export function PairSensorScreen({ navigation, route }: ScreenProps<'PairSensor'
   const link = useSensorLink();
   const [scanCount, restartScan] = useReducer((count: number) => count + 1, 0);
   const pairing = useMutation({ mutationFn: (sensor: Advertisement) => link.pairSensor(sensor) });
-  const isFromProfile = route.params?.isFromProfile ?? false;
+  const { isFromProfile, scheduleItem } = route.params ?? {};
 
   function openNextScreen({ calibration }: PairedSensor): void {
-    if (!calibration) navigation.replace('Calibration', { isAfterPairing: !isFromProfile });
+    if (!calibration)
+      navigation.replace('Calibration', { isAfterPairing: !isFromProfile, scheduleItem });
     else if (isFromProfile) navigation.goBack();
-    else navigation.replace('NewSession');
+    else navigation.replace('NewSession', { scheduleItem });
   }
 
   return (
