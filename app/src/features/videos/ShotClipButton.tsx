@@ -1,28 +1,33 @@
+import type { Session } from '@cricket/core/contracts/session';
 import type { Shot } from '@cricket/core/contracts/shot';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { observeSession } from '../../database/sessionReads';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import { observeSessionVideos } from '../../database/videoReads';
 import { useStackNavigation } from '../../navigation/routes';
 import { IconButton } from '../../ui/IconButton';
+import { useUser } from '../profile/useUser';
 
 /**
- * Renders nothing unless this phone holds the shot's video. It is hidden during the session too,
- * because on iOS a player takes the audio session from the camera.
+ * A coach sees it for every filmed shot. The player sees it when this phone holds the video, but not
+ * during the session, because on iOS a video player takes the audio session from the camera.
  */
-export function ShotClipButton({ shot }: { shot: Shot }): ReactNode {
+export function ShotClipButton({ session, shot }: { session: Session; shot: Shot }): ReactNode {
   const navigation = useStackNavigation();
-  const { data: videos } = useDatabaseQuery(observeSessionVideos, shot.sessionId);
-  const { data: session } = useDatabaseQuery(observeSession, shot.sessionId);
-  if (!session || session.state === 'live') return null;
-  if (!videos?.some(({ id }) => id === shot.videoId)) return null;
+  const isOwnShot = useUser().id === session.playerId;
+  const { data: videos } = useDatabaseQuery(observeSessionVideos, session.id);
+  const isVisible = isOwnShot
+    ? session.state !== 'live' && videos?.some(({ id }) => id === shot.videoId)
+    : shot.videoId !== null;
+  if (!isVisible) return null;
+
+  const playerId = isOwnShot ? undefined : session.playerId;
   return (
     <IconButton
       icon={Video}
       label="Watch clip"
       onPress={() =>
-        navigation.navigate('VideoPlayer', { sessionId: shot.sessionId, shotId: shot.id })
+        navigation.navigate('VideoPlayer', { playerId, sessionId: session.id, shotId: shot.id })
       }
     />
   );

@@ -1,10 +1,8 @@
-import Columns2 from 'lucide-react-native/icons/columns-2';
 import Video from 'lucide-react-native/icons/video';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import { useStackNavigation } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { TabHeader } from '../../ui/Header';
 import { QueryView } from '../../ui/QueryView';
@@ -15,16 +13,14 @@ import { GUTTER, SPACING } from '../../ui/theme';
 import { ClipList } from './library/ClipList';
 import { observeVideoLibrary, type VideoLibrary } from './library/observeVideoLibrary';
 import { RecordingList } from './library/RecordingList';
+import { CompareButton, SelectionToggle } from './library/SelectionControls';
 import { useClipSelection } from './library/useClipSelection';
-import type { ShotReference } from './videoRoutes';
 
 const PAGE_SESSION_COUNT = 10;
 const VIEW_OPTIONS = [
   { value: 'clips', title: 'Clips' },
   { value: 'recordings', title: 'Full recordings' },
 ] as const;
-/** Indexed by the number of selected clips. */
-const COMPARE_BUTTON_TITLES = ['Pick 2 clips', 'Pick 1 more clip', 'Compare 2 clips'];
 
 export function VideosScreen(): ReactNode {
   const navigation = useStackNavigation();
@@ -66,7 +62,8 @@ function LibraryScreen({ library, onLoadNextPage }: LibraryScreenProps): ReactNo
   const navigation = useStackNavigation();
   const [view, setView] = useState<(typeof VIEW_OPTIONS)[number]['value']>('clips');
   const allClips = library.sessions.flatMap(({ clips }) => clips);
-  const { selection, startSelection, cancelSelection, toggleShot } = useClipSelection(allClips);
+  const clipSelection = useClipSelection(allClips);
+  const { selection, cancelSelection, toggleShot } = clipSelection;
   const canCompare = view === 'clips' && allClips.length >= 2;
 
   return (
@@ -74,23 +71,7 @@ function LibraryScreen({ library, onLoadNextPage }: LibraryScreenProps): ReactNo
       isScrollable={false}
       header={
         <TabHeader title="Videos">
-          {selection && (
-            <Button
-              variant="quiet"
-              title="Cancel"
-              onPress={cancelSelection}
-              style={styles.action}
-            />
-          )}
-          {!selection && canCompare && (
-            <Button
-              variant="link"
-              title="Compare"
-              icon={Columns2}
-              onPress={startSelection}
-              style={styles.action}
-            />
-          )}
+          {(selection || canCompare) && <SelectionToggle {...clipSelection} />}
         </TabHeader>
       }
       footer={selection && <CompareButton selection={selection} />}
@@ -120,20 +101,6 @@ function LibraryScreen({ library, onLoadNextPage }: LibraryScreenProps): ReactNo
   );
 }
 
-function CompareButton({ selection }: { selection: ShotReference[] }): ReactNode {
-  const navigation = useStackNavigation();
-  const [first, second] = selection;
-  return (
-    <Button
-      title={COMPARE_BUTTON_TITLES[selection.length]}
-      icon={Columns2}
-      isDisabled={selection.length < 2}
-      onPress={() => navigation.navigate('CompareClips', { first, second })}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
-  action: { paddingHorizontal: 0 },
   viewControl: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
 });

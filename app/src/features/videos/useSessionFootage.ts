@@ -7,12 +7,12 @@ import { observeSessionVideos } from '../../database/videoReads';
 import { useServices } from '../../services/Services';
 import type { QueryState } from '../../ui/QueryView';
 import { useSessionWithShots } from '../sessions/useSessionWithShots';
+import { useSharedPlayableVideos } from '../sharing/coach/sharedVideoQueries';
 import { getAutoCutClips, getFullClip, type Clip } from './clips';
+import type { VideoSource } from './playback/useRenewedUri';
 
-export interface PlayableVideo {
+export interface PlayableVideo extends VideoSource {
   id: string;
-  /** A player whose `uri` changes continues at the same position. */
-  uri: string;
   fps: number;
   durationMs: number;
 }
@@ -29,10 +29,11 @@ export interface SessionFootage {
 
 type SessionSource = Parameters<typeof useSessionWithShots>[0];
 
-function usePlayableVideos({ sessionId }: SessionSource): QueryState<PlayableVideo[]> {
+function usePlayableVideos({ sessionId, playerId }: SessionSource): QueryState<PlayableVideo[]> {
   const database = useDatabase();
   const { files } = useServices().video;
-  return useQuery({
+  const sharedQuery = useSharedPlayableVideos(playerId, sessionId);
+  const ownQuery = useQuery({
     queryKey: ['playableVideos', sessionId],
     gcTime: 0,
     async queryFn() {
@@ -47,6 +48,7 @@ function usePlayableVideos({ sessionId }: SessionSource): QueryState<PlayableVid
       );
     },
   });
+  return playerId ? sharedQuery : ownQuery;
 }
 
 /** The only source of what the player and Compare show. `data` is null for a deleted session. */

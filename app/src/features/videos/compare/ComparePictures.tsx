@@ -50,6 +50,7 @@ export function ComparePictures({ controller, shots }: ComparePicturesProps): Re
             trackIndex={index}
             label={`Video of shot ${compared.shotNumber}`}
             uri={compared.clip.video.uri}
+            renewUri={compared.clip.video.renewUri}
             resizeMode="cover"
             isMuted
             onAspectRatio={(videoRatio) => setAspectRatio((ratio) => Math.min(ratio, videoRatio))}

@@ -1,24 +1,20 @@
 import type { Session } from '@cricket/core/contracts/session';
-import ListVideo from 'lucide-react-native/icons/list-video';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Video } from '../../../database/videoTables';
-import { useStackNavigation } from '../../../navigation/routes';
-import { Button } from '../../../ui/Button';
-import { formatCount } from '../../../ui/format';
 import { List } from '../../../ui/List';
-import { Column, Row } from '../../../ui/Stack';
+import { Column } from '../../../ui/Stack';
 import { SPACING } from '../../../ui/theme';
-import { getSessionTitle } from '../../sessions/sessionText';
 import type { Clip, ClipShot } from '../clips';
 import type { ShotReference } from '../videoRoutes';
-import { COLUMN_COUNT, toClipListItems, type ClipListItem } from './clipListItems';
+import { toClipListItems, type ClipListItem } from './clipListItems';
+import { ClipsHeading } from './ClipsHeading';
 import type { ClipTileProps } from './ClipTarget';
 import { ClipTile } from './ClipTile';
 import { FastestClipTile } from './FastestClipTile';
 import type { VideoLibrary } from './observeVideoLibrary';
 import { RecordingRow } from './RecordingRow';
-import { SessionHeading } from './SessionHeading';
+import { TileRow } from './TileRow';
 
 interface ClipListProps {
   library: VideoLibrary;
@@ -52,14 +48,11 @@ export function ClipList({
     switch (item.type) {
       case 'heading':
         return (
-          <SessionHeading
+          <ClipsHeading
             session={session}
-            detail={
-              item.clipCount > 0 ? `${formatCount(item.clipCount, 'clip')}, auto-cut` : 'no clips'
-            }
-          >
-            {item.clipCount > 0 && !selection && <PlayAllButton session={session} />}
-          </SessionHeading>
+            clipCount={item.clipCount}
+            isSelecting={selection !== null}
+          />
         );
       case 'noShots':
         return <RecordingRow video={item.video} shots={[]} />;
@@ -71,15 +64,10 @@ export function ClipList({
         );
       case 'tiles':
         return (
-          <Row align="flex-start" gap={SPACING.sm} style={styles.row}>
-            {Array.from({ length: COLUMN_COUNT }, (_, index) => item.clips.at(index)).map(
-              (clip, index) => (
-                <Column key={index} flex={1}>
-                  {clip && <ClipTile {...getTileProps(session, clip, clip.shots[0])} />}
-                </Column>
-              ),
-            )}
-          </Row>
+          <TileRow
+            items={item.clips}
+            renderTile={(clip) => <ClipTile {...getTileProps(session, clip, clip.shots[0])} />}
+          />
         );
     }
   }
@@ -95,21 +83,4 @@ export function ClipList({
   );
 }
 
-function PlayAllButton({ session }: { session: Session }): ReactNode {
-  const navigation = useStackNavigation();
-  return (
-    <Button
-      variant="link"
-      title="Play all shots"
-      label={`Play all shots of ${getSessionTitle(session)}`}
-      icon={ListVideo}
-      onPress={() => navigation.navigate('VideoPlayer', { sessionId: session.id })}
-      style={styles.playAll}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  row: { paddingBottom: SPACING.md },
-  playAll: { maxWidth: '45%', paddingHorizontal: 0 },
-});
+const styles = StyleSheet.create({ row: { paddingBottom: SPACING.md } });

@@ -15,9 +15,9 @@ import { getClipTitle } from '../videoText';
 
 const MARK_SIZE = 24;
 
-export interface ClipTileProps {
+export interface ClipTileProps<TileVideo = Video> {
   session: Session;
-  clip: Clip<Video>;
+  clip: Clip<TileVideo>;
   /** The shot of `clip` that the tile shows and opens. */
   clipShot: ClipShot;
   /** The clip's index in the selection, −1 when it is not selected, or null outside selection mode. */
@@ -33,7 +33,7 @@ export function ClipTarget({
   selectionIndex,
   onPress,
   children,
-}: ClipTileProps & { children: ReactNode }): ReactNode {
+}: ClipTileProps<unknown> & { children: ReactNode }): ReactNode {
   const { speedUnit } = useUser();
   const label = [
     `${getClipTitle(clip.shots)} clip`,

@@ -6,11 +6,25 @@ import { Text } from '../../../ui/Text';
 import { RADII, SPACING } from '../../../ui/theme';
 import { useUser } from '../../profile/useUser';
 import { RunsBadge } from '../../shots/RunsBadge';
+import { OverlayTheme } from '../OverlayTheme';
 import { getClipTitle } from '../videoText';
 import { ClipTarget, SelectionMark, type ClipTileProps } from './ClipTarget';
 import { Thumbnail } from './Thumbnail';
 
 export function ClipTile(props: ClipTileProps): ReactNode {
+  const { clip, clipShot } = props;
+  return (
+    <TileFrame {...props}>
+      <Thumbnail video={clip.video} timeMs={clipShot.offsetMs} style={StyleSheet.absoluteFill} />
+    </TileFrame>
+  );
+}
+
+/** A tile whose picture is `children`. */
+export function TileFrame({
+  children,
+  ...props
+}: ClipTileProps<unknown> & { children: ReactNode }): ReactNode {
   const { session, clip, clipShot, selectionIndex } = props;
   const { speedUnit } = useUser();
   const detail =
@@ -19,16 +33,19 @@ export function ClipTile(props: ClipTileProps): ReactNode {
       : formatClock(clip.endMs - clip.startMs);
   return (
     <ClipTarget {...props}>
-      <Thumbnail video={clip.video} timeMs={clipShot.offsetMs} style={styles.picture}>
-        {session.scoringOn && (
-          <View style={styles.badge}>
-            <RunsBadge score={clipShot.shot} size={24} />
-          </View>
-        )}
-        {selectionIndex !== null && (
-          <SelectionMark selectionIndex={selectionIndex} borderRadius={RADII.thumbnail} />
-        )}
-      </Thumbnail>
+      <View style={styles.picture}>
+        {children}
+        <OverlayTheme>
+          {session.scoringOn && (
+            <View style={styles.badge}>
+              <RunsBadge score={clipShot.shot} size={24} />
+            </View>
+          )}
+          {selectionIndex !== null && (
+            <SelectionMark selectionIndex={selectionIndex} borderRadius={RADII.thumbnail} />
+          )}
+        </OverlayTheme>
+      </View>
       <Text variant="labelStrong" style={styles.caption}>
         {getClipTitle(clip.shots)}
         <Text variant="label" color="textSecondary">{` · ${detail}`}</Text>
@@ -38,7 +55,7 @@ export function ClipTile(props: ClipTileProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 1.05, borderRadius: RADII.thumbnail },
+  picture: { aspectRatio: 1.05, overflow: 'hidden', borderRadius: RADII.thumbnail },
   badge: { position: 'absolute', top: 6, left: 6 },
   caption: { paddingTop: SPACING.xs, paddingLeft: 2 },
 });

@@ -11,6 +11,8 @@ import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { RADII, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { ShareStatus } from '../../sharing/ShareStatus';
+import { ShareVideoButton } from '../../sharing/ShareVideoButton';
 import type { ClipShot } from '../clips';
 import { OVERLAY_COLORS } from '../OverlayTheme';
 import { useVideoStorage } from '../VideoProvider';
@@ -26,44 +28,50 @@ export function RecordingRow({ video, shots }: { video: Video; shots: ClipShot[]
   const duration = formatClock(video.durationMs);
   const size = formatByteCount(video.byteCount);
   return (
-    <Row style={[styles.row, { borderTopColor: colors.divider }]}>
-      <Touchable
-        label={[title, contents, duration, size].join(', ')}
-        onPress={() =>
-          navigation.navigate('VideoPlayer', { sessionId: video.sessionId, videoId: video.id })
-        }
-        style={styles.target}
-      >
-        <Thumbnail video={video} timeMs={shots.at(0)?.offsetMs ?? 0} style={styles.picture}>
-          <View style={styles.duration}>
-            <Text variant="labelStrong" maxFontSizeMultiplier={1.25}>
-              {duration}
+    <Column gap={10} style={[styles.row, { borderTopColor: colors.divider }]}>
+      <Row>
+        <Touchable
+          label={[title, contents, duration, size].join(', ')}
+          onPress={() =>
+            navigation.navigate('VideoPlayer', { sessionId: video.sessionId, videoId: video.id })
+          }
+          style={styles.target}
+        >
+          <Thumbnail video={video} timeMs={shots.at(0)?.offsetMs ?? 0} style={styles.picture}>
+            <View style={styles.duration}>
+              <Text variant="labelStrong" maxFontSizeMultiplier={1.25}>
+                {duration}
+              </Text>
+            </View>
+          </Thumbnail>
+          <Column flex={1}>
+            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="caption" color={shots.length > 0 ? 'textSecondary' : 'warningText'}>
+              {contents}
             </Text>
-          </View>
-        </Thumbnail>
-        <Column flex={1}>
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" color={shots.length > 0 ? 'textSecondary' : 'warningText'}>
-            {contents}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {size}
-          </Text>
-        </Column>
-      </Touchable>
-      {/* The key keeps an open confirmation from passing to another video when the list recycles the row. */}
-      <DeleteRecordingButton
-        key={video.id}
-        video={video}
-        label={`Delete recording of ${startTime}`}
-      />
-    </Row>
+            <Text variant="caption" color="textSecondary">
+              {size}
+            </Text>
+          </Column>
+        </Touchable>
+        <ShareVideoButton videoId={video.id} label={`Share recording of ${startTime}`} />
+        {/* The key keeps an open confirmation from passing to another video when the list recycles the row. */}
+        <DeleteRecordingButton
+          key={video.id}
+          video={video}
+          label={`Delete recording of ${startTime}`}
+        />
+      </Row>
+      <ShareStatus videoId={video.id} />
+    </Column>
   );
 }
 
 function DeleteRecordingButton({ video, label }: { video: Video; label: string }): ReactNode {
   const storage = useVideoStorage();
   const [isConfirming, setIsConfirming] = useState(false);
+  const deletedParts =
+    video.uploadState === 'local' ? 'its clips' : 'its clips and your coach’s copy';
   return (
     <>
       <IconButton
@@ -75,7 +83,7 @@ function DeleteRecordingButton({ video, label }: { video: Video; label: string }
       {isConfirming && (
         <ConfirmSheet
           title="Delete this recording?"
-          message={`This deletes its clips too, and frees ${formatByteCount(video.byteCount)}. The shots and their numbers stay. This can’t be undone.`}
+          message={`This deletes ${deletedParts} too, and frees ${formatByteCount(video.byteCount)}. The shots and their numbers stay. This can’t be undone.`}
           confirmTitle="Delete"
           onConfirm={() => storage.deleteVideo(video)}
           onClose={() => setIsConfirming(false)}

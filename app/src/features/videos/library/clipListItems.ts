@@ -2,8 +2,7 @@ import type { Session } from '@cricket/core/contracts/session';
 import type { Video } from '../../../database/videoTables';
 import type { Clip, ClipShot } from '../clips';
 import type { SessionVideos } from './observeVideoLibrary';
-
-export const COLUMN_COUNT = 3;
+import { splitIntoRows } from './TileRow';
 
 export type ClipListItem = { key: string; session: Session } & (
   | { type: 'heading'; clipCount: number }
@@ -36,14 +35,11 @@ export function toClipListItems({ session, recordings, clips }: SessionVideos): 
     .flatMap((clip) => clip.shots.map((clipShot) => ({ clip, clipShot })))
     .sort((a, b) => b.clipShot.shot.params.maxBatSpeed - a.clipShot.shot.params.maxBatSpeed);
   const otherClips = clips.filter((clip) => clip !== fastest.clip);
-  const rows = Array.from(
-    { length: Math.ceil(otherClips.length / COLUMN_COUNT) },
-    (_, rowIndex): ClipListItem => ({
-      type: 'tiles',
-      key: `${session.id}-${rowIndex}`,
-      session,
-      clips: otherClips.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
-    }),
-  );
+  const rows = splitIntoRows(otherClips).map((rowClips, rowIndex): ClipListItem => ({
+    type: 'tiles',
+    key: `${session.id}-${rowIndex}`,
+    session,
+    clips: rowClips,
+  }));
   return [heading, { type: 'fastest', key: `${session.id}-fastest`, session, ...fastest }, ...rows];
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { locateShot, type Clip } from '../clips';
 import type { ShotReference } from '../videoRoutes';
 
-interface ClipSelection {
+export interface ClipSelection {
   /** At most two shots. Null outside selection mode. */
   selection: ShotReference[] | null;
   startSelection: () => void;

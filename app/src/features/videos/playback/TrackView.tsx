@@ -9,8 +9,9 @@ import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme';
 import { OVERLAY_COLORS, OverlayTheme } from '../OverlayTheme';
 import type { PlaybackController } from './PlaybackController';
+import { useRenewedUri, type VideoSource } from './useRenewedUri';
 
-interface TrackViewProps extends Pick<PlayerViewProps, 'uri' | 'resizeMode' | 'isMuted'> {
+interface TrackViewProps extends VideoSource, Pick<PlayerViewProps, 'resizeMode' | 'isMuted'> {
   controller: PlaybackController;
   trackIndex: number;
   /** For screen readers. */
@@ -25,13 +26,14 @@ export function TrackView({
   controller,
   trackIndex,
   label,
-  uri,
   resizeMode,
   isMuted,
   onAspectRatio,
   children,
+  ...source
 }: TrackViewProps): ReactNode {
   const { PlayerView } = useServices().video;
+  const { uri, handleError } = useRenewedUri(source, () => controller.handleError(trackIndex));
   const playerRef = useRef<PlayerHandle>(null);
   const { status, seekTarget } = useStore(controller.store, ({ players }) => players[trackIndex]);
   const isRunning = useStore(controller.store, (state) => state.isRunning);
@@ -64,7 +66,7 @@ export function TrackView({
             onSeek={() => controller.handleSeek(trackIndex)}
             onProgress={(positionMs) => controller.handleProgress(trackIndex, positionMs)}
             onEnd={() => controller.handleEnd()}
-            onError={() => controller.handleError(trackIndex)}
+            onError={handleError}
           />
         </View>
       )}

@@ -9,6 +9,8 @@ import { StackHeader } from '../../../ui/Header';
 import { Screen } from '../../../ui/Screen';
 import { GUTTER, SPACING } from '../../../ui/theme';
 import { getSessionTitle } from '../../sessions/sessionText';
+import { ShareStatus } from '../../sharing/ShareStatus';
+import { ShareVideoButton } from '../../sharing/ShareVideoButton';
 import { ParameterGrid } from '../../shots/ParameterGrid';
 import { Scrubber } from '../playback/Scrubber';
 import { TransportControls } from '../playback/TransportControls';
@@ -47,7 +49,9 @@ export function ClipPlayer({ playlist }: { playlist: Playlist }): ReactNode {
         <StackHeader
           title={isFullRecording ? 'Full recording' : `Clip ${clipIndex + 1} of ${clips.length}`}
           subtitle={getSessionTitle(session)}
-        />
+        >
+          <ShareVideoButton videoId={clip.video.id} label="Share with coach" />
+        </StackHeader>
       }
     >
       <PlayerPicture
@@ -64,6 +68,7 @@ export function ClipPlayer({ playlist }: { playlist: Playlist }): ReactNode {
           formatTime={formatTime}
         />
         <TransportControls controller={controller} />
+        <ShareStatus videoId={clip.video.id} />
         {clipShot ? (
           <>
             <ShotSwitcher

@@ -32,6 +32,7 @@ export function PlayerPicture(props: PlayerPictureProps): ReactNode {
         trackIndex={0}
         label={clipShot ? `Video of shot ${clipShot.shotNumber}` : 'Video of the session'}
         uri={clip.video.uri}
+        renewUri={clip.video.renewUri}
         resizeMode="contain"
         isMuted={false}
         onAspectRatio={setAspectRatio}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
 import { SessionFallbackScreen } from '../../sessions/SessionFallbackScreen';
+import { NotUploadedScreen } from '../../sharing/coach/NotUploadedScreen';
 import { useSessionFootage } from '../useSessionFootage';
 import { ClipPlayer } from './ClipPlayer';
 import { createPlaylist } from './playlist';
@@ -8,6 +9,7 @@ import { createPlaylist } from './playlist';
 export function VideoPlayerScreen({ route }: ScreenProps<'VideoPlayer'>): ReactNode {
   const query = useSessionFootage(route.params);
   const playlist = query.data && createPlaylist(query.data, route.params);
+  if (query.data && !playlist && route.params.playerId) return <NotUploadedScreen />;
   if (!playlist) return <SessionFallbackScreen title="Video" query={query} />;
 
   // A shot that arrives late or is deleted changes the clips, and the player then starts again.

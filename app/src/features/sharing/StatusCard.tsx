@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, type ButtonProps } from '../../ui/Button';
+import { Icon, type IconSource } from '../../ui/Icon';
+import { Column, Row } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { RADII, SPACING, useTheme, type ColorName } from '../../ui/theme';
+
+export interface StatusCardProps {
+  icon: IconSource;
+  color: ColorName;
+  title: string;
+  detail: string;
+  percent?: number;
+  action?: Pick<ButtonProps, 'title' | 'label' | 'onPress'>;
+  /** Shown after the action. */
+  children?: ReactNode;
+}
+
+export function StatusCard(props: StatusCardProps): ReactNode {
+  const { icon, color, title, detail, percent, action, children } = props;
+  const { colors } = useTheme();
+  return (
+    <Row style={[styles.card, { backgroundColor: colors.surface }]}>
+      <Icon source={icon} size={22} color={color} />
+      <Column flex={1} style={styles.text}>
+        <Text variant="bodyStrong" aria-live="polite">
+          {title}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {detail}
+        </Text>
+        {percent !== undefined && <ProgressBar percent={percent} />}
+      </Column>
+      {action && <Button variant="link" {...action} style={styles.action} />}
+      {children}
+    </Row>
+  );
+}
+
+function ProgressBar({ percent }: { percent: number }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Upload"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.track, { backgroundColor: colors.divider }]}
+    >
+      <View style={{ flex: 1, width: `${percent}%`, backgroundColor: colors.accent }} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingLeft: SPACING.md, paddingRight: SPACING.xs, borderRadius: RADII.control },
+  text: { paddingLeft: SPACING.md, paddingVertical: 10 },
+  action: { maxWidth: '40%', paddingHorizontal: SPACING.sm },
+  track: { height: 4, marginTop: 6, overflow: 'hidden', borderRadius: RADII.full },
+});

@@ -1,0 +1,65 @@
+import Video from 'lucide-react-native/icons/video';
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../../navigation/routes';
+import { EmptyState } from '../../../ui/EmptyState';
+import { StackHeader } from '../../../ui/Header';
+import { QueryView } from '../../../ui/QueryView';
+import { Screen } from '../../../ui/Screen';
+import { getFirstName } from '../../coaching/coachingText';
+import { usePlayers } from '../../coaching/playerQueries';
+import { UnlinkedPlayerScreen } from '../../coaching/UnlinkedPlayerScreen';
+import { CompareButton, SelectionToggle } from '../../videos/library/SelectionControls';
+import { useClipSelection } from '../../videos/library/useClipSelection';
+import { NotUploadedScreen } from './NotUploadedScreen';
+import { SharedVideoList } from './SharedVideoList';
+import { useSharedLibrary } from './useSharedLibrary';
+
+export function SharedVideosScreen({ navigation, route }: ScreenProps<'SharedVideos'>): ReactNode {
+  const playersQuery = usePlayers();
+  const query = useSharedLibrary(route.params);
+  const clips = query.data?.flatMap((footage) => footage.clips) ?? [];
+  const clipSelection = useClipSelection(clips);
+  const { selection, toggleShot } = clipSelection;
+
+  const player = playersQuery.data?.find(({ id }) => id === route.params.playerId);
+  if (!player) return <UnlinkedPlayerScreen playersQuery={playersQuery} />;
+  if (route.params.sessionId && query.data?.length === 0) return <NotUploadedScreen />;
+
+  const header = (
+    <StackHeader title="Videos" subtitle={`Shared by ${player.displayName}`}>
+      {(selection || clips.length >= 2) && <SelectionToggle {...clipSelection} />}
+    </StackHeader>
+  );
+
+  if (!query.data?.length)
+    return (
+      <Screen header={header}>
+        <QueryView query={query}>
+          {() => (
+            <EmptyState
+              icon={Video}
+              title="No videos shared yet"
+              message={`Ask ${getFirstName(player.displayName)} to share a recording from the Videos tab. Its clips appear here.`}
+            />
+          )}
+        </QueryView>
+      </Screen>
+    );
+
+  return (
+    <Screen
+      header={header}
+      isScrollable={false}
+      footer={selection && <CompareButton selection={selection} />}
+    >
+      <SharedVideoList
+        library={query.data}
+        selection={selection}
+        onPressClip={selection ? toggleShot : (shot) => navigation.navigate('VideoPlayer', shot)}
+        onLoadNextPage={
+          query.hasNextPage ? () => query.fetchNextPage({ cancelRefetch: false }) : undefined
+        }
+      />
+    </Screen>
+  );
+}
