@@ -5,6 +5,8 @@ import { EmptyState } from '../../../ui/EmptyState';
 import { StackHeader } from '../../../ui/Header';
 import { QueryView } from '../../../ui/QueryView';
 import { Screen } from '../../../ui/Screen';
+import { Column } from '../../../ui/Stack';
+import { SPACING } from '../../../ui/theme';
 import { getFirstName } from '../../coaching/coachingText';
 import { usePlayers } from '../../coaching/playerQueries';
 import { UnlinkedPlayerScreen } from '../../coaching/UnlinkedPlayerScreen';
@@ -27,7 +29,11 @@ export function SharedVideosScreen({ navigation, route }: ScreenProps<'SharedVid
 
   const header = (
     <StackHeader title="Videos" subtitle={`Shared by ${player.displayName}`}>
-      {(selection || clips.length >= 2) && <SelectionToggle {...clipSelection} />}
+      {(selection || clips.length >= 2) && (
+        <Column style={{ paddingRight: SPACING.xs }}>
+          <SelectionToggle {...clipSelection} />
+        </Column>
+      )}
     </StackHeader>
   );
 

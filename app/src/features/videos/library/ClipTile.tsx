@@ -34,8 +34,8 @@ export function TileFrame({
   return (
     <ClipTarget {...props}>
       <View style={styles.picture}>
-        {children}
         <OverlayTheme>
+          {children}
           {session.scoringOn && (
             <View style={styles.badge}>
               <RunsBadge score={clipShot.shot} size={24} />
