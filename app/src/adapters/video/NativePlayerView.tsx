@@ -35,6 +35,8 @@ export function NativePlayerView({
       progressUpdateInterval={PROGRESS_INTERVAL_MS}
       // Two Android players that request audio focus pause each other.
       disableFocus
+      // On iOS the library would otherwise stop the user's music, even for a muted clip.
+      disableAudioSessionManagement
       onLoad={({ naturalSize }) => onLoad(naturalSize.width / naturalSize.height)}
       onSeek={() => onSeek()}
       onProgress={({ currentTime }) => onProgress(currentTime * 1000)}
