@@ -1,10 +1,12 @@
 // The browser's dev entry point. `?phone=NAME` opens another phone with storage of its own.
 import { createRoot } from 'react-dom/client';
 import { createHttpTransport } from '../../src/adapters/httpTransport';
+import { createTusTransport } from '../../src/adapters/tusTransport';
 import { createWebSocketLiveChannel } from '../../src/adapters/webSocketLiveChannel';
 import { App } from '../../src/App';
 import type { Services } from '../../src/services/Services';
 import { createFakeBackend } from '../backend/createFakeBackend';
+import { createFetchRangeSender, type ReadFile } from '../createFetchRangeSender';
 import { createFakeKeepAwake } from '../fakeKeepAwake';
 import { createFakeNetwork, createNetworkControls, routeThroughNetwork } from '../fakeNetwork';
 import { routeSocketsThroughNetwork } from '../routeSocketsThroughNetwork';
@@ -29,10 +31,13 @@ const phoneName = new URLSearchParams(location.search).get('phone') ?? 'phone';
 const bluetooth = new FakeBluetooth();
 const network = createFakeNetwork();
 const serverUrl = `${location.origin}/api`;
-const { backend, liveChannel } = isBackendFake
-  ? createFakeBackend()
-  : { backend: createHttpTransport(serverUrl), liveChannel: createWebSocketLiveChannel(serverUrl) };
+const fakes = isBackendFake ? createFakeBackend() : null;
+const { backend, liveChannel } = fakes ?? {
+  backend: createHttpTransport(serverUrl),
+  liveChannel: createWebSocketLiveChannel(serverUrl),
+};
 const video = createBrowserVideoServices(phoneName, bluetooth.swings);
+const readFile: ReadFile = (localPath) => video.files.readFile(localPath);
 
 const services: Services = {
   // A reload resets the fake backend, so its phone starts as a fresh install too.
@@ -41,6 +46,9 @@ const services: Services = {
   }),
   apiTransport: routeThroughNetwork(backend, network),
   liveChannel: routeSocketsThroughNetwork(liveChannel, network),
+  mediaTransport:
+    fakes?.media.createTransport(readFile) ??
+    createTusTransport(serverUrl, createFetchRangeSender(readFile)),
   network,
   bluetooth,
   video,

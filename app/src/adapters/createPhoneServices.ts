@@ -1,6 +1,7 @@
 import { Appearance } from 'react-native';
 import type { Services } from '../services/Services';
 import { createBlePlxBluetooth } from './blePlxBluetooth';
+import { sendRangeWithBlobUtil } from './blobUtilRangeSender';
 import { createHttpTransport } from './httpTransport';
 import { keychainSecureStore } from './keychainSecureStore';
 import { createNativeKeepAwake } from './nativeKeepAwake';
@@ -8,6 +9,7 @@ import { nativeShareSheet } from './nativeShareSheet';
 import { nativeSpeech } from './nativeSpeech';
 import { createNetInfoNetwork } from './netInfoNetwork';
 import { createSqliteAdapter } from './sqliteAdapter';
+import { createTusTransport } from './tusTransport';
 import { createPhoneVideoServices } from './video/createPhoneVideoServices';
 import { createWebSocketLiveChannel } from './webSocketLiveChannel';
 
@@ -18,6 +20,7 @@ export function createPhoneServices(serverUrl: string): Services {
     createDatabaseAdapter: createSqliteAdapter,
     keepAwake: createNativeKeepAwake(),
     liveChannel: createWebSocketLiveChannel(serverUrl),
+    mediaTransport: createTusTransport(serverUrl, sendRangeWithBlobUtil),
     network: createNetInfoNetwork(),
     secureStore: keychainSecureStore,
     setColorScheme: Appearance.setColorScheme,

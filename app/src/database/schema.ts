@@ -4,6 +4,7 @@ import { goalsTable } from './goals';
 import { scheduleItemsTable } from './scheduleItems';
 import { SENSOR_TABLES } from './sensors';
 import { sessionsTable, shotMotionsTable, shotsTable } from './sessionTables';
+import { sharesTable } from './shares';
 import { SYNC_TABLES } from './syncTables';
 import { usersTable } from './users';
 import { VIDEO_TABLES } from './videoTables';
@@ -19,6 +20,7 @@ export const ACCOUNT_TABLES = [
   ...SENSOR_TABLES,
   ...SYNC_TABLES,
   ...VIDEO_TABLES,
+  sharesTable,
 ];
 
 export const ACCOUNT_MIGRATIONS = schemaMigrations({ migrations: [] });

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { CoachingRefresher } from '../features/coaching/CoachingRefresher';
 import { TimeZoneReporter } from '../features/goals/TimeZoneReporter';
 import { RecordingProvider } from '../features/recording/RecordingProvider';
+import { UploadProvider } from '../features/sharing/UploadProvider';
 import { VideoProvider } from '../features/videos/VideoProvider';
 import { SyncProvider } from '../sync/SyncProvider';
 
@@ -12,7 +13,9 @@ export function FeatureProviders({ children }: PropsWithChildren): ReactNode {
       <CoachingRefresher />
       <TimeZoneReporter />
       <RecordingProvider>
-        <VideoProvider>{children}</VideoProvider>
+        <VideoProvider>
+          <UploadProvider>{children}</UploadProvider>
+        </VideoProvider>
       </RecordingProvider>
     </SyncProvider>
   );

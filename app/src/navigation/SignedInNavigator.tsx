@@ -16,6 +16,7 @@ import { useRecorder } from '../features/recording/RecordingProvider';
 import { ReportScreen } from '../features/reports/ReportScreen';
 import { ScheduleFormScreen } from '../features/schedule/ScheduleFormScreen';
 import { SessionSummaryScreen } from '../features/sessions/SessionSummaryScreen';
+import { SharedVideosScreen } from '../features/sharing/coach/SharedVideosScreen';
 import { ShotDetailScreen } from '../features/shotDetail/ShotDetailScreen';
 import { SquadScreen } from '../features/squad/SquadScreen';
 import { CompareClipsScreen } from '../features/videos/compare/CompareClipsScreen';
@@ -62,6 +63,7 @@ export function SignedInNavigator(): ReactNode {
       <Stack.Screen name="OwnCoach" component={OwnCoachScreen} />
       <Stack.Screen name="VideoPlayer" component={VideoPlayerScreen} />
       <Stack.Screen name="CompareClips" component={CompareClipsScreen} />
+      <Stack.Screen name="SharedVideos" component={SharedVideosScreen} />
     </StackNavigator>
   );
 }

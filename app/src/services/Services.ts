@@ -5,6 +5,7 @@ import type { Bluetooth } from './Bluetooth';
 import type { DatabaseAdapterFactory } from './DatabaseAdapterFactory';
 import type { KeepAwake } from './KeepAwake';
 import type { LiveChannel } from './LiveChannel';
+import type { MediaTransport } from './MediaTransport';
 import type { Network } from './Network';
 import type { SecureStore } from './SecureStore';
 import type { ShareSheet } from './ShareSheet';
@@ -18,6 +19,7 @@ export interface Services {
   createDatabaseAdapter: DatabaseAdapterFactory;
   keepAwake: KeepAwake;
   liveChannel: LiveChannel;
+  mediaTransport: MediaTransport;
   network: Network;
   secureStore: SecureStore;
   /** Applies to what the system draws: the navigation bar, dialogs and the share sheet. */

@@ -11,6 +11,7 @@ import { LiveNowList } from '../liveCoaching/coach/LiveNowList';
 import { useLivePlayers } from '../liveCoaching/liveQueries';
 import { PlayerReportRow } from '../reports/ReportLinks';
 import { SessionList } from '../sessions/SessionList';
+import { SharedVideosRow } from '../sharing/coach/SharedVideosRow';
 import { describeLastSession, getFirstName } from './coachingText';
 import { usePlayers, usePlayerSessions } from './playerQueries';
 import { RecentForm } from './RecentForm';
@@ -44,6 +45,7 @@ function LinkedPlayerScreen({ player }: { player: Player }): ReactNode {
       <LiveNowList livePlayers={livePlayers} />
       <RecentForm sessions={query.data ?? []} />
       <PlayerReportRow playerId={player.id} />
+      <SharedVideosRow playerId={player.id} />
     </>
   );
 

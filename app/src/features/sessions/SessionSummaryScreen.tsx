@@ -19,6 +19,7 @@ import { WagonWheel } from '../field/WagonWheel';
 import { InsightCard } from '../insights/InsightCard';
 import { ConversationRow } from '../liveCoaching/chat/ConversationRow';
 import { RecordingNotices } from '../recording/RecordingNotices';
+import { SharedVideosRow } from '../sharing/coach/SharedVideosRow';
 import { ShotRow } from '../shots/ShotRow';
 import { AveragesTable } from './AveragesTable';
 import { DeleteSessionButton } from './DeleteSessionButton';
@@ -53,6 +54,9 @@ export function SessionSummaryScreen({
       {!route.params.playerId && <DeleteSessionButton session={session} />}
     </StackHeader>
   );
+  const videosRow = route.params.playerId && session.videoOn && (
+    <SharedVideosRow playerId={session.playerId} sessionId={session.id} />
+  );
 
   if (session.summary.shotCount === 0) {
     return (
@@ -63,6 +67,7 @@ export function SessionSummaryScreen({
           title="No shots recorded"
           message="Slow practice movements don’t count. Next time, check that the sensor says Connected and play a full stroke."
         />
+        {videosRow}
         {session.sharedLive && <ConversationRow session={session} shots={shots} />}
       </Screen>
     );
@@ -80,6 +85,7 @@ export function SessionSummaryScreen({
             <ChaseResult session={session} shots={shots} />
             {session.scoringOn && <WagonWheel session={session} scores={shots} />}
             <InsightCard session={session} shots={shots} />
+            {videosRow}
             {session.sharedLive && <ConversationRow session={session} shots={shots} />}
             <SegmentedControl
               label="Details"

@@ -47,7 +47,7 @@ export function ShotHeader({
   return (
     <StackHeader title={`Shot ${shotNumber}`} subtitle={describeShot(shot, session)}>
       {renderPill()}
-      <ShotClipButton shot={shot} />
+      <ShotClipButton session={session} shot={shot} />
     </StackHeader>
   );
 }
