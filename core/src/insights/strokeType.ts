@@ -22,7 +22,8 @@ export function getSectorIndex({ impactFaceAngle }: StrokeAngles): number {
 /** Returns a key that is equal for comparable shots. It does not depend on bat speed. */
 export function getStrokeType(params: StrokeAngles): string {
   if (isBlock(params)) return 'block';
-  const plane = params.downswingAngle > MIN_CROSS_BAT_DOWNSWING_DEG ? 'crossBat' : 'straightBat';
-  const lift = params.impactLiftAngle > MIN_LOFTED_LIFT_DEG ? 'lofted' : 'grounded';
-  return `${plane}/${lift}/${getSectorIndex(params)}`;
+  const isCrossBat = params.downswingAngle > MIN_CROSS_BAT_DOWNSWING_DEG;
+  const isLofted = params.impactLiftAngle > MIN_LOFTED_LIFT_DEG;
+  // Short, because the server stores and reads three keys for each region of each session.
+  return `${Number(isCrossBat)}/${Number(isLofted)}/${getSectorIndex(params)}`;
 }
