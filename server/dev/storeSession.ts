@@ -16,3 +16,19 @@ export async function storeSession(
   );
   if (rejection) throw new Error(`row ${rejection.id} was rejected: ${rejection.message}`);
 }
+
+/** Stores different players' sessions concurrently. One player's writes would only queue for a lock. */
+export async function storeSessions(
+  database: QueryExecutor,
+  simulatedSessions: SimulatedSession[],
+): Promise<void> {
+  const playerIds = new Set(simulatedSessions.map(({ session }) => session.playerId));
+  await Promise.all(
+    [...playerIds].map(async (playerId) => {
+      const playerSessions = simulatedSessions.filter(
+        ({ session }) => session.playerId === playerId,
+      );
+      for (const simulated of playerSessions) await storeSession(database, simulated);
+    }),
+  );
+}

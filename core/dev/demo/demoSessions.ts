@@ -72,7 +72,7 @@ const HISTORIES: TrainingHistory[] = [
     daysSinceLastSession: 0,
     dayIntervals: [1, 2, 4, 3, 4],
   },
-  { player: tom, speedFactors: [1.09, 1.11, 0.99], daysSinceLastSession: 1, dayIntervals: [3, 4] },
+  { player: tom, speedFactors: [1.12, 1.15, 0.97], daysSinceLastSession: 1, dayIntervals: [3, 4] },
   {
     player: zara,
     speedFactors: [0.97, 0.99, 0.98],
