@@ -176,8 +176,11 @@ describe('needs attention', () => {
     expect(findReason(createDailySessions([95, 85, 96, 92, 87]))).toBeNull();
   });
 
-  test('for three misses that get no closer', () => {
-    expect(findReason(createDailySessions([95, 96, 94]), [createGoal()])).toEqual({
+  test.each([
+    ['three misses of a new goal', [95, 96, 94]],
+    ['three misses after meeting the goal', [101, 95, 99, 96]],
+  ])('for %s', (_, speeds) => {
+    expect(findReason(createDailySessions(speeds), [createGoal()])).toEqual({
       kind: 'goalStalled',
       parameter: 'maxBatSpeed',
     });
@@ -185,7 +188,7 @@ describe('needs attention', () => {
 
   test.each([
     ['two misses', [101, 96, 94], {}],
-    ['three misses that get closer', [94, 95, 96], {}],
+    ['three misses that are closer than before', [90, 96, 97, 95], {}],
     ['misses of a goal that has ended', [95, 96, 94], { endDate: '2027-01-21' }],
     ['misses of an archived goal', [95, 96, 94], { archivedDate: TODAY }],
   ])('not for %s', (_, speeds, goalFields) => {

@@ -1,3 +1,4 @@
+import { mean } from 'jstat';
 import type { LocalDate } from '../calendar/localDate';
 import type { Goal, JudgedGoal } from '../contracts/goal';
 import type { DateRange, GoalHistory, GoalTally } from '../contracts/report';
@@ -54,14 +55,17 @@ export function findChartGoal(
     .at(-1);
 }
 
-/** True for a running goal whose latest results all missed, the last by no less than the first. */
+/** Negative when the results beat the target on average. */
+function getMeanShortfall({ target }: Goal, results: GoalHistory['results']): number {
+  return mean(results.map(({ average, isMet }) => (isMet ? -1 : 1) * Math.abs(average - target)));
+}
+
+/** True for a running goal whose latest results all missed, unless they came closer than the earlier ones. */
 export function isStalled({ goal, results }: GoalHistory, today: LocalDate): boolean {
   if (goal.archivedDate !== null || !coversDate(goal, today)) return false;
-  const shortfalls = results
-    .slice(-STALLED_MISS_COUNT)
-    .filter(({ isMet }) => !isMet)
-    .map(({ average }) => Math.abs(average - goal.target));
-  return (
-    shortfalls.length === STALLED_MISS_COUNT && shortfalls[STALLED_MISS_COUNT - 1] >= shortfalls[0]
-  );
+  const latestMisses = results.slice(-STALLED_MISS_COUNT).filter(({ isMet }) => !isMet);
+  if (latestMisses.length < STALLED_MISS_COUNT) return false;
+  const earlierResults = results.slice(0, -STALLED_MISS_COUNT);
+  if (earlierResults.length === 0) return true;
+  return getMeanShortfall(goal, latestMisses) >= getMeanShortfall(goal, earlierResults);
 }
