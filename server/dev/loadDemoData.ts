@@ -6,7 +6,7 @@ import { hashPassword } from '../src/auth/passwords';
 import { users } from '../src/auth/tables';
 import type { Dependencies } from '../src/dependencies';
 import { storeDemoPlans } from './storeDemoPlans';
-import { storeSession } from './storeSession';
+import { storeSessions } from './storeSession';
 
 /** Leaves a database that already has users unchanged. */
 export async function loadDemoData({ database, getTime }: Dependencies): Promise<void> {
@@ -15,6 +15,6 @@ export async function loadDemoData({ database, getTime }: Dependencies): Promise
   await database.insert(users).values(DEMO_USERS.map((user) => ({ ...user, passwordHash })));
   await database.insert(coachLinks).values(createDemoLinks());
   const demoSessions = createDemoSessions(getTime());
-  for (const session of demoSessions) await storeSession(database, session);
+  await storeSessions(database, demoSessions);
   await storeDemoPlans(database, getTime(), demoSessions);
 }
