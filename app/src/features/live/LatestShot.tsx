@@ -5,6 +5,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { Column, Row } from '../../ui/Stack';
 import { GUTTER, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
+import { useGoalVerdicts } from '../goals/useGoalVerdicts';
 import type { SessionWithShots } from '../sessions/useSessionWithShots';
 import { useShotWithMotion } from '../shotDetail/shotQueries';
 import { ParameterGrid } from '../shots/ParameterGrid';
@@ -19,6 +20,7 @@ export function LatestShot({ session, shots }: SessionWithShots): ReactNode {
   const shot = shots[shots.length - 1];
   const openShot = (shotId: string): void =>
     navigation.navigate('ShotDetail', { sessionId: session.id, shotId });
+  const verdicts = useGoalVerdicts(session, shot);
   return (
     <>
       <ShotHeadline session={session} shot={shot} shotNumber={shots.length} />
@@ -35,7 +37,7 @@ export function LatestShot({ session, shots }: SessionWithShots): ReactNode {
           <StoredSwing session={session} shotId={shot.id} />
         </Touchable>
       </Row>
-      <ParameterGrid params={shot.params} />
+      <ParameterGrid params={shot.params} verdicts={verdicts} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { GUTTER, SPACING } from '../../ui/theme';
+import { useGoalVerdicts } from '../goals/useGoalVerdicts';
 import { DifferenceTable } from '../shots/DifferenceTable';
 import { ParameterGrid } from '../shots/ParameterGrid';
 import { SwingControls } from '../swing/SwingControls';
@@ -32,6 +33,7 @@ export function ShotDetail(props: ShotDetailProps): ReactNode {
   const playback = usePlayback(scene);
   const orbitControl = useOrbit(scene);
   const { comparison, compareWith } = useComparison(props);
+  const verdicts = useGoalVerdicts(session, shot);
   const scrollViewRef = useRef<ScrollView>(null);
 
   function showComparison(shotId: string): void {
@@ -71,7 +73,7 @@ export function ShotDetail(props: ShotDetailProps): ReactNode {
             orbitControl={orbitControl}
             playback={playback}
           />
-          <ParameterGrid params={shot.params} comparison={comparison} />
+          <ParameterGrid params={shot.params} comparison={comparison} verdicts={verdicts} />
           <Text variant="caption" color="textSecondary" style={styles.note}>
             Only the bat is measured. The batter and ball illustrate it.
           </Text>
