@@ -57,7 +57,7 @@ const periodResultSchema = z.object({
   verdict: z.enum(['met', 'missed']).nullable(),
 });
 
-export const judgedGoalSchema = z.object({
+const judgedGoalSchema = z.object({
   goal: goalSchema,
   state: z.enum(['active', 'met', 'missed', 'archived']),
   /** The periods that have shots, oldest first. */

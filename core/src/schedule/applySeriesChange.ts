@@ -2,7 +2,7 @@ import { addLocalDays } from '../calendar/localDate';
 import type { ScheduleFields, ScheduleItem, SeriesChange } from '../contracts/schedule';
 
 /** One player's part of a series. */
-export interface Series extends Pick<ScheduleItem, 'seriesId' | 'playerId' | 'coachId'> {
+interface Series extends Pick<ScheduleItem, 'seriesId' | 'playerId' | 'coachId'> {
   items: ScheduleItem[];
 }
 

@@ -22,6 +22,7 @@ export function GoalActions({ goals }: { goals: Goal[] }): ReactNode {
   const restore = useMutation({ mutationFn: () => setArchived(false) });
   const [isConfirmingArchive, setIsConfirmingArchive] = useState(false);
   const playerIds = goals.map(({ playerId }) => playerId);
+  const destination = goals.length > 1 ? 'each player’s Past goals' : 'Past goals';
 
   async function archiveGoals(): Promise<void> {
     await setArchived(true);
@@ -62,7 +63,7 @@ export function GoalActions({ goals }: { goals: Goal[] }): ReactNode {
       {isConfirmingArchive && (
         <ConfirmSheet
           title={goals.length > 1 ? `Archive for ${goals.length} players?` : 'Archive this goal?'}
-          message="It stops collecting results and moves to Past goals, where you can restore it."
+          message={`It stops collecting results and moves to ${destination}, where you can restore it.`}
           confirmTitle="Archive goal"
           onConfirm={archiveGoals}
           onClose={() => setIsConfirmingArchive(false)}

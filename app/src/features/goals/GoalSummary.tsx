@@ -1,5 +1,7 @@
 import type { LocalDate } from '@cricket/core/calendar/localDate';
 import type { Goal } from '@cricket/core/contracts/goal';
+import { formatDecimal, toDisplayTarget } from '@cricket/core/goals/targets';
+import { getUnitLabel } from '@cricket/core/swing/units';
 import type { ReactNode } from 'react';
 import { Numeral } from '../../ui/Numeral';
 import { Column, Row } from '../../ui/Stack';
@@ -20,7 +22,7 @@ interface GoalSummaryProps {
   children: ReactNode;
 }
 
-/** The top of a goal's page. */
+/** The top of a goal's page. It leads with the target until there is a result. */
 export function GoalSummary({
   goal,
   today,
@@ -30,11 +32,12 @@ export function GoalSummary({
 }: GoalSummaryProps): ReactNode {
   const { speedUnit } = useUser();
   const authorship = useAuthorship(goal);
+  const hasResult = result.isOnTarget !== null;
   return (
     <Column gap={SPACING.lg} style={{ paddingTop: SPACING.md }}>
       <Column accessible aria-label={`${resultTitle}: ${formatResultLabel(result)}`}>
         <Text variant="overline" color="textSecondary">
-          {resultTitle}
+          {hasResult ? resultTitle : 'Target'}
         </Text>
         <Row
           isWrapping
@@ -42,12 +45,21 @@ export function GoalSummary({
           justify="space-between"
           style={{ paddingBottom: SPACING.xs }}
         >
-          <Numeral
-            size="lead"
-            value={result.value}
-            unit={result.unit}
-            color={result.isOnTarget ? 'accent' : 'textPrimary'}
-          />
+          {hasResult ? (
+            <Numeral
+              size="lead"
+              value={result.value}
+              unit={result.unit}
+              color={result.isOnTarget ? 'accent' : 'textPrimary'}
+            />
+          ) : (
+            <Numeral
+              size="lead"
+              color="secondary"
+              value={formatDecimal(goal.parameter, toDisplayTarget(goal, speedUnit))}
+              unit={getUnitLabel(goal.parameter, speedUnit)}
+            />
+          )}
           <ResultStatus result={result} isLarge />
         </Row>
         {children}
