@@ -1,0 +1,62 @@
+import { createDemoLinks } from '@cricket/core/dev/demo/demoLinks';
+import { DEMO_COACH, DEMO_PASSWORD, DEMO_USERS } from '@cricket/core/dev/demo/demoUsers';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakes } from '../dev/backend/createFakeBackend';
+import { createFakeNetwork } from '../dev/fakeNetwork';
+import { saveCoach } from '../src/database/coach';
+import { AuthManager } from '../src/features/auth/AuthManager';
+import { GoalFormScreen } from '../src/features/goals/form/GoalFormScreen';
+import { GoalScreen } from '../src/features/goals/GoalScreen';
+import { GoalsScreen } from '../src/features/goals/GoalsScreen';
+import { PastGoalsScreen } from '../src/features/goals/PastGoalsScreen';
+import { ScheduleFormScreen } from '../src/features/schedule/ScheduleFormScreen';
+import { DeviceContext } from '../src/lifecycle/Device';
+import { Stack } from '../src/navigation/StackNavigator';
+import { SyncProvider } from '../src/sync/SyncProvider';
+import { createMemorySecureStore, createTestDatabase } from './memoryStorage';
+import { renderComponent } from './renderComponent';
+
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** The Goals tab and its screens, on a fake backend that has the demo accounts and their links. */
+export class PlanFixture {
+  fakes = createFakes({});
+  network = createFakeNetwork();
+  database = createTestDatabase();
+
+  constructor() {
+    for (const user of DEMO_USERS) this.fakes.accounts.addAccount(user, DEMO_PASSWORD);
+    this.fakes.access.coachLinks.push(...createDemoLinks());
+  }
+
+  async renderTab(user) {
+    const auth = new AuthManager({
+      apiTransport: this.fakes.backend,
+      secureStore: createMemorySecureStore(),
+    });
+    await auth.signIn({ email: user.email, password: DEMO_PASSWORD });
+    const link = this.fakes.access.findActiveLink(user.id);
+    if (link) await saveCoach(this.database, { ...DEMO_COACH, linkId: link.id });
+    renderComponent(
+      <DeviceContext value={{ auth }}>
+        <SyncProvider>
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="Home" component={GoalsScreen} />
+            <Stack.Screen name="Goal" component={GoalScreen} />
+            <Stack.Screen name="PastGoals" component={PastGoalsScreen} />
+            <Stack.Screen name="GoalForm" component={GoalFormScreen} />
+            <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
+          </Stack.Navigator>
+        </SyncProvider>
+      </DeviceContext>,
+      { user, database: this.database, services: { network: this.network } },
+    );
+    await screen.findByText('Schedule');
+  }
+}
