@@ -7,6 +7,7 @@ import { BatIcon } from '../../ui/illustrations/BatIcon';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { useToday } from '../../ui/useToday';
+import { PlayerPlanRow } from '../goals/PlayerPlanRow';
 import { LiveNowList } from '../liveCoaching/coach/LiveNowList';
 import { useLivePlayers } from '../liveCoaching/liveQueries';
 import { PlayerReportRow } from '../reports/ReportLinks';
@@ -44,6 +45,7 @@ function LinkedPlayerScreen({ player }: { player: Player }): ReactNode {
     <>
       <LiveNowList livePlayers={livePlayers} />
       <RecentForm sessions={query.data ?? []} />
+      <PlayerPlanRow playerId={player.id} />
       <PlayerReportRow playerId={player.id} />
       <SharedVideosRow playerId={player.id} />
     </>

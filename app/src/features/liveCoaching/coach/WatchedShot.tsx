@@ -12,6 +12,7 @@ import { Numeral } from '../../../ui/Numeral';
 import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { GUTTER, SPACING } from '../../../ui/theme';
+import { useGoalVerdicts } from '../../goals/useGoalVerdicts';
 import { RecentShots } from '../../live/RecentShots';
 import { RunningTotal } from '../../live/RunningTotal';
 import { useCountUp } from '../../live/useCountUp';
@@ -38,6 +39,7 @@ export function WatchedShot(props: WatchedShotProps): ReactNode {
   const shotNumber = shots.indexOf(shot) + 1;
   const swing = useSwing(session, shot, lastReceived);
   const shotRoute = { playerId: session.playerId, sessionId: session.id, shotId: shot.id };
+  const verdicts = useGoalVerdicts(session, shot);
   return (
     <>
       <Row align="stretch" style={styles.stage}>
@@ -74,7 +76,7 @@ export function WatchedShot(props: WatchedShotProps): ReactNode {
           </Column>
         </Column>
       </Row>
-      <ParameterGrid params={shot.params} />
+      <ParameterGrid params={shot.params} verdicts={verdicts} />
     </>
   );
 }
