@@ -6,10 +6,10 @@ import type {
   NewMessage,
   PresenceEntry,
   SessionState,
-  VersionRange,
+  VersionedShotChanges,
 } from '@cricket/core/coaching/LiveStore';
 import type { HandlersOf } from '@cricket/core/contracts/endpoint';
-import type { liveEndpoints, Message, Presence, ShotChanges } from '@cricket/core/contracts/live';
+import type { liveEndpoints, Message, Presence } from '@cricket/core/contracts/live';
 import type { ShotWithMotion } from '@cricket/core/contracts/shot';
 import { toSyncedShot } from '@cricket/core/contracts/sync';
 import type { FakeAccess } from './FakeAccess';
@@ -97,23 +97,26 @@ export class FakeLiveStore implements LiveStore {
     return {
       session: sessions.requireSession(playerId, sessionId),
       activeLink: access.findActiveLink(playerId) ?? null,
-      version: this.changeLog.length,
     };
   }
 
-  async getShotChanges({ sessionId }: ChannelScope, range: VersionRange): Promise<ShotChanges> {
+  async getShotChanges(
+    { sessionId }: ChannelScope,
+    afterVersion: number | null,
+  ): Promise<VersionedShotChanges> {
     const { sessions } = this.fakes;
     const changes = this.changeLog
-      .slice(range.afterVersion ?? 0, range.lastVersion)
+      .slice(afterVersion ?? 0)
       .filter(({ tableName }) => tableName === 'shots');
     const changedIds = new Set(changes.map(({ rowId }) => rowId));
     const shots = sessions.getShots(sessionId).filter(({ id }) => changedIds.has(id));
-    const deletions = changes.filter(({ isDeleted }) => isDeleted && range.afterVersion !== null);
+    const deletions = changes.filter(({ isDeleted }) => isDeleted && afterVersion !== null);
     const lastShot = shots.at(-1);
     return {
       shots,
       deletedShotIds: deletions.map(({ rowId }) => rowId),
       lastMotion: (lastShot && sessions.syncedShots.findRow(lastShot.id)?.motion) ?? null,
+      version: this.changeLog.length,
     };
   }
 

@@ -12,8 +12,6 @@ export interface Caller {
 export interface SessionState {
   session: Session;
   activeLink: Pick<CoachLink, 'id' | 'coachId'> | null;
-  /** The version of the player's latest synced write. */
-  version: number;
 }
 
 /** A session as shared under one link. Messages and presence never cross scopes. */
@@ -23,11 +21,9 @@ export interface ChannelScope {
   linkId: string;
 }
 
-export interface VersionRange {
-  /** Excluded. Null selects every stored shot and no deletion. */
-  afterVersion: number | null;
-  /** Included. */
-  lastVersion: number;
+export interface VersionedShotChanges extends ShotChanges {
+  /** The `afterVersion` of the next read. */
+  version: number;
 }
 
 export type NewMessage = Pick<Message, 'id' | 'senderId' | 'text'>;
@@ -47,7 +43,8 @@ export interface LiveStore {
   getActiveSignInIds(signInIds: string[]): Promise<string[]>;
 
   findSessionState(sessionId: string): Promise<SessionState | undefined>;
-  getShotChanges(scope: ChannelScope, range: VersionRange): Promise<ShotChanges>;
+  /** A null `afterVersion` selects every stored shot and no deletion. */
+  getShotChanges(scope: ChannelScope, afterVersion: number | null): Promise<VersionedShotChanges>;
   /** Leaves a stored shot unchanged. */
   insertShot(scope: ChannelScope, upload: ShotWithMotion, clientId: string): Promise<void>;
 

@@ -57,9 +57,9 @@ export class SessionChannel {
 
   /** Throws, and sends nothing, once the member has lost access. */
   async sendChanges(topics: string[]): Promise<void> {
-    const state = await this.requireSessionState();
     const haveShotsChanged = topics.includes('shots') || topics.includes('sessions');
-    if (haveShotsChanged && !this.isPlayer) await this.sendShots(state);
+    if (haveShotsChanged && !this.isPlayer) await this.sendShots();
+    else await this.requireSessionState();
     if (topics.includes('messages')) await this.sendMessages();
     if (topics.includes('presence')) {
       const presence = await this.store.getPresence(this.scope);
@@ -86,13 +86,12 @@ export class SessionChannel {
     throw createNotFoundError();
   }
 
-  private async sendShots({ session, version }: SessionState): Promise<void> {
-    const afterVersion = this.sentVersion;
-    if (afterVersion === version) return;
-    const range = { afterVersion, lastVersion: version };
-    const changes = await this.store.getShotChanges(this.scope, range);
+  /** Checks access after the read, so that a shot stored after a revoke is never sent. */
+  private async sendShots(): Promise<void> {
+    const isSnapshot = this.sentVersion === null;
+    const { version, ...changes } = await this.store.getShotChanges(this.scope, this.sentVersion);
+    const { session } = await this.requireSessionState();
     this.sentVersion = version;
-    const isSnapshot = afterVersion === null;
     await this.member.sendEvent({ type: 'shots', session, isSnapshot, ...changes });
   }
 

@@ -8,7 +8,7 @@ import { writePlayerData } from '../sync/writePlayerData';
 import type { ChangeListener } from './ChangeListener';
 import { getMessages, insertMessage } from './messageQueries';
 import { deletePresence, getPresence, renewPresence, upsertPresence } from './presenceQueries';
-import { prepareSessionStateQuery, prepareShotChangesQuery } from './sessionQueries';
+import { findSessionState, getShotChanges } from './sessionQueries';
 
 export function createLiveStore(dependencies: Dependencies, listener: ChangeListener): LiveStore {
   const { database, getTime } = dependencies;
@@ -24,8 +24,8 @@ export function createLiveStore(dependencies: Dependencies, listener: ChangeList
       return rows.map(({ id }) => id);
     },
 
-    findSessionState: prepareSessionStateQuery(database),
-    getShotChanges: prepareShotChangesQuery(database),
+    findSessionState: (sessionId) => findSessionState(database, sessionId),
+    getShotChanges: (scope, afterVersion) => getShotChanges(database, scope, afterVersion),
 
     // A rejection is ignored here, because sync sends the same shot and reports it.
     async insertShot({ playerId }, upload, clientId) {
