@@ -4,6 +4,7 @@ import { and, eq, max, ne, or, sql } from 'drizzle-orm';
 import { coachLinks } from '../access/tables';
 import { users } from '../auth/tables';
 import type { QueryExecutor } from '../database/database';
+import { defineQuery } from '../database/defineQuery';
 import { notifyLinkChange } from '../live/notifications';
 import { sessions } from '../sessions/tables';
 
@@ -19,7 +20,7 @@ export async function findCoach(
   return coach;
 }
 
-export function getPlayers(database: QueryExecutor, coachId: string): Promise<Player[]> {
+const selectPlayers = defineQuery('select_players', (database) => {
   // The SQL form of `canViewSession`.
   const isVisibleToCoach = or(ne(sessions.state, 'live'), eq(sessions.sharedLive, true));
   const lastSessionDate = database
@@ -36,7 +37,11 @@ export function getPlayers(database: QueryExecutor, coachId: string): Promise<Pl
     })
     .from(coachLinks)
     .innerJoin(users, eq(users.id, coachLinks.playerId))
-    .where(and(eq(coachLinks.coachId, coachId), eq(coachLinks.state, 'active')));
+    .where(and(eq(coachLinks.coachId, sql.placeholder('coachId')), eq(coachLinks.state, 'active')));
+});
+
+export function getPlayers(database: QueryExecutor, coachId: string): Promise<Player[]> {
+  return selectPlayers(database, { coachId });
 }
 
 /** Succeeds for a link that is already revoked, so either side can repeat the request. */

@@ -2,25 +2,23 @@ import { createNotFoundError } from '@cricket/core/access/access';
 import { getNextSequence } from '@cricket/core/coaching/liveRules';
 import type { ChannelScope, NewMessage } from '@cricket/core/coaching/LiveStore';
 import type { Message } from '@cricket/core/contracts/live';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, or, sql } from 'drizzle-orm';
 import { coachLinks } from '../access/tables';
 import { users } from '../auth/tables';
 import type { QueryExecutor } from '../database/database';
+import { defineQuery } from '../database/defineQuery';
 import { notifyLinkChange } from './notifications';
 import { messages } from './tables';
 
 interface MessageFilter {
   sessionId: string;
-  /** Undefined selects the messages of every link. */
-  linkId: string | undefined;
+  /** Null selects the messages of every link. */
+  linkId: string | null;
 }
 
-export function getMessages(
-  database: QueryExecutor,
-  { sessionId, linkId }: MessageFilter,
-  afterSequence = 0,
-): Promise<Message[]> {
+const selectMessages = defineQuery('select_messages', (database) => {
   const { id, senderId, text, sentAt, sequence } = messages;
+  const linkId = sql.placeholder('linkId');
   return database
     .select({ id, senderId, senderName: users.displayName, text, sentAt, sequence })
     .from(messages)
@@ -28,12 +26,20 @@ export function getMessages(
     .innerJoin(coachLinks, eq(coachLinks.id, messages.linkId))
     .where(
       and(
-        eq(messages.sessionId, sessionId),
-        linkId ? eq(messages.linkId, linkId) : undefined,
-        gt(sequence, afterSequence),
+        eq(messages.sessionId, sql.placeholder('sessionId')),
+        or(sql`${linkId}::uuid IS NULL`, eq(messages.linkId, linkId)),
+        gt(sequence, sql.placeholder('afterSequence')),
       ),
     )
     .orderBy(coachLinks.createdAt, sequence);
+});
+
+export function getMessages(
+  database: QueryExecutor,
+  { sessionId, linkId }: MessageFilter,
+  afterSequence = 0,
+): Promise<Message[]> {
+  return selectMessages(database, { sessionId, linkId, afterSequence });
 }
 
 export function insertMessage(

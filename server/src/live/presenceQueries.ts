@@ -8,41 +8,57 @@ import {
 import { and, desc, eq, gt, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 import { coachLinks } from '../access/tables';
 import type { QueryExecutor } from '../database/database';
+import { createPlaceholder, defineQuery } from '../database/defineQuery';
+import { selectExcluded } from '../database/selectExcluded';
+import { selectUnnested, toColumnArrays } from '../database/selectUnnested';
 import { sessions, shots } from '../sessions/tables';
 import { notifyLinkChange } from './notifications';
 import { presenceEntries } from './tables';
+
+const IS_UNEXPIRED = gt(
+  presenceEntries.expiresAt,
+  createPlaceholder('time', presenceEntries.expiresAt),
+);
+
+const selectEntries = defineQuery('select_presence', (database) =>
+  database
+    .select({ sensorStatus: presenceEntries.sensorStatus })
+    .from(presenceEntries)
+    .where(
+      and(
+        eq(presenceEntries.sessionId, sql.placeholder('sessionId')),
+        eq(presenceEntries.linkId, sql.placeholder('linkId')),
+        IS_UNEXPIRED,
+      ),
+    )
+    .orderBy(desc(presenceEntries.createdAt)),
+);
 
 export async function getPresence(
   database: QueryExecutor,
   { sessionId, linkId }: ChannelScope,
   time: number,
 ): Promise<Presence> {
-  const entries = await database
-    .select({ sensorStatus: presenceEntries.sensorStatus })
-    .from(presenceEntries)
-    .where(
-      and(
-        eq(presenceEntries.sessionId, sessionId),
-        eq(presenceEntries.linkId, linkId),
-        gt(presenceEntries.expiresAt, time),
-      ),
-    )
-    .orderBy(desc(presenceEntries.createdAt));
-  return toPresence(entries);
+  return toPresence(await selectEntries(database, { sessionId, linkId, time }));
 }
+
+const upsertEntries = defineQuery('upsert_presence', (database) =>
+  database
+    .insert(presenceEntries)
+    .select(selectUnnested(presenceEntries))
+    .onConflictDoUpdate({
+      target: presenceEntries.connectionId,
+      set: selectExcluded(['sensorStatus']),
+    }),
+);
 
 export async function upsertPresence(
   database: QueryExecutor,
   entry: ChannelScope & PresenceEntry,
   time: number,
 ): Promise<void> {
-  await database
-    .insert(presenceEntries)
-    .values({ ...entry, createdAt: time, expiresAt: time + HEARTBEAT_TIMEOUT_MS })
-    .onConflictDoUpdate({
-      target: presenceEntries.connectionId,
-      set: { sensorStatus: entry.sensorStatus },
-    });
+  const row = { ...entry, createdAt: time, expiresAt: time + HEARTBEAT_TIMEOUT_MS };
+  await upsertEntries(database, toColumnArrays(presenceEntries, [row]));
   await notifyLinkChange(database, [entry.linkId], 'presence');
 }
 
@@ -76,21 +92,17 @@ export async function renewPresence(
   return renewedRows.map((row) => row.connectionId);
 }
 
-export function getLiveSessions(
-  database: QueryExecutor,
-  coachId: string,
-  time: number,
-): Promise<LiveSession[]> {
+const selectLiveSessions = defineQuery('select_live_sessions', (database) => {
   const recordedSessionIds = database
     .select({ id: presenceEntries.sessionId })
     .from(presenceEntries)
     .innerJoin(coachLinks, eq(coachLinks.id, presenceEntries.linkId))
     .where(
       and(
-        eq(coachLinks.coachId, coachId),
+        eq(coachLinks.coachId, sql.placeholder('coachId')),
         eq(coachLinks.state, 'active'),
         isNotNull(presenceEntries.sensorStatus),
-        gt(presenceEntries.expiresAt, time),
+        IS_UNEXPIRED,
       ),
     );
   const latestShotId = database
@@ -111,4 +123,12 @@ export function getLiveSessions(
       ),
     )
     .orderBy(sessions.startedAt);
+});
+
+export function getLiveSessions(
+  database: QueryExecutor,
+  coachId: string,
+  time: number,
+): Promise<LiveSession[]> {
+  return selectLiveSessions(database, { coachId, time });
 }

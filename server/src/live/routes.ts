@@ -20,7 +20,7 @@ export async function registerLiveRoutes(
 
     async listMessages({ userId, params: { sessionId } }) {
       const { access } = await requireSession(database, userId, sessionId);
-      const linkId = access.role === 'coach' ? access.linkId : undefined;
+      const linkId = access.role === 'coach' ? access.linkId : null;
       return { messages: await getMessages(database, { sessionId, linkId }) };
     },
   });

@@ -7,17 +7,25 @@ import {
 import type { Shot, ShotWithMotion } from '@cricket/core/contracts/shot';
 import { MAX_RECENT_SCORE_COUNT, type SessionSummary } from '@cricket/core/contracts/summary';
 import { parseSessionCursor } from '@cricket/core/sessions/createSessionPage';
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { requireAccess } from '../access/requireAccess';
 import type { QueryExecutor } from '../database/database';
+import { createPlaceholder, defineQuery } from '../database/defineQuery';
 import { upsertSessionTotals } from '../reports/queries';
 import { sessions, shotMotions, shots } from './tables';
+
+const selectSession = defineQuery('select_session', (database) =>
+  database
+    .select()
+    .from(sessions)
+    .where(eq(sessions.id, sql.placeholder('sessionId'))),
+);
 
 export async function findSession(
   database: QueryExecutor,
   sessionId: string,
 ): Promise<Session | undefined> {
-  const [session] = await database.select().from(sessions).where(eq(sessions.id, sessionId));
+  const [session] = await selectSession(database, { sessionId });
   return session;
 }
 
@@ -53,43 +61,62 @@ export function getSessionsAfterCursor(
     .limit(SESSION_PAGE_ROW_COUNT + 1);
 }
 
+const updateSummaryColumn = defineQuery('update_summary', (database) =>
+  database
+    .update(sessions)
+    .set({ summary: createPlaceholder('summary', sessions.summary) })
+    .where(eq(sessions.id, sql.placeholder('sessionId'))),
+);
+
 export async function updateSummary(
   database: QueryExecutor,
   sessionId: string,
   summary: SessionSummary,
 ): Promise<void> {
-  await database.update(sessions).set({ summary }).where(eq(sessions.id, sessionId));
+  await updateSummaryColumn(database, { sessionId, summary });
   await upsertSessionTotals(database, sessionId, summary);
 }
 
+const selectShots = defineQuery('select_shots', (database) =>
+  database
+    .select()
+    .from(shots)
+    .where(eq(shots.sessionId, sql.placeholder('sessionId')))
+    .orderBy(shots.timestamp, shots.seq),
+);
+
 /** Returns the shots in the order played. */
 export function getShots(database: QueryExecutor, sessionId: string): Promise<Shot[]> {
-  return database
-    .select()
-    .from(shots)
-    .where(eq(shots.sessionId, sessionId))
-    .orderBy(shots.timestamp, shots.seq);
+  return selectShots(database, { sessionId });
 }
 
-export function getLatestShots(database: QueryExecutor, sessionId: string): Promise<Shot[]> {
-  return database
+const selectLatestShots = defineQuery('select_latest_shots', (database) =>
+  database
     .select()
     .from(shots)
-    .where(eq(shots.sessionId, sessionId))
+    .where(eq(shots.sessionId, sql.placeholder('sessionId')))
     .orderBy(desc(shots.timestamp), desc(shots.seq))
-    .limit(MAX_RECENT_SCORE_COUNT);
+    .limit(MAX_RECENT_SCORE_COUNT),
+);
+
+export function getLatestShots(database: QueryExecutor, sessionId: string): Promise<Shot[]> {
+  return selectLatestShots(database, { sessionId });
 }
+
+const selectShotsWithMotions = defineQuery('select_shots_with_motions', (database) => {
+  const { path, events, rawMessage } = shotMotions;
+  return database
+    .select({ shot: shots, motion: { path, events, rawMessage } })
+    .from(shots)
+    .innerJoin(shotMotions, eq(shotMotions.shotId, shots.id))
+    .where(sql`${shots.id} = ANY(${sql.placeholder('shotIds')})`)
+    .orderBy(shots.timestamp, shots.seq);
+});
 
 /** Returns the shots in the order played. */
 export function getShotsWithMotions(
   database: QueryExecutor,
   shotIds: string[],
 ): Promise<ShotWithMotion[]> {
-  const { path, events, rawMessage } = shotMotions;
-  return database
-    .select({ shot: shots, motion: { path, events, rawMessage } })
-    .from(shots)
-    .innerJoin(shotMotions, eq(shotMotions.shotId, shots.id))
-    .where(inArray(shots.id, shotIds))
-    .orderBy(shots.timestamp, shots.seq);
+  return selectShotsWithMotions(database, { shotIds });
 }

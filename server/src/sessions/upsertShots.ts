@@ -4,10 +4,11 @@ import { SYNC_MESSAGES, type Rejection } from '@cricket/core/contracts/sync';
 import { MAX_SHOTS_PER_SESSION } from '@cricket/core/limits';
 import { addShotsToSummary } from '@cricket/core/sessions/addShotsToSummary';
 import { getShotPriority } from '@cricket/core/sync/priority';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
+import { defineQuery } from '../database/defineQuery';
 import { selectExcluded } from '../database/selectExcluded';
-import { selectUnnested } from '../database/selectUnnested';
+import { selectUnnested, toColumnArrays } from '../database/selectUnnested';
 import { getDeletedIds, raiseVersions, recordChanges } from '../sync/changeLog';
 import type { PlayerWrite } from '../sync/writePlayerData';
 import { findSession, getLatestShots, updateSummary } from './queries';
@@ -19,6 +20,37 @@ interface UpsertOptions {
   /** Leaves stored shots unchanged. For a caller whose copy can be older than the one that sync sent. */
   isInsertOnly?: boolean;
 }
+
+const insertShotRows = defineQuery('insert_shots', (database) =>
+  database
+    .insert(shots)
+    .select(selectUnnested(shots))
+    .onConflictDoNothing()
+    .returning({ id: shots.id }),
+);
+
+const insertMotionRows = defineQuery('insert_shot_motions', (database) =>
+  database.insert(shotMotions).select(selectUnnested(shotMotions)),
+);
+
+const updateVideoColumns = defineQuery('update_video_links', (database) =>
+  database
+    .insert(shots)
+    .select(selectUnnested(shots))
+    .onConflictDoUpdate({ target: shots.id, set: selectExcluded(['videoId', 'videoOffsetMs']) }),
+);
+
+const selectVideoLinks = defineQuery('select_video_links', (database) =>
+  database
+    .select({ id: shots.id, videoId: shots.videoId, videoOffsetMs: shots.videoOffsetMs })
+    .from(shots)
+    .where(
+      and(
+        sql`${shots.id} = ANY(${sql.placeholder('shotIds')})`,
+        eq(shots.sessionId, sql.placeholder('sessionId')),
+      ),
+    ),
+);
 
 /**
  * Stores shots of `write.playerId` with their sessions' new summaries. Of a stored shot only the video
@@ -80,18 +112,13 @@ async function insertShots(
 ): Promise<Set<string>> {
   if (uploads.length === 0) return new Set();
   const latestShots = await getLatestShots(transaction, session.id);
-  const insertedRows = await transaction
-    .insert(shots)
-    .select(selectShots(uploads))
-    .onConflictDoNothing()
-    .returning({ id: shots.id });
+  const insertedRows = await insertShotRows(transaction, toShotColumns(uploads));
   const insertedIds = new Set(insertedRows.map(({ id }) => id));
   if (insertedIds.size === 0) return insertedIds;
 
   const inserted = uploads.filter(({ shot }) => insertedIds.has(shot.id));
-  await transaction
-    .insert(shotMotions)
-    .values(inserted.map(({ shot, motion }) => ({ ...motion, shotId: shot.id })));
+  const motionRows = inserted.map(({ shot, motion }) => ({ ...motion, shotId: shot.id }));
+  await insertMotionRows(transaction, toColumnArrays(shotMotions, motionRows));
   const newShots = inserted.map(({ shot }) => shot);
   await updateSummary(
     transaction,
@@ -115,10 +142,7 @@ async function updateVideoLinks(
   await raiseVersions(write, getShotIds(storedUploads.filter(isUnchanged)));
   const updates = storedUploads.filter((upload) => !isUnchanged(upload));
   if (updates.length === 0) return [];
-  await write.transaction
-    .insert(shots)
-    .select(selectShots(updates))
-    .onConflictDoUpdate({ target: shots.id, set: selectExcluded(['videoId', 'videoOffsetMs']) });
+  await updateVideoColumns(write.transaction, toShotColumns(updates));
   return getShotIds(updates);
 }
 
@@ -128,16 +152,13 @@ async function getStoredVideoLinks(
   sessionId: string,
   shotIds: string[],
 ): Promise<Map<string, VideoLink>> {
-  const rows = await transaction
-    .select({ id: shots.id, videoId: shots.videoId, videoOffsetMs: shots.videoOffsetMs })
-    .from(shots)
-    .where(and(inArray(shots.id, shotIds), eq(shots.sessionId, sessionId)));
+  const rows = await selectVideoLinks(transaction, { sessionId, shotIds });
   return new Map(rows.map((row) => [row.id, row]));
 }
 
-function selectShots(uploads: ShotWithMotion[]): SQL {
+function toShotColumns(uploads: ShotWithMotion[]): Record<string, unknown[]> {
   const rows = uploads.map(({ shot }) => shot);
-  return selectUnnested(shots, rows);
+  return toColumnArrays(shots, rows);
 }
 
 function getShotIds(uploads: ShotWithMotion[]): string[] {

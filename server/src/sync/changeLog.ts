@@ -1,7 +1,8 @@
 import { TOP_PRIORITY } from '@cricket/core/sync/priority';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { createPlaceholder, defineQuery } from '../database/defineQuery';
 import { selectExcluded } from '../database/selectExcluded';
-import { selectUnnested } from '../database/selectUnnested';
+import { selectUnnested, toColumnArrays } from '../database/selectUnnested';
 import { notifyPlayerChange } from '../live/notifications';
 import { changeLog } from './tables';
 import type { PlayerWrite } from './writePlayerData';
@@ -12,9 +13,38 @@ interface ChangedRow {
   priority?: number;
 }
 
-export function matchEntries(playerId: string, rowIds: string[]): SQL {
-  return sql`${changeLog.playerId} = ${playerId} AND ${changeLog.rowId} = ANY(${sql.param(rowIds)})`;
-}
+/** Takes the placeholders `playerId` and `rowIds`. */
+export const IS_REQUESTED_ENTRY = and(
+  eq(changeLog.playerId, sql.placeholder('playerId')),
+  sql`${changeLog.rowId} = ANY(${sql.placeholder('rowIds')})`,
+);
+
+const upsertEntryRows = defineQuery('upsert_change_log', (database) =>
+  database
+    .insert(changeLog)
+    .select(selectUnnested(changeLog))
+    .onConflictDoUpdate({
+      target: [changeLog.rowId, changeLog.playerId, changeLog.tableName],
+      set: selectExcluded(['version', 'isDeleted', 'clientId', 'priority']),
+    }),
+);
+
+const updateVersions = defineQuery('update_change_log_versions', (database) =>
+  database
+    .update(changeLog)
+    .set({
+      version: createPlaceholder('version', changeLog.version),
+      clientId: createPlaceholder('clientId', changeLog.clientId),
+    })
+    .where(IS_REQUESTED_ENTRY),
+);
+
+const selectTombstones = defineQuery('select_tombstones', (database) =>
+  database
+    .select({ rowId: changeLog.rowId })
+    .from(changeLog)
+    .where(and(IS_REQUESTED_ENTRY, eq(changeLog.isDeleted, true))),
+);
 
 async function upsertEntries(
   { transaction, playerId, version, clientId }: PlayerWrite,
@@ -28,13 +58,7 @@ async function upsertEntries(
     rowId: id,
     priority,
   }));
-  await transaction
-    .insert(changeLog)
-    .select(selectUnnested(changeLog, entries))
-    .onConflictDoUpdate({
-      target: [changeLog.rowId, changeLog.playerId, changeLog.tableName],
-      set: { version, isDeleted, clientId, ...selectExcluded(['priority']) },
-    });
+  await upsertEntryRows(transaction, toColumnArrays(changeLog, entries));
   await notifyPlayerChange(transaction, playerId, tableName);
 }
 
@@ -66,7 +90,7 @@ export async function raiseVersions(
   ids: string[],
 ): Promise<void> {
   if (ids.length === 0) return;
-  await transaction.update(changeLog).set({ version, clientId }).where(matchEntries(playerId, ids));
+  await updateVersions(transaction, { playerId, rowIds: ids, version, clientId });
 }
 
 /** Returns those of `ids` that have a tombstone. */
@@ -74,10 +98,7 @@ export async function getDeletedIds(
   { transaction, playerId }: PlayerWrite,
   ids: string[],
 ): Promise<Set<string>> {
-  const tombstones = await transaction
-    .select({ rowId: changeLog.rowId })
-    .from(changeLog)
-    .where(and(matchEntries(playerId, ids), eq(changeLog.isDeleted, true)));
+  const tombstones = await selectTombstones(transaction, { playerId, rowIds: ids });
   return new Set(tombstones.map(({ rowId }) => rowId));
 }
 

@@ -3,17 +3,10 @@ import { advanceCursor } from '@cricket/core/sync/advanceCursor';
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
 import { SYNCED_TABLES } from './syncedTables';
-import { changeLog, playerVersions } from './tables';
+import { changeLog } from './tables';
+import { getPlayerVersion } from './writePlayerData';
 
 type ChangeLogEntry = typeof changeLog.$inferSelect;
-
-async function getPlayerVersion(database: QueryExecutor, playerId: string): Promise<number> {
-  const [row] = await database
-    .select()
-    .from(playerVersions)
-    .where(eq(playerVersions.playerId, playerId));
-  return row?.version ?? 0;
-}
 
 function getEntries(
   database: QueryExecutor,
@@ -58,7 +51,6 @@ export async function pullChanges(
   playerId: string,
   request: PullRequest,
 ): Promise<PullPage> {
-  // Read before the entries, so that a write that commits between the two queries has a later version.
   const playerVersion = await getPlayerVersion(database, playerId);
   const entries = await getEntries(database, playerId, request);
   return {

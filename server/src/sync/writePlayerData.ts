@@ -1,5 +1,6 @@
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
+import { defineQuery } from '../database/defineQuery';
 import { playerVersions } from './tables';
 
 /** One transaction on the synced rows of one player. */
@@ -14,6 +15,30 @@ export interface PlayerWrite {
 /** Versions follow the clock, so they still exceed the clients' cursors after a backup is restored. */
 export const CLOCK_VERSION = sql`(extract(epoch FROM clock_timestamp()) * 1000)::bigint`;
 
+const selectVersion = defineQuery('select_player_version', (database) =>
+  database
+    .select()
+    .from(playerVersions)
+    .where(eq(playerVersions.playerId, sql.placeholder('playerId'))),
+);
+
+/** For a cursor, call before reading the rows: a write that commits in between has a later version. */
+export async function getPlayerVersion(database: QueryExecutor, playerId: string): Promise<number> {
+  const [row] = await selectVersion(database, { playerId });
+  return row?.version ?? 0;
+}
+
+const advanceVersion = defineQuery('advance_player_version', (database) =>
+  database
+    .insert(playerVersions)
+    .values({ playerId: sql.placeholder('playerId'), version: CLOCK_VERSION })
+    .onConflictDoUpdate({
+      target: playerVersions.playerId,
+      set: { version: sql`greatest(${playerVersions.version} + 1, ${CLOCK_VERSION})` },
+    })
+    .returning(),
+);
+
 /**
  * Runs `writeRows` in a transaction that holds the lock on the player's version row. Writers of one
  * player therefore commit in version order, and a pull cursor cannot pass an uncommitted change.
@@ -24,14 +49,7 @@ export function writePlayerData<Result>(
   writeRows: (write: PlayerWrite) => Promise<Result>,
 ): Promise<Result> {
   return database.transaction(async (transaction) => {
-    const [{ version }] = await transaction
-      .insert(playerVersions)
-      .values({ playerId, version: CLOCK_VERSION })
-      .onConflictDoUpdate({
-        target: playerVersions.playerId,
-        set: { version: sql`greatest(${playerVersions.version} + 1, ${CLOCK_VERSION})` },
-      })
-      .returning();
+    const [{ version }] = await advanceVersion(transaction, { playerId });
     return writeRows({ transaction, playerId, version, clientId });
   });
 }
