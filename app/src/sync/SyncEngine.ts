@@ -15,6 +15,9 @@ import { SyncClient } from './SyncClient';
 /** The longest wait for a change that another phone or a coach has made. */
 export const POLL_INTERVAL_MS = 60_000;
 
+/** Resolves true if it has sent the row to the server by another route, so that its push can wait. */
+export type RowRelay = (rowId: string) => Promise<boolean>;
+
 interface SyncState {
   isSyncing: boolean;
   /** True until this phone has pulled the whole history once. Null until the cursor has been read. */
@@ -51,6 +54,7 @@ export class SyncEngine {
   private failureCount = 0;
   /** The end of the server's Retry-After period. */
   private retryAt = 0;
+  private relay: RowRelay | null = null;
 
   constructor(
     private readonly database: Database,
@@ -63,9 +67,8 @@ export class SyncEngine {
   startSync(): void {
     this.abortController = new AbortController();
     this.subscriptions = this.database.get(outboxTable.schema.name).changes.subscribe((changes) => {
-      const hasNewEntry = changes.some(({ type }) => type !== 'destroyed');
-      // During a backoff the timer sends the new entry.
-      if (hasNewEntry && this.failureCount === 0) void this.requestSync();
+      const entries = changes.filter(({ type }) => type !== 'destroyed');
+      if (entries.length > 0) void this.handleLocalWrite(entries.map(({ record }) => record.id));
     });
     this.subscriptions.add(
       this.network.subscribe((state, previous) => {
@@ -102,6 +105,17 @@ export class SyncEngine {
   async retrySync(): Promise<void> {
     await requeueRejectedEntries(this.database);
     await this.requestSync();
+  }
+
+  setRelay(relay: RowRelay | null): void {
+    this.relay = relay;
+  }
+
+  /** A relayed row keeps its outbox entry, so the next run pushes it. */
+  private async handleLocalWrite(rowIds: string[]): Promise<void> {
+    const isRelayed = rowIds.length === 1 && (await this.relay?.(rowIds[0]).catch(() => false));
+    // During a backoff the timer sends the new entry.
+    if (!isRelayed && this.failureCount === 0) void this.requestSync();
   }
 
   private async runSync(signal: AbortSignal): Promise<void> {

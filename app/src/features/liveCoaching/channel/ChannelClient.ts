@@ -26,8 +26,8 @@ interface ChannelListener {
 }
 
 /** The jitter spreads the clients of a stopped server process over half the delay. */
-function getRejoinDelayMs(failureCount: number): number {
-  const delayMs = Math.min(FIRST_REJOIN_DELAY_MS * 2 ** failureCount, MAX_REJOIN_DELAY_MS);
+function getRejoinDelayMs(firstDelayMs: number, failureCount: number): number {
+  const delayMs = Math.min(firstDelayMs * 2 ** failureCount, MAX_REJOIN_DELAY_MS);
   return (delayMs * (1 + Math.random())) / 2;
 }
 
@@ -43,6 +43,7 @@ export class ChannelClient {
     private readonly dependencies: ChannelDependencies,
     private readonly path: string,
     private readonly listener: ChannelListener,
+    private readonly firstRejoinDelayMs = FIRST_REJOIN_DELAY_MS,
   ) {}
 
   joinChannel(): void {
@@ -73,7 +74,8 @@ export class ChannelClient {
       .runWithAccessToken((accessToken) => this.runSocket(accessToken, attempt))
       .catch((error: unknown) => {
         if (attempt.closed) return;
-        const timer = setTimeout(() => this.startAttempt(), getRejoinDelayMs(this.failureCount));
+        const delayMs = getRejoinDelayMs(this.firstRejoinDelayMs, this.failureCount);
+        const timer = setTimeout(() => this.startAttempt(), delayMs);
         attempt.add(() => clearTimeout(timer));
         this.failureCount += 1;
         this.listener.onDisconnect?.(error);

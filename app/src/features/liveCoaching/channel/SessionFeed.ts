@@ -72,7 +72,10 @@ export class SessionFeed {
   private readonly client: ChannelClient;
   private readonly sendTimersByMessageId = new Map<string, ReturnType<typeof setTimeout>>();
 
-  constructor(dependencies: ChannelDependencies, sessionId: string) {
+  constructor(
+    dependencies: ChannelDependencies,
+    readonly sessionId: string,
+  ) {
     this.client = new ChannelClient(dependencies, getSessionChannelPath(sessionId), {
       onEvent: (event) => this.handleEvent(event),
       onDisconnect: (error) => this.handleDisconnect(error),

@@ -1,7 +1,8 @@
 import { QueryClient, QueryObserver } from '@tanstack/react-query';
 import { createScriptedChannel } from '../../../../test/scriptedLiveChannel';
 import { getPlayerQueryKey } from '../../coaching/playerQueries';
-import { MIN_REFETCH_INTERVAL_MS, SquadSubscription } from './SquadSubscription';
+import { SquadSubscription } from './SquadSubscription';
+import { MIN_REFETCH_INTERVAL_MS } from './squadTiming';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllTimers());

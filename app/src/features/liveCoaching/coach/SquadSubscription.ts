@@ -2,6 +2,7 @@ import {
   SQUAD_CHANNEL_PATH,
   type LiveSession,
   type PlayerChange,
+  type ServerEvent,
 } from '@cricket/core/contracts/live';
 import { hashKey, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { INVITES_QUERY_KEY } from '../../coaching/inviteQueries';
@@ -12,9 +13,7 @@ import {
 } from '../../coaching/playerQueries';
 import { ChannelClient, type ChannelDependencies } from '../channel/ChannelClient';
 import { LIVE_SESSIONS_QUERY_KEY } from '../liveQueries';
-
-/** Bounds the requests of a coach whose whole squad is batting. */
-export const MIN_REFETCH_INTERVAL_MS = 1000;
+import { MIN_REFETCH_INTERVAL_MS, SQUAD_REJOIN_DELAY_MS } from './squadTiming';
 
 const SQUAD_QUERY_KEYS = [PLAYERS_QUERY_KEY, LIVE_SESSIONS_QUERY_KEY, INVITES_QUERY_KEY];
 
@@ -29,14 +28,13 @@ export class SquadSubscription {
     dependencies: ChannelDependencies,
     private readonly queryClient: QueryClient,
   ) {
-    this.client = new ChannelClient(dependencies, SQUAD_CHANNEL_PATH, {
-      onEvent: (event) => {
-        // The channel does not replay the changes made before a join.
-        if (event.type === 'joined') this.markStale(...SQUAD_QUERY_KEYS, ALL_PLAYER_QUERIES_KEY);
-        if (event.type === 'changes') event.changes.forEach((change) => this.applyChange(change));
-        void this.refetchStaleQueries();
-      },
-    });
+    const listener = { onEvent: (event: ServerEvent) => this.handleEvent(event) };
+    this.client = new ChannelClient(
+      dependencies,
+      SQUAD_CHANNEL_PATH,
+      listener,
+      SQUAD_REJOIN_DELAY_MS,
+    );
   }
 
   /** Returns the function that unsubscribes. */
@@ -46,6 +44,13 @@ export class SquadSubscription {
       this.client.leaveChannel();
       clearTimeout(this.intervalTimer);
     };
+  }
+
+  private handleEvent(event: ServerEvent): void {
+    // The channel does not replay the changes made before a join.
+    if (event.type === 'joined') this.markStale(...SQUAD_QUERY_KEYS, ALL_PLAYER_QUERIES_KEY);
+    if (event.type === 'changes') event.changes.forEach((change) => this.applyChange(change));
+    void this.refetchStaleQueries();
   }
 
   private applyChange({ playerId, topic }: PlayerChange): void {

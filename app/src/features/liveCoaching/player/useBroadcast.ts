@@ -1,26 +1,24 @@
-import type { Shot } from '@cricket/core/contracts/shot';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { observePairedSensor } from '../../../database/sensors';
-import { shotMotionsTable } from '../../../database/sessionTables';
 import { useDatabase, useDatabaseQuery } from '../../../database/useDatabaseQuery';
 import { useSyncEngine } from '../../../sync/SyncProvider';
 import { useCoachRefresh } from '../../coaching/coachQueries';
 import { useSensorLink } from '../../recording/RecordingProvider';
-import type { SessionWithShots } from '../../sessions/useSessionWithShots';
 import { SessionFeed } from '../channel/SessionFeed';
 import { useChannelDependencies } from '../channel/useChannelDependencies';
+import { createShotRelay } from './createShotRelay';
 
 /** Keeps the session live for the coach while the calling component is mounted. */
-export function useBroadcast({ session, shots }: SessionWithShots): SessionFeed {
+export function useBroadcast(sessionId: string): SessionFeed {
   const dependencies = useChannelDependencies();
-  const [feed] = useState(() => new SessionFeed(dependencies, session.id));
+  const [feed] = useState(() => new SessionFeed(dependencies, sessionId));
   useEffect(() => {
     feed.joinChannel();
     return () => feed.leaveChannel();
   }, [feed]);
   useStatusEvents(feed);
-  useShotEvents(feed, shots.at(-1));
+  useShotEvents(feed);
   useRecovery(feed);
   return feed;
 }
@@ -35,16 +33,13 @@ function useStatusEvents(feed: SessionFeed): void {
   }, [feed, isJoined, connection, batteryPercent]);
 }
 
-/** Sync delivers every shot. The channel only keeps the latest from waiting behind a sync request. */
-function useShotEvents(feed: SessionFeed, shot: Shot | undefined): void {
+function useShotEvents(feed: SessionFeed): void {
   const database = useDatabase();
-  const { clientId } = useSyncEngine();
+  const syncEngine = useSyncEngine();
   useEffect(() => {
-    if (!shot || !feed.store.getState().presence?.isCoachWatching) return;
-    void shotMotionsTable.findRow(database, shot.id).then((motion) => {
-      if (motion) feed.sendEvent({ type: 'shot', clientId, shot, motion });
-    });
-  }, [feed, database, clientId, shot]);
+    syncEngine.setRelay(createShotRelay(database, feed, syncEngine.clientId));
+    return () => syncEngine.setRelay(null);
+  }, [feed, database, syncEngine]);
 }
 
 /** The server refuses a join until it has the session, and after the coach's link has ended. */
@@ -54,7 +49,7 @@ function useRecovery(feed: SessionFeed): void {
   const isJoined = useStore(feed.store, (state) => state.connection === 'joined');
   const refusal = useStore(feed.store, (state) => state.refusal);
   useEffect(() => {
-    // Either answer shows that the server is reachable, so sync can end its backoff.
+    // The server is reachable, so sync ends its backoff and pushes the shots that a dead socket lost.
     if (isJoined || refusal) void syncEngine.requestSync();
     if (refusal) void refreshCoach();
   }, [isJoined, refusal, syncEngine, refreshCoach]);
