@@ -6,8 +6,9 @@ import {
   SIGN_IN_LIFETIME_MS,
   type TokenPair,
 } from '@cricket/core/contracts/auth';
-import { and, eq, gt, lte, ne } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
+import { createPlaceholder, defineQuery } from '../database/defineQuery';
 import type { Dependencies } from '../dependencies';
 import type { UserRow } from './queries';
 import { signIns, signInTombstones, tokenPairs, users } from './tables';
@@ -124,21 +125,29 @@ export async function revokeSignIn(database: QueryExecutor, refreshToken: string
   await database.delete(signIns).where(eq(signIns.id, hashSecret(getSignInKey(refreshToken))));
 }
 
-/** Returns the sign-in that `accessToken` belongs to, or throws `unauthorized`. */
-export async function authenticateSignIn(
-  { database, getTime }: Dependencies,
-  accessToken: string,
-): Promise<{ userId: string; signInId: string }> {
-  const [signIn] = await database
+const selectSignIn = defineQuery('select_sign_in', (database) =>
+  database
     .select({ userId: signIns.userId, signInId: signIns.id })
     .from(tokenPairs)
     .innerJoin(signIns, eq(signIns.id, tokenPairs.signInId))
     .where(
       and(
-        eq(tokenPairs.accessTokenHash, hashSecret(accessToken)),
-        gt(tokenPairs.accessTokenExpiresAt, getTime()),
+        eq(tokenPairs.accessTokenHash, sql.placeholder('accessTokenHash')),
+        gt(
+          tokenPairs.accessTokenExpiresAt,
+          createPlaceholder('time', tokenPairs.accessTokenExpiresAt),
+        ),
       ),
-    );
+    ),
+);
+
+/** Returns the sign-in that `accessToken` belongs to, or throws `unauthorized`. */
+export async function authenticateSignIn(
+  { database, getTime }: Dependencies,
+  accessToken: string,
+): Promise<{ userId: string; signInId: string }> {
+  const values = { accessTokenHash: hashSecret(accessToken), time: getTime() };
+  const [signIn] = await selectSignIn(database, values);
   if (!signIn) throw new ApiError('unauthorized', AUTH_MESSAGES.signedOut);
   return signIn;
 }

@@ -9,24 +9,39 @@ import {
 import { mapParameters, type ParameterName } from '@cricket/core/swing/parameters';
 import { and, between, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
+import { defineQuery } from '../database/defineQuery';
+import { selectExcluded } from '../database/selectExcluded';
 import { sessions } from '../sessions/tables';
 import { sessionTotals } from './tables';
+
+const upsertTotalsRow = defineQuery('upsert_session_totals', (database) =>
+  database
+    .insert(sessionTotals)
+    .values({
+      sessionId: sql.placeholder('sessionId'),
+      shotCount: sql.placeholder('shotCount'),
+      sums: sql.placeholder('sums'),
+      regions: sql.placeholder('regions'),
+      regionSums: sql.placeholder('regionSums'),
+    })
+    .onConflictDoUpdate({
+      target: sessionTotals.sessionId,
+      set: selectExcluded(['shotCount', 'sums', 'regions', 'regionSums']),
+    }),
+);
 
 export async function upsertSessionTotals(
   database: QueryExecutor,
   sessionId: string,
   { shotCount, parameters, regions }: SessionSummary,
 ): Promise<void> {
-  const totals = {
+  await upsertTotalsRow(database, {
+    sessionId,
     shotCount,
     sums: mapParameters((name) => parameters[name].sum),
     regions: classifyRegions(regions),
     regionSums: mapParameters((name) => getRegionSums(regions, name)),
-  };
-  await database
-    .insert(sessionTotals)
-    .values({ ...totals, sessionId })
-    .onConflictDoUpdate({ target: sessionTotals.sessionId, set: totals });
+  });
 }
 
 /** The SQL form of `canViewSession`, for a viewer who has access to the player. */

@@ -32,7 +32,7 @@ export function LiveSharing(props: SessionWithShots): ReactNode {
 }
 
 function Broadcast({ coach, session, shots }: SessionWithShots & { coach: Coach }): ReactNode {
-  const feed = useBroadcast({ session, shots });
+  const feed = useBroadcast(session.id);
   useMessageAnnouncements(feed);
   const { isOnline } = useStore(useServices().network);
   const [isChatOpen, setIsChatOpen] = useState(false);
