@@ -1,9 +1,16 @@
 const OUTPUT_DIRECTORY = 'screenshots';
 const LAYOUT_DELAY_MS = 350;
-const DISPLAYS = [
-  { width: 360, height: 640, insets: { top: 24, bottom: 0 } },
-  { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
-];
+const SMALL_DISPLAY = { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } };
+const TALL_DISPLAY = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+
+/** Keyed by file name suffix. The test continues with the last variant. */
+const VARIANTS = {
+  'large.360': { ...SMALL_DISPLAY, colorScheme: 'dark', fontScale: 1.6 },
+  'light.360': { ...SMALL_DISPLAY, colorScheme: 'light', fontScale: 1 },
+  'dark.360': { ...SMALL_DISPLAY, colorScheme: 'dark', fontScale: 1 },
+  'light.390': { ...TALL_DISPLAY, colorScheme: 'light', fontScale: 1 },
+  'dark.390': { ...TALL_DISPLAY, colorScheme: 'dark', fontScale: 1 },
+};
 
 /** Makes a signed-in phone follow the colour scheme that `captureScreen` emulates. */
 export async function followSystemTheme(phone) {
@@ -12,18 +19,15 @@ export async function followSystemTheme(phone) {
   await phone.openTab('Sessions');
 }
 
-/** Writes `screenshots/NAME.THEME.WIDTH.png` for both themes and both display sizes. */
+/** Writes `screenshots/NAME.VARIANT.png` for both themes and display sizes, and for large text. */
 export async function captureScreen({ page }, name) {
   const devTools = await page.context().newCDPSession(page);
-  for (const { insets, ...viewport } of DISPLAYS) {
+  for (const [suffix, { viewport, insets, colorScheme, fontScale }] of Object.entries(VARIANTS)) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
-    for (const colorScheme of ['light', 'dark']) {
-      await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
-      await page.screenshot({
-        path: `${OUTPUT_DIRECTORY}/${name}.${colorScheme}.${viewport.width}.png`,
-      });
-    }
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate((scale) => window.simulator.setFontScale(scale), fontScale);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${suffix}.png` });
   }
 }

@@ -17,12 +17,17 @@ import { createCameraControls } from '../video/cameraControls';
 import { browserShareSheet } from './browserShareSheet';
 import { createBrowserSpeech } from './browserSpeech';
 import { createBrowserStorage } from './browserStorage';
+import { emulateFontScale } from './emulateFontScale';
 import { createBrowserVideoServices } from './video/createBrowserVideoServices';
 
 declare global {
   interface Window {
     /** Lets the simulator panel and browser tests operate the stand-ins. */
-    simulator: { services: Services; controlGroups: ControlGroup[] };
+    simulator: {
+      services: Services;
+      controlGroups: ControlGroup[];
+      setFontScale(fontScale: number): void;
+    };
   }
 }
 
@@ -58,9 +63,11 @@ const services: Services = {
   speech: createBrowserSpeech(),
 };
 
+const setFontScale = emulateFontScale();
 createRoot(document.getElementById('root') as HTMLElement).render(<App services={services} />);
 window.simulator = {
   services,
+  setFontScale,
   controlGroups: [
     ...createSensorControls(bluetooth),
     createCameraControls(video),
