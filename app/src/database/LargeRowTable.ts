@@ -16,11 +16,9 @@ export class LargeRowTable<Row extends { id: string }> extends Table<Row> {
 
   /** Emits when the number of rows changes. */
   override observeRows(database: Database, ...clauses: Q.Clause[]): Observable<Row[]> {
-    const isThrottled = false;
-    return this.getCollection(database)
-      .query(clauses)
-      .observeCount(isThrottled)
-      .pipe(switchMap(() => this.getRows(database, ...clauses)));
+    return this.observeRowCount(database, ...clauses).pipe(
+      switchMap(() => this.getRows(database, ...clauses)),
+    );
   }
 
   override async prepareUpsert(database: Database, rows: Row[]): Promise<Change[]> {

@@ -83,6 +83,11 @@ export class Table<Row extends { id: string }> {
     return this.observeRows(database, Q.where('id', id)).pipe(map(([row]) => row ?? null));
   }
 
+  observeRowCount(database: Database, ...clauses: Q.Clause[]): Observable<number> {
+    const isThrottled = false;
+    return this.getCollection(database).query(clauses).observeCount(isThrottled);
+  }
+
   async prepareUpsert(database: Database, rows: Row[]): Promise<Change[]> {
     if (rows.length === 0) return [];
     const records = await this.fetchRecords(database, [matchIds(rows.map(({ id }) => id))]);

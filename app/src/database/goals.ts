@@ -1,9 +1,9 @@
 import type { LocalDate } from '@cricket/core/calendar/localDate';
 import type { Goal, JudgedGoal } from '@cricket/core/contracts/goal';
-import { judgeGoal } from '@cricket/core/goals/judgeGoal';
+import { coversDate, judgeGoal } from '@cricket/core/goals/judgeGoal';
 import { toOwnGoal } from '@cricket/core/goals/mergePushedGoal';
 import { toSessionSums } from '@cricket/core/goals/sessionSum';
-import type { Database } from '@nozbe/watermelondb';
+import { Q, type Database } from '@nozbe/watermelondb';
 import { map, of, switchMap, type Observable } from 'rxjs';
 import { prepareSyncedUpsert } from './outbox';
 import { observeSessionsBetween } from './sessionReads';
@@ -18,23 +18,42 @@ export const goalsTable = new Table<Goal>('goals', {
   target: { type: 'number' },
   period: { type: 'string' },
   startDate: { type: 'string' },
-  endDate: { type: 'string' },
+  endDate: { type: 'string', isIndexed: true },
   archivedDate: { type: 'string', isOptional: true },
 });
 
-export function observeGoals(database: Database): Observable<Goal[]> {
-  return goalsTable.observeRows(database);
+/** An omitted field matches every goal. */
+export interface GoalFilter {
+  id?: string;
+  minEndDate?: LocalDate;
 }
 
-/** Emits again when a goal, or a session within the dates of the goals, changes. */
-export function observeJudgedGoals(database: Database, today: LocalDate): Observable<JudgedGoal[]> {
-  return observeGoals(database).pipe(
+export function observeGoals(
+  database: Database,
+  { id, minEndDate }: GoalFilter = {},
+): Observable<Goal[]> {
+  const clauses: Q.Clause[] = [];
+  if (id) clauses.push(Q.where('id', id));
+  if (minEndDate) clauses.push(Q.where('endDate', Q.gte(minEndDate)));
+  return goalsTable.observeRows(database, ...clauses);
+}
+
+/** Reads every session within the dates of the goals, and emits again when one of them or a goal changes. */
+export function observeJudgedGoals(
+  database: Database,
+  today: LocalDate,
+  filter?: GoalFilter,
+): Observable<JudgedGoal[]> {
+  return observeGoals(database, filter).pipe(
     switchMap((goals) => {
       if (goals.length === 0) return of([]);
       const dates = goals.flatMap(({ startDate, endDate }) => [startDate, endDate]).sort();
       return observeSessionsBetween(database, dates[0], dates[dates.length - 1]).pipe(
         map((sessions) =>
-          goals.map((goal) => judgeGoal(goal, toSessionSums(sessions, goal.parameter), today)),
+          goals.map((goal) => {
+            const goalSessions = sessions.filter(({ localDate }) => coversDate(goal, localDate));
+            return judgeGoal(goal, toSessionSums(goalSessions, goal.parameter), today);
+          }),
         ),
       );
     }),

@@ -1,7 +1,8 @@
+import { addLocalDays, type LocalDate } from '@cricket/core/calendar/localDate';
 import type { ScheduleItem, SeriesChange } from '@cricket/core/contracts/schedule';
 import { applySeriesChange } from '@cricket/core/schedule/applySeriesChange';
 import { Q, type Database } from '@nozbe/watermelondb';
-import type { Observable } from 'rxjs';
+import { switchMap, type Observable } from 'rxjs';
 import { v4 as createUuid } from 'uuid';
 import { prepareSyncedDelete, prepareSyncedUpsert } from './outbox';
 import { commitChanges, Table } from './Table';
@@ -11,7 +12,7 @@ export const scheduleItemsTable = new Table<ScheduleItem>('scheduleItems', {
   coachId: { type: 'string', isOptional: true },
   seriesId: { type: 'string', isIndexed: true },
   weekIndex: { type: 'number' },
-  date: { type: 'string' },
+  date: { type: 'string', isIndexed: true },
   drill: { type: 'string' },
   targetShots: { type: 'number' },
   focusParameter: { type: 'string' },
@@ -19,8 +20,23 @@ export const scheduleItemsTable = new Table<ScheduleItem>('scheduleItems', {
   done: { type: 'boolean' },
 });
 
-export function observeScheduleItems(database: Database): Observable<ScheduleItem[]> {
-  return scheduleItemsTable.observeRows(database);
+/** Emits all items of each series that has an item in the seven days from `weekStart`. */
+export function observeSeriesOfWeek(
+  database: Database,
+  weekStart: LocalDate,
+): Observable<ScheduleItem[]> {
+  return scheduleItemsTable
+    .observeRows(
+      database,
+      Q.where('date', Q.gte(weekStart)),
+      Q.where('date', Q.lte(addLocalDays(weekStart, 6))),
+    )
+    .pipe(
+      switchMap((weekItems) => {
+        const seriesIds = weekItems.map(({ seriesId }) => seriesId);
+        return scheduleItemsTable.observeRows(database, Q.where('seriesId', Q.oneOf(seriesIds)));
+      }),
+    );
 }
 
 /** Does nothing when the item has been deleted. */

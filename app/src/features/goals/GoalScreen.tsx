@@ -22,7 +22,7 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
   const { playerId, goalId } = route.params;
   const { speedUnit } = useUser();
   const playerName = usePlayersTitle([playerId]);
-  const query = usePlayerGoals(playerId);
+  const query = usePlayerGoals(playerId, { id: goalId });
   usePlanRefresh();
   const judged = query.data?.goals.find(({ goal }) => goal.id === goalId);
   if (!query.data || !judged) return <GoalFallbackScreen query={query} />;

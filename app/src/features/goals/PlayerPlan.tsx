@@ -5,6 +5,7 @@ import { useStackNavigation } from '../../navigation/routes';
 import { formatCount } from '../../ui/format';
 import { ListRow } from '../../ui/ListRow';
 import { QueryFallback } from '../../ui/QueryView';
+import { useToday } from '../../ui/useToday';
 import { ScheduleSection } from '../schedule/ScheduleSection';
 import { usePlayerGoals } from './goalQueries';
 import { GoalRow } from './GoalRow';
@@ -14,12 +15,12 @@ import { OutdatedBanner } from './OutdatedBanner';
 /** The goals and the schedule of the user or of a linked player. */
 export function PlayerPlan({ playerId }: { playerId: string }): ReactNode {
   const navigation = useStackNavigation();
-  const query = usePlayerGoals(playerId);
+  const query = usePlayerGoals(playerId, { minEndDate: useToday() });
   if (!query.data) return <QueryFallback query={query} />;
 
-  const { goals, today } = query.data;
+  const { goals, totalCount, today } = query.data;
   const currentGoals = goals.filter(({ goal }) => isCurrentGoal(goal, today));
-  const pastGoalCount = goals.length - currentGoals.length;
+  const pastGoalCount = totalCount - currentGoals.length;
   return (
     <>
       <OutdatedBanner query={query} />

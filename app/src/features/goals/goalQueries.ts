@@ -3,8 +3,8 @@ import type { JudgedGoal } from '@cricket/core/contracts/goal';
 import { sortGoals } from '@cricket/core/goals/goalProgress';
 import type { Database } from '@nozbe/watermelondb';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { map, NEVER, type Observable } from 'rxjs';
-import { observeJudgedGoals } from '../../database/goals';
+import { combineLatest, map, NEVER, type Observable } from 'rxjs';
+import { goalsTable, observeJudgedGoals, type GoalFilter } from '../../database/goals';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import type { QueryState } from '../../ui/QueryView';
 import { useToday } from '../../ui/useToday';
@@ -14,6 +14,8 @@ import { usePlanApi } from './usePlanApi';
 
 export interface PlayerGoals {
   goals: JudgedGoal[];
+  /** Includes the goals that a filter left out. */
+  totalCount: number;
   /** In the player's time zone. */
   today: LocalDate;
 }
@@ -22,11 +24,13 @@ function observeOwnGoals(
   database: Database,
   isEnabled: boolean,
   today: LocalDate,
+  filter: GoalFilter,
 ): Observable<PlayerGoals> {
   if (!isEnabled) return NEVER;
-  return observeJudgedGoals(database, today).pipe(
-    map((goals) => ({ goals: sortGoals(goals), today })),
-  );
+  return combineLatest([
+    observeJudgedGoals(database, today, filter),
+    goalsTable.observeRowCount(database),
+  ]).pipe(map(([goals, totalCount]) => ({ goals: sortGoals(goals), totalCount, today })));
 }
 
 /** Never loads for the user's own id. */
@@ -37,15 +41,15 @@ export function useLinkedPlayerGoals(playerId: string): UseQueryResult<PlayerGoa
     enabled: playerId !== useUser().id,
     queryFn: async () => {
       const { goals, today } = await api.listPlayerGoals({ params: { playerId } });
-      return { goals: sortGoals(goals), today };
+      return { goals: sortGoals(goals), totalCount: goals.length, today };
     },
   });
 }
 
-/** Reads the user's own goals from the phone, and a linked player's from the server. */
-export function usePlayerGoals(playerId: string): QueryState<PlayerGoals> {
+/** Reads the user's own goals that match `filter` from the phone, or all of a linked player's from the server. */
+export function usePlayerGoals(playerId: string, filter: GoalFilter = {}): QueryState<PlayerGoals> {
   const isOwn = playerId === useUser().id;
-  const ownQuery = useDatabaseQuery(observeOwnGoals, isOwn, useToday());
+  const ownQuery = useDatabaseQuery(observeOwnGoals, isOwn, useToday(), filter);
   const linkedQuery = useLinkedPlayerGoals(playerId);
   return isOwn ? ownQuery : linkedQuery;
 }

@@ -12,7 +12,7 @@ export function useGoalVerdicts(
   { playerId, localDate }: Pick<Session, 'playerId' | 'localDate'>,
   { params }: Pick<Shot, 'params'>,
 ): Partial<Record<ParameterName, boolean>> {
-  const ownGoals = useDatabaseQuery(observeGoals).data;
+  const ownGoals = useDatabaseQuery(observeGoals, { minEndDate: localDate }).data;
   const linkedGoals = useLinkedPlayerGoals(playerId).data?.goals.map(({ goal }) => goal);
   const goals = playerId === useUser().id ? ownGoals : linkedGoals;
   return getShotVerdicts(goals ?? [], localDate, params);

@@ -2,7 +2,7 @@ import type { LocalDate } from '@cricket/core/calendar/localDate';
 import type { WeekItem } from '@cricket/core/contracts/schedule';
 import { selectWeekItems } from '@cricket/core/schedule/selectWeekItems';
 import { useQuery } from '@tanstack/react-query';
-import { observeScheduleItems } from '../../database/scheduleItems';
+import { observeSeriesOfWeek } from '../../database/scheduleItems';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import type { QueryState } from '../../ui/QueryView';
 import { getPlayerQueryKey, PLAYERS_QUERY_KEY } from '../coaching/playerQueries';
@@ -16,7 +16,7 @@ export function useWeekItems(
 ): QueryState<WeekItem[]> {
   const api = usePlanApi();
   const isOwn = playerId === useUser().id;
-  const ownQuery = useDatabaseQuery(observeScheduleItems);
+  const ownQuery = useDatabaseQuery(observeSeriesOfWeek, weekStart);
   const scopeKey = playerId === null ? PLAYERS_QUERY_KEY : getPlayerQueryKey(playerId);
   const linkedQuery = useQuery({
     queryKey: [...scopeKey, 'schedule', weekStart],
