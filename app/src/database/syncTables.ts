@@ -2,7 +2,7 @@ import { Table } from './Table';
 
 /** The ids of rows deleted on any phone, so that a late copy never restores one. */
 export const tombstonesTable = new Table<{ id: string; tableName: string }>('tombstones', {
-  tableName: { type: 'string' },
+  tableName: { type: 'string', isIndexed: true },
 });
 
 /** Marks a row, or its deletion, that the server has not acknowledged. */

@@ -22,7 +22,7 @@ export const videosTable = new Table<Video>('videos', {
   localPath: { type: 'string' },
   remoteKey: { type: 'string', isOptional: true },
   uploadState: { type: 'string' },
-  startedAt: { type: 'number' },
+  startedAt: { type: 'number', isIndexed: true },
   durationMs: { type: 'number' },
   byteCount: { type: 'number' },
   fps: { type: 'number' },

@@ -16,7 +16,7 @@ import { RecordingList } from './library/RecordingList';
 import { CompareButton, SelectionToggle } from './library/SelectionControls';
 import { useClipSelection } from './library/useClipSelection';
 
-const PAGE_SESSION_COUNT = 10;
+const PAGE_VIDEO_COUNT = 10;
 const VIEW_OPTIONS = [
   { value: 'clips', title: 'Clips' },
   { value: 'recordings', title: 'Full recordings' },
@@ -24,14 +24,14 @@ const VIEW_OPTIONS = [
 
 export function VideosScreen(): ReactNode {
   const navigation = useStackNavigation();
-  const [sessionCount, setSessionCount] = useState(PAGE_SESSION_COUNT);
-  const query = useDatabaseQuery(observeVideoLibrary, sessionCount);
+  const [videoCount, setVideoCount] = useState(PAGE_VIDEO_COUNT);
+  const query = useDatabaseQuery(observeVideoLibrary, videoCount);
 
   if (query.data?.sessions.length)
     return (
       <LibraryScreen
         library={query.data}
-        onLoadNextPage={() => setSessionCount(sessionCount + PAGE_SESSION_COUNT)}
+        onLoadNextPage={() => setVideoCount(videoCount + PAGE_VIDEO_COUNT)}
       />
     );
   return (

@@ -1,7 +1,8 @@
 import type { Database } from '@nozbe/watermelondb';
-import { combineLatest, debounceTime, map, type Observable } from 'rxjs';
+import { combineLatest, debounceTime, map, switchMap, type Observable } from 'rxjs';
 import { observeCoach } from '../../../database/coach';
 import { isWithdrawn, sharesTable, type Share } from '../../../database/shares';
+import { matchIds } from '../../../database/Table';
 import { observeVideos } from '../../../database/videoReads';
 import type { Video } from '../../../database/videoTables';
 import type { NetworkState } from '../../../services/Network';
@@ -23,22 +24,27 @@ function getTask(share: Share, video: Video | undefined, linkId?: string): Shari
   return video?.uploadState === 'uploading' ? { type: 'upload', share, video } : null;
 }
 
-/** Emits the outstanding tasks. Deletions come first, because they end access and free the quota. */
-export function observeTasks(database: Database): Observable<SharingTask[]> {
+function observeTasksOfShares(database: Database, shares: Share[]): Observable<SharingTask[]> {
   return combineLatest([
-    sharesTable.observeRows(database),
-    observeVideos(database),
+    observeVideos(database, matchIds(shares.map(({ id }) => id))),
     observeCoach(database),
   ]).pipe(
     // One commit to two tables emits twice, and the first emission is inconsistent.
     debounceTime(0),
-    map(([shares, videos, coach]) => {
+    map(([videos, coach]) => {
       const videosById = new Map(videos.map((video) => [video.id, video]));
       return shares
         .flatMap((share) => getTask(share, videosById.get(share.id), coach?.linkId) ?? [])
         .sort((a, b) => TASK_ORDER.indexOf(a.type) - TASK_ORDER.indexOf(b.type));
     }),
   );
+}
+
+/** Emits the outstanding tasks. Deletions come first, because they end access and free the quota. */
+export function observeTasks(database: Database): Observable<SharingTask[]> {
+  return sharesTable
+    .observeRows(database)
+    .pipe(switchMap((shares) => observeTasksOfShares(database, shares)));
 }
 
 export function canUpload(share: Share, { isOnline, isWifi }: NetworkState): boolean {

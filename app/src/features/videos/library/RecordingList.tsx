@@ -1,6 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDatabaseQuery } from '../../../database/useDatabaseQuery';
+import { observeVideoByteCount } from '../../../database/videoReads';
 import { useServices } from '../../../services/Services';
 import { formatCount } from '../../../ui/format';
 import { List } from '../../../ui/List';
@@ -22,7 +24,7 @@ export function RecordingList({ library, onLoadNextPage }: RecordingListProps): 
     <List
       data={library.sessions}
       keyExtractor={({ session }) => session.id}
-      ListHeaderComponent={<StorageUsage usedByteCount={library.byteCount} />}
+      ListHeaderComponent={<StorageUsage />}
       onEndReached={library.hasNextPage ? onLoadNextPage : undefined}
       renderItem={({ item: { session, recordings } }) => (
         <View>
@@ -36,7 +38,8 @@ export function RecordingList({ library, onLoadNextPage }: RecordingListProps): 
   );
 }
 
-function StorageUsage({ usedByteCount }: { usedByteCount: number }): ReactNode {
+function StorageUsage(): ReactNode {
+  const { data: usedByteCount } = useDatabaseQuery(observeVideoByteCount);
   const { files } = useServices().video;
   const { data: freeByteCount } = useQuery({
     queryKey: ['freeByteCount', usedByteCount],
@@ -44,7 +47,9 @@ function StorageUsage({ usedByteCount }: { usedByteCount: number }): ReactNode {
   });
   return (
     <Row isWrapping style={styles.usage}>
-      <ByteStatistic label="Videos on this phone" byteCount={usedByteCount} />
+      {usedByteCount !== undefined && (
+        <ByteStatistic label="Videos on this phone" byteCount={usedByteCount} />
+      )}
       {freeByteCount !== undefined && (
         <ByteStatistic label="Free space" byteCount={freeByteCount} />
       )}

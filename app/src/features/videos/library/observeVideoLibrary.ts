@@ -2,7 +2,11 @@ import type { Session } from '@cricket/core/contracts/session';
 import type { Database } from '@nozbe/watermelondb';
 import { combineLatest, defaultIfEmpty, map, switchMap, type Observable } from 'rxjs';
 import { observeSession, observeShots } from '../../../database/sessionReads';
-import { getSessionIds, observeVideos } from '../../../database/videoReads';
+import {
+  getSessionIds,
+  observeNewestVideos,
+  observeSessionVideos,
+} from '../../../database/videoReads';
 import type { Video } from '../../../database/videoTables';
 import { getAutoCutClips, getFullClip, type Clip } from '../clips';
 
@@ -17,43 +21,39 @@ export interface VideoLibrary {
   /** Newest first. */
   sessions: SessionVideos[];
   hasNextPage: boolean;
-  /** Of every video, also on later pages. */
-  byteCount: number;
 }
 
 function observeSessionClips(
   database: Database,
   sessionId: string,
-  videos: Video[],
 ): Observable<SessionVideos | null> {
-  const sessionVideos = videos.filter((video) => video.sessionId === sessionId);
   return combineLatest([
     observeSession(database, sessionId),
     observeShots(database, sessionId),
+    observeSessionVideos(database, sessionId),
   ]).pipe(
-    map(([session, shots]) => {
-      const recordings = sessionVideos.map((video) => getFullClip(video, shots));
-      return session && { session, recordings, clips: recordings.flatMap(getAutoCutClips) };
+    map(([session, shots, videos]) => {
+      if (!session || videos.length === 0) return null;
+      const recordings = videos.map((video) => getFullClip(video, shots));
+      return { session, recordings, clips: recordings.flatMap(getAutoCutClips) };
     }),
   );
 }
 
-/** Observes the newest `sessionCount` sessions that have a video. */
+/** Observes the sessions of the newest `videoCount` videos, each with all of its videos. */
 export function observeVideoLibrary(
   database: Database,
-  sessionCount: number,
+  videoCount: number,
 ): Observable<VideoLibrary> {
-  return observeVideos(database).pipe(
+  // The additional row tells whether there is a next page.
+  return observeNewestVideos(database, videoCount + 1).pipe(
     switchMap((videos) => {
-      const sessionIds = getSessionIds(videos).reverse();
-      return combineLatest(
-        sessionIds.slice(0, sessionCount).map((id) => observeSessionClips(database, id, videos)),
-      ).pipe(
+      const sessionIds = getSessionIds(videos.slice(-videoCount)).reverse();
+      return combineLatest(sessionIds.map((id) => observeSessionClips(database, id))).pipe(
         defaultIfEmpty([]),
         map((sessions) => ({
           sessions: sessions.flatMap((session) => session ?? []),
-          hasNextPage: sessionIds.length > sessionCount,
-          byteCount: videos.reduce((sum, { byteCount }) => sum + byteCount, 0),
+          hasNextPage: videos.length > videoCount,
         })),
       );
     }),

@@ -5,6 +5,7 @@ import {
   awaitWithTimers,
   createVideoFixture,
 } from '../../../../test/video/videoFixtures';
+import { insertRecording } from '../../../database/recordings';
 import { getShots } from '../../../database/sessionReads';
 import { deleteSession } from '../../../database/sessionWrites';
 import { VideoProblemBanner } from '../capture/VideoProblemBanner';
@@ -27,6 +28,16 @@ test('links a shot that arrives after its video finished', async () => {
   await fixture.addShot(session, video.startedAt + 12_345);
   await advanceTime(100);
   expect(await readShots(session)).toMatchObject([{ videoId: video.id, videoOffsetMs: 12_345 }]);
+});
+
+test('links a shot that arrives after a later session was filmed', async () => {
+  const { session, video } = await fixture.addFilmedSession([]);
+  await awaitWithTimers(insertRecording(fixture.database, session.id));
+  await fixture.addFilmedSession([], { video: { startedAt: video.startedAt + 3_600_000 } });
+  await launchApp();
+  await fixture.addShot(session, video.startedAt + 12_345);
+  await advanceTime(100);
+  expect(await readShots(session)).toMatchObject([{ videoId: video.id }]);
 });
 
 describe('after the app was killed while recording', () => {
