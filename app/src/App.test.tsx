@@ -54,3 +54,11 @@ test('asks before Android’s back button stops a live session', async () => {
 
   expect(await screen.findByText('Stop this session?')).toBeOnTheScreen();
 });
+
+test('keeps no tab mounted behind a live session', async () => {
+  await startFirstSession();
+
+  expect(
+    screen.queryByRole('heading', { name: 'Sessions', includeHiddenElements: true }),
+  ).toBeNull();
+});

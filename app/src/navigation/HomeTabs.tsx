@@ -1,8 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { CoachingScreen } from '../features/coaching/CoachingScreen';
 import { GoalsScreen } from '../features/goals/GoalsScreen';
 import { ProfileScreen } from '../features/profile/ProfileScreen';
+import { useRecorder } from '../features/recording/RecordingProvider';
 import { SessionsScreen } from '../features/sessions/SessionsScreen';
 import { VideosScreen } from '../features/videos/VideosScreen';
 import type { TabRoutes } from './routes';
@@ -14,6 +17,7 @@ export function HomeTabs(): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabContent>{children}</TabContent>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Sessions" component={SessionsScreen} />
@@ -23,4 +27,11 @@ export function HomeTabs(): ReactNode {
       <Tabs.Screen name="Profile" component={ProfileScreen} />
     </Tabs.Navigator>
   );
+}
+
+/** Unmounts a tab that a live session covers. It would otherwise query and render on every shot. */
+function TabContent({ children }: PropsWithChildren): ReactNode {
+  const isRecording = useStore(useRecorder().store, ({ liveSessionId }) => liveSessionId !== null);
+  const isFocused = useIsFocused();
+  return isRecording && !isFocused ? null : children;
 }

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { FittedSwing } from './FittedSwing';
@@ -15,15 +15,19 @@ interface SmallSwingProps extends SwingData {
 }
 
 /**
- * Fills its parent, and plays each new `motion` once. It renders after the rest of the screen, and
- * keeps the last swing while the screen is covered.
+ * Fills its parent, and plays each new `motion` once. It renders one frame after the rest of the
+ * screen, and keeps the last swing while the screen is covered.
  */
 export function SmallSwing(props: SmallSwingProps): ReactNode {
   const isFocused = useIsFocused();
-  const [visibleProps, setVisibleProps] = useState(props);
-  if (isFocused && props.motion !== visibleProps.motion) setVisibleProps(props);
-  const deferredProps = useDeferredValue<SmallSwingProps | null>(visibleProps, null);
-  return deferredProps && <AutoplayingSwing {...deferredProps} />;
+  const [visibleProps, setVisibleProps] = useState<SmallSwingProps | null>(null);
+  const showLatestSwing = useEffectEvent(() => setVisibleProps(props));
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    const frameId = requestAnimationFrame(() => showLatestSwing());
+    return () => cancelAnimationFrame(frameId);
+  }, [isFocused, props.motion]);
+  return useMemo(() => visibleProps && <AutoplayingSwing {...visibleProps} />, [visibleProps]);
 }
 
 function AutoplayingSwing({ isRotatable, ...swing }: SmallSwingProps): ReactNode {
