@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createPreviewConfig } from './previewConfig';
 
-export interface BuiltPreview {
+interface BuiltPreview {
   previewUrl: string;
   stopPreview(): Promise<void>;
 }

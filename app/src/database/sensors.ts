@@ -19,7 +19,7 @@ export interface PairedSensor {
 }
 
 /** Holds at most one row. */
-export const sensorsTable = new Table<PairedSensor>('sensors', {
+const sensorsTable = new Table<PairedSensor>('sensors', {
   deviceId: { type: 'string' },
   name: { type: 'string' },
   firmware: { type: 'string' },

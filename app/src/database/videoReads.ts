@@ -1,4 +1,5 @@
 import { linkShotsToVideos, type ShotVideoLink } from '@cricket/core/clips/videoClock';
+import { sumBy } from '@cricket/core/math/sumBy';
 import { Q, type Database } from '@nozbe/watermelondb';
 import { distinct, EMPTY, map, merge, mergeAll, mergeMap, switchMap, type Observable } from 'rxjs';
 import { recordingsTable } from './recordings';
@@ -23,9 +24,7 @@ export function observeNewestVideos(database: Database, rowCount: number): Obser
 }
 
 export function observeVideoByteCount(database: Database): Observable<number> {
-  return observeVideos(database).pipe(
-    map((videos) => videos.reduce((sum, { byteCount }) => sum + byteCount, 0)),
-  );
+  return observeVideos(database).pipe(map((videos) => sumBy(videos, ({ byteCount }) => byteCount)));
 }
 
 export function getUnfinishedVideos(database: Database): Promise<Video[]> {

@@ -1,7 +1,7 @@
 import type { VideoTiming } from '@cricket/core/clips/videoClock';
 import { Table } from './Table';
 
-export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
+type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
 
 /** One file that this phone recorded. Its clips are computed from its shots. */
 export interface Video extends VideoTiming {

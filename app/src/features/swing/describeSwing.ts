@@ -8,10 +8,10 @@ export function describeSwing(
   { params, hasContact }: Pick<Shot, 'params' | 'hasContact'>,
   speedUnit: SpeedUnit,
 ): string {
-  const format = (name: ParameterName): string =>
+  const formatParameter = (name: ParameterName): string =>
     formatValueWithUnit(name, params[name], speedUnit);
   const impact = hasContact
-    ? `meets the ball at ${format('impactBatSpeed')}`
-    : `reaches ${format('maxBatSpeed')} without contact`;
-  return `3D swing. The bat lifts to ${format('backliftAngle')}, ${impact} and follows through ${format('followThroughAngle')}.`;
+    ? `meets the ball at ${formatParameter('impactBatSpeed')}`
+    : `reaches ${formatParameter('maxBatSpeed')} without contact`;
+  return `3D swing. The bat lifts to ${formatParameter('backliftAngle')}, ${impact} and follows through ${formatParameter('followThroughAngle')}.`;
 }

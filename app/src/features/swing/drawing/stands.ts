@@ -44,16 +44,16 @@ export function composeStands(camera: Camera, palette: Palette): Shape[] {
   const bays = BAYS.filter(
     ({ corner }) => getDepth(camera, corner) > MIN_VIEW_COSINE * getDistance(camera.eye, corner),
   );
-  const project = (points: Vector[]): Point[] => projectPoints(camera, points);
-  const seatRows = bays.flatMap((bay) => bay.seatRows.map(project));
+  const projectContour = (points: Vector[]): Point[] => projectPoints(camera, points);
+  const seatRows = bays.flatMap((bay) => bay.seatRows.map(projectContour));
   return [
     fillContours(
-      bays.flatMap(({ tiers }) => tiers.map(project)),
+      bays.flatMap(({ tiers }) => tiers.map(projectContour)),
       palette.stand,
     ),
     { ...strokeContours(seatRows, palette.crowd, SEATS.width), dashIntervals: SEATS.dashIntervals },
     fillContours(
-      bays.map(({ hoarding }) => project(hoarding)),
+      bays.map(({ hoarding }) => projectContour(hoarding)),
       palette.hoarding,
     ),
   ];
