@@ -1,13 +1,16 @@
+import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { createNotFoundError } from '../access/access';
 import { ApiError } from '../contracts/ApiError';
 import type { VideoReference } from '../contracts/media';
 import { MAX_VIDEO_BYTE_COUNT } from '../limits';
+import { sumBy } from '../math/sumBy';
 
 export const BYTES_PER_GB = 1000 ** 3;
 export const DEFAULT_VIDEO_QUOTA_GB = 20;
-export const SIGNED_URL_LIFETIME_MS = 15 * 60_000;
+/** Counts from the latest `signVideoUrl` request. */
+export const SIGNED_URL_LIFETIME_MS = 15 * millisecondsInMinute;
 /** Counts from the latest `shareVideo` request. */
-export const UPLOAD_LIFETIME_MS = 7 * 24 * 60 * 60_000;
+export const UPLOAD_LIFETIME_MS = millisecondsInWeek;
 const MAX_SHARED_VIDEO_COUNT = 1000;
 
 export const SHARING_MESSAGES = {
@@ -39,7 +42,7 @@ export function enforceVideoLimits(
   }
   if (sharedVideos.length >= MAX_SHARED_VIDEO_COUNT)
     throw createQuotaError(`${MAX_SHARED_VIDEO_COUNT} videos`);
-  const usedByteCount = sharedVideos.reduce((sum, video) => sum + video.byteCount, 0);
+  const usedByteCount = sumBy(sharedVideos, (video) => video.byteCount);
   if (usedByteCount + byteCount > quotaByteCount)
     throw createQuotaError(`${quotaByteCount / BYTES_PER_GB} GB of video`);
 }

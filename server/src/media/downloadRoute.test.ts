@@ -2,6 +2,7 @@ import { SIGNED_URL_LIFETIME_MS } from '@cricket/core/media/sharingRules';
 import { linkCoach, revokeCoach } from '../../test/coachLinks';
 import { setUpTestServer } from '../../test/testServer';
 import { createTestVideo, downloadBytes, getDownloadStatus, VIDEO_BYTES } from '../../test/videos';
+import { issueSignedPath } from './signedUrls';
 
 let time = Date.UTC(2027, 0, 8);
 const testServer = setUpTestServer({ getTime: () => time });
@@ -39,9 +40,31 @@ test('accepts a URL until it expires', async () => {
   expect(await getDownloadStatus(url)).toBe(200);
 });
 
+describe('signing again before a URL expires', () => {
+  beforeEach(() => void (time += 60_000));
+
+  test('returns the same URL', async () => {
+    expect(await video.getSignedUrl()).toBe(url);
+  });
+
+  test('postpones its expiry', async () => {
+    await video.getSignedUrl();
+    time += SIGNED_URL_LIFETIME_MS - 1;
+
+    expect(await getDownloadStatus(url)).toBe(200);
+  });
+});
+
 describe('refuses a URL', () => {
   test('that has expired', async () => {
     time += SIGNED_URL_LIFETIME_MS;
+
+    expect(await getDownloadStatus(url)).toBe(410);
+  });
+
+  test('that expired before the video was signed again', async () => {
+    time += SIGNED_URL_LIFETIME_MS;
+    await issueSignedPath(testServer.dependencies, video.uploadId);
 
     expect(await getDownloadStatus(url)).toBe(410);
   });
@@ -50,8 +73,8 @@ describe('refuses a URL', () => {
     expect(await getDownloadStatus(url.split('?')[0])).toBe(400);
   });
 
-  test('whose expiry was changed', async () => {
-    expect(await getDownloadStatus(url.replace('expiresAt=', 'expiresAt=9'))).toBe(404);
+  test('whose time of issue was changed', async () => {
+    expect(await getDownloadStatus(url.replace('issuedAt=', 'issuedAt=9'))).toBe(404);
   });
 
   test('with the signature of another video', async () => {

@@ -1,43 +1,27 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
-import { createNotFoundError } from '@cricket/core/access/access';
-import { ApiError } from '@cricket/core/contracts/ApiError';
 import { videoReferenceSchema, type VideoReference } from '@cricket/core/contracts/media';
-import { getRemoteKey, SIGNED_URL_LIFETIME_MS } from '@cricket/core/media/sharingRules';
+import { getRemoteKey } from '@cricket/core/media/sharingRules';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { handleError } from '../http/handleError';
 import { matchVideo, requireSharedVideo } from './queries';
-import type { VideoRow } from './tables';
+import { signedQuerySchema, verifySignedQuery, type SignedQuery } from './signedUrls';
 
 const RANGE_NOT_SATISFIABLE = 416;
 
-const signedQuerySchema = z.object({ expiresAt: z.coerce.number(), signature: z.hash('sha256') });
-
-/** Covers `uploadId`, so a URL stays invalid when its video is unshared and shared again. */
-function computeSignature(secret: string, { uploadId }: VideoRow, expiresAt: number): Buffer {
-  return createHmac('sha256', secret).update(`${uploadId}:${expiresAt}`).digest();
-}
-
-export function createSignedPath({ getTime, media }: Dependencies, video: VideoRow): string {
-  const expiresAt = getTime() + SIGNED_URL_LIFETIME_MS;
-  const signature = computeSignature(media.signingSecret, video, expiresAt).toString('hex');
-  return `/${getRemoteKey(video)}?expiresAt=${expiresAt}&signature=${signature}`;
-}
-
-/** Serves the paths that `createSignedPath` returns. Each request checks that the video is still shared. */
+/** Serves the paths that `issueSignedPath` returns. Each request checks that the video is still shared. */
 export async function registerDownloadRoute(
   server: FastifyInstance,
-  { database, getTime, media }: Dependencies,
+  dependencies: Dependencies,
 ): Promise<void> {
+  const { database, media } = dependencies;
   await server.register(fastifyStatic, {
     root: media.files.directory,
     serve: false,
     cacheControl: false,
   });
 
-  server.route<{ Params: VideoReference; Querystring: z.infer<typeof signedQuerySchema> }>({
+  server.route<{ Params: VideoReference; Querystring: SignedQuery }>({
     method: 'GET',
     url: '/videos/:playerId/:videoId.mp4',
     schema: {
@@ -46,12 +30,9 @@ export async function registerDownloadRoute(
       params: videoReferenceSchema,
       querystring: signedQuerySchema,
     },
-    async handler({ params, query: { expiresAt, signature } }, reply) {
+    async handler({ params, query }, reply) {
       const video = await requireSharedVideo(database, matchVideo(params));
-      const expectedSignature = computeSignature(media.signingSecret, video, expiresAt);
-      if (!timingSafeEqual(Buffer.from(signature, 'hex'), expectedSignature))
-        throw createNotFoundError();
-      if (getTime() >= expiresAt) throw new ApiError('expired', 'This video link has expired.');
+      verifySignedQuery(dependencies, video, query);
       return reply.header('Cache-Control', 'private, no-store').sendFile(getRemoteKey(video));
     },
     errorHandler(error, request, reply) {

@@ -25,6 +25,17 @@ export async function requireSharedVideo(
   return { ...video, sessionId: video.sessionId };
 }
 
+/** Locks the row of `uploadId` until `transaction` ends. Throws `notFound` when there is none. */
+export async function lockVideo(transaction: QueryExecutor, uploadId: string): Promise<VideoRow> {
+  const [video] = await transaction
+    .select()
+    .from(videos)
+    .where(eq(videos.uploadId, uploadId))
+    .for('update');
+  if (!video) throw createNotFoundError();
+  return video;
+}
+
 /** Returns the videos that `access` may view, newest first. */
 export async function getSharedVideos(
   database: QueryExecutor,

@@ -7,9 +7,10 @@ import type { Dependencies } from '../dependencies';
 import { registerEndpoints } from '../http/registerEndpoints';
 import { notifyPlayerChange } from '../live/notifications';
 import { requireSession } from '../sessions/queries';
-import { createSignedPath, registerDownloadRoute } from './downloadRoute';
+import { registerDownloadRoute } from './downloadRoute';
 import { purgeVideos, scheduleVideoPurge } from './purgeVideos';
 import { detachVideo, getSharedVideos, matchVideo, requireSharedVideo } from './queries';
+import { issueSignedPath } from './signedUrls';
 import { registerUploadRoute } from './uploadRoute';
 import { reconcileUpload, reserveUpload } from './uploads';
 
@@ -45,7 +46,7 @@ export async function registerMediaRoutes(
       await requireSession(database, userId, video.sessionId);
       if (video.uploadExpiresAt !== null)
         throw new ApiError('conflict', SHARING_MESSAGES.notUploaded);
-      return { signedPath: createSignedPath(dependencies, video) };
+      return { signedPath: await issueSignedPath(dependencies, video.uploadId) };
     },
   });
 

@@ -30,6 +30,9 @@ export const videos = pgTable(
     uploadId: uuid().notNull().defaultRandom().unique('videos_upload_id_unique'),
     /** Null once the upload is complete. */
     uploadExpiresAt: epochTime(),
+    /** Of the latest signed URL. Both are null until one is requested. */
+    urlIssuedAt: epochTime(),
+    urlExpiresAt: epochTime(),
   },
   (table) => [
     primaryKey({ columns: [table.playerId, table.videoId] }),

@@ -1,4 +1,3 @@
-import { createNotFoundError } from '@cricket/core/access/access';
 import { ApiError } from '@cricket/core/contracts/ApiError';
 import type { ShareRequest, Upload, VideoReference } from '@cricket/core/contracts/media';
 import {
@@ -11,6 +10,7 @@ import { findCoach } from '../coaching/linkQueries';
 import type { Dependencies } from '../dependencies';
 import { notifyPlayerChange } from '../live/notifications';
 import { findSession } from '../sessions/queries';
+import { lockVideo } from './queries';
 import { videos } from './tables';
 
 /** Inserts the video's row unless it exists, which reserves its size in the quota. Returns its `uploadId`. */
@@ -53,10 +53,7 @@ export function reconcileUpload(
   uploadId: string,
 ): Promise<Upload> {
   return database.transaction(async (transaction) => {
-    const isUpload = eq(videos.uploadId, uploadId);
-    const [video] = await transaction.select().from(videos).where(isUpload).for('update');
-    if (!video) throw createNotFoundError();
-
+    const video = await lockVideo(transaction, uploadId);
     const offset = await media.files.openUpload(video);
     const isComplete = offset === video.byteCount;
     if (isComplete) {
@@ -64,7 +61,7 @@ export function reconcileUpload(
       await notifyPlayerChange(transaction, video.playerId, 'videos');
     }
     const uploadExpiresAt = isComplete ? null : getTime() + UPLOAD_LIFETIME_MS;
-    await transaction.update(videos).set({ uploadExpiresAt }).where(isUpload);
+    await transaction.update(videos).set({ uploadExpiresAt }).where(eq(videos.uploadId, uploadId));
     return { uploadId, offset };
   });
 }

@@ -80,6 +80,27 @@ describe('a signed URL', () => {
     expect(fixture.players[0].props).toMatchObject({ uri: 'renewed.mp4', isPaused: false });
   });
 
+  test('is not reloaded by a renewal that extends it', async () => {
+    renewUri.mockResolvedValue('first.mp4');
+    act(() => controller.setPlaying(false));
+    await advanceTime(1000);
+    const { seekCount } = fixture.players[0];
+    await advanceTime(SIGNED_URL_LIFETIME_MS, 60_000);
+    expect(renewUri).toHaveBeenCalled();
+    expect(fixture.players[0].seekCount).toBe(seekCount);
+  });
+
+  test('is replaced without a spinner', async () => {
+    await reportError();
+    expect(screen.queryByLabelText('Loading video')).toBeNull();
+  });
+
+  test('fails on an error when it has not expired', async () => {
+    renewUri.mockResolvedValue('first.mp4');
+    await reportError();
+    expect(screen.getByText(FAILURE_MESSAGE)).toBeVisible();
+  });
+
   test('fails when the renewed URL fails too', async () => {
     await reportError();
     await reportError();

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../../services/Services';
@@ -33,7 +33,12 @@ export function TrackView({
   ...source
 }: TrackViewProps): ReactNode {
   const { PlayerView } = useServices().video;
-  const { uri, handleError } = useRenewedUri(source, () => controller.handleError(trackIndex));
+  // Stays true while the player reloads from a new URL, so that no spinner appears.
+  const [hasPicture, setHasPicture] = useState(false);
+  const { uri, handleError } = useRenewedUri(source, () => {
+    setHasPicture(false);
+    controller.handleError(trackIndex);
+  });
   const playerRef = useRef<PlayerHandle>(null);
   const { status, seekTarget } = useStore(controller.store, ({ players }) => players[trackIndex]);
   const isRunning = useStore(controller.store, (state) => state.isRunning);
@@ -61,6 +66,7 @@ export function TrackView({
             onLoad={(aspectRatio) => {
               // Android can report a size of 0 × 0.
               if (aspectRatio > 0) onAspectRatio(aspectRatio);
+              setHasPicture(true);
               controller.handleLoad(trackIndex);
             }}
             onSeek={() => controller.handleSeek(trackIndex)}
@@ -71,7 +77,7 @@ export function TrackView({
         </View>
       )}
       <OverlayTheme>
-        {status === 'loading' && (
+        {status === 'loading' && !hasPicture && (
           <ActivityIndicator
             aria-label="Loading video"
             size="large"

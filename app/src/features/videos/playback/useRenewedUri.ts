@@ -1,33 +1,28 @@
 import { SIGNED_URL_LIFETIME_MS } from '@cricket/core/media/sharingRules';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-const RENEWAL_INTERVAL_MS = 0.8 * SIGNED_URL_LIFETIME_MS;
-/** A second error within this time has a cause other than expiry. */
-const MIN_ERROR_INTERVAL_MS = 30_000;
+/** Two renewals in a row can fail before the URL expires. */
+const RENEWAL_INTERVAL_MS = 0.3 * SIGNED_URL_LIFETIME_MS;
 
 export interface VideoSource {
   uri: string;
-  /** Set when `uri` is a signed URL. */
+  /** Set when `uri` is a signed URL. Resolves with the same URL, extended, unless it has expired. */
   renewUri?: () => Promise<string>;
 }
 
 interface RenewedUri {
   uri: string;
-  /** Calls `onFailure` unless a new URL can be tried. */
+  /** Replaces an expired URL. Calls `onFailure` for any other cause. */
   handleError: () => void;
 }
 
-/**
- * A new URL reloads the player, so this keeps the first signed URL of `source` until it is about to expire
- * or has failed. The calling component's `key` must change with the video.
- */
+/** Keeps the signed URL of `source` valid. The calling component's `key` must change with the video. */
 export function useRenewedUri(source: VideoSource, onFailure: () => void): RenewedUri {
   const { renewUri } = source;
   const [signedUri, setSignedUri] = useState(source.uri);
-  const latestErrorAt = useRef(-Infinity);
   const canExpire = renewUri !== undefined;
 
-  // If this fails, the player's own error causes another attempt.
+  // If this fails, the next interval or the player's own error causes another attempt.
   const renewBeforeExpiry = useEffectEvent(() => renewUri?.().then(setSignedUri, () => undefined));
   useEffect(() => {
     if (!canExpire) return undefined;
@@ -35,16 +30,9 @@ export function useRenewedUri(source: VideoSource, onFailure: () => void): Renew
     return () => clearInterval(interval);
   }, [canExpire]);
 
-  function handleError(): void {
-    if (!renewUri || Date.now() - latestErrorAt.current < MIN_ERROR_INTERVAL_MS) {
-      onFailure();
-      return;
-    }
-    renewUri().then((renewedUri) => {
-      latestErrorAt.current = Date.now();
-      setSignedUri(renewedUri);
-    }, onFailure);
-  }
+  if (!renewUri) return { uri: source.uri, handleError: onFailure };
 
-  return { uri: canExpire ? signedUri : source.uri, handleError };
+  const replaceExpiredUri = (renewedUri: string): void =>
+    renewedUri === signedUri ? onFailure() : setSignedUri(renewedUri);
+  return { uri: signedUri, handleError: () => void renewUri().then(replaceExpiredUri, onFailure) };
 }
