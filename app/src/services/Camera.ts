@@ -34,6 +34,8 @@ export interface CameraViewProps {
   onReady: (output: CameraOutput) => void;
   /** A call or another app has taken the camera or the microphone. */
   onInterrupted: () => void;
+  /** The phone rests in another orientation than the one in which the current file started. */
+  onRotated: () => void;
   onError: () => void;
 }
 

@@ -1,27 +1,21 @@
-import { MAX_VIDEO_BYTE_COUNT } from '@cricket/core/limits';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { Linking, StyleSheet } from 'react-native';
 import {
   Camera as NativeCamera,
   CommonResolutions,
+  useOrientation,
   useVideoOutput,
   VisionCamera,
-  type CameraVideoOutput,
+  type CameraOrientation,
   type Constraint,
 } from 'react-native-vision-camera';
-import { firstValueFrom, ReplaySubject } from 'rxjs';
-import type {
-  Camera,
-  CameraPermissions,
-  CameraRecording,
-  CameraViewProps,
-} from '../../services/Camera';
-import { toAbsolutePath } from './blobUtilVideoFiles';
+import type { Camera, CameraPermissions, CameraViewProps } from '../../services/Camera';
+import { startNativeRecording } from './startNativeRecording';
 
 const DEFAULT_FPS = 30;
 const BITS_PER_SECOND = 10_000_000;
-/** Leaves room for the index that is written when the file is closed. */
-const MAX_FILE_BYTE_COUNT = 0.98 * MAX_VIDEO_BYTE_COUNT;
+/** An orientation must last this long to count, so that carrying the phone starts no new files. */
+const ROTATION_DELAY_MS = 2000;
 
 /** In order of priority. Stabilisation delays frames by up to a second, which would skew the clock. */
 const CONSTRAINTS: Constraint[] = [
@@ -30,35 +24,13 @@ const CONSTRAINTS: Constraint[] = [
   { fps: 60 },
 ];
 
-async function startRecording(
-  output: CameraVideoOutput,
-  localPath: string,
-): Promise<CameraRecording> {
-  // iOS defaults to HEVC, which some Android phones cannot play.
-  await output.setOutputSettings({ codec: 'h264' });
-  const recorder = await output.createRecorder({
-    filePath: toAbsolutePath(localPath),
-    maxFileSize: MAX_FILE_BYTE_COUNT,
-  });
-  const outcome = new ReplaySubject<'completed' | 'failed'>();
-  await recorder.startRecording(
-    () => outcome.next('completed'),
-    () => outcome.next('failed'),
-  );
-  // These closures keep `recorder` reachable. Android ends a recording that is garbage-collected.
-  return {
-    finished: firstValueFrom(outcome),
-    getDurationMs: () => recorder.recordedDuration * 1000,
-    stopRecording: () => recorder.stopRecording(),
-  };
-}
-
 function CameraView({
   position,
   hasAudio,
   resizeMode,
   onReady,
   onInterrupted,
+  onRotated,
   onError,
 }: CameraViewProps): ReactNode {
   const selectedFps = useRef(DEFAULT_FPS);
@@ -69,10 +41,24 @@ function CameraView({
     fileType: 'mp4',
   });
 
+  const orientation = useOrientation('device');
+  const fileOrientation = useRef<CameraOrientation>(null);
+  const reportRotation = useEffectEvent(() => {
+    if (fileOrientation.current && fileOrientation.current !== output.outputOrientation)
+      onRotated();
+  });
+  useEffect(() => {
+    const timeout = setTimeout(() => reportRotation(), ROTATION_DELAY_MS);
+    return () => clearTimeout(timeout);
+  }, [orientation]);
+
   function reportReady(): void {
     onReady({
       fps: selectedFps.current,
-      startRecording: (localPath) => startRecording(output, localPath),
+      startRecording(localPath) {
+        fileOrientation.current = output.outputOrientation;
+        return startNativeRecording(output, localPath);
+      },
     });
   }
 

@@ -16,7 +16,7 @@ import { useIsInBackground } from '../useIsInBackground';
 import { useVideoRecorder } from '../VideoProvider';
 import { RecordingCamera } from './RecordingCamera';
 
-const EXPANDED_HEIGHT_SHARE = 0.32;
+const EXPANDED_HEIGHT_FRACTION = 0.32;
 
 interface CameraPreviewProps {
   sessionId: string;
@@ -33,7 +33,7 @@ export function CameraPreview({
 }: CameraPreviewProps): ReactNode {
   const recorder = useVideoRecorder();
   const isInBackground = useIsInBackground();
-  const expandedHeight = EXPANDED_HEIGHT_SHARE * useWindowDimensions().height;
+  const expandedHeight = EXPANDED_HEIGHT_FRACTION * useWindowDimensions().height;
   const [position, setPosition] = useState<CameraPosition>('back');
   const otherPosition = position === 'back' ? 'front' : 'back';
 

@@ -140,6 +140,13 @@ test('switching cameras continues in a new file', async () => {
   expect(positions).toEqual(['back', 'front']);
 });
 
+test('rotating the phone continues in a new file', async () => {
+  await startCamera();
+  act(() => screen.UNSAFE_getByType(fixture.camera.CameraView).props.onRotated());
+  await advanceTime(2000);
+  expect(await stopCamera()).toHaveLength(2);
+});
+
 test('resizing the preview does not end the recording', async () => {
   await startCamera();
   fireEvent.press(screen.getByLabelText('Shrink camera preview'));

@@ -17,10 +17,12 @@ export function RecordingCamera({ sessionId, ...viewProps }: RecordingCameraProp
   const recorder = useVideoRecorder();
   const [output, setOutput] = useState<CameraOutput | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
+  const [rotationCount, setRotationCount] = useState(0);
 
+  // A file keeps the orientation of its first frame, so each rotation starts another.
   useEffect(
     () => (output ? recorder.startRecording(sessionId, output) : undefined),
-    [recorder, sessionId, output],
+    [recorder, sessionId, output, rotationCount],
   );
 
   useEffect(() => {
@@ -39,6 +41,7 @@ export function RecordingCamera({ sessionId, ...viewProps }: RecordingCameraProp
         setOutput(null);
         recorder.setProblem('interrupted');
       }}
+      onRotated={() => setRotationCount((count) => count + 1)}
       onError={() => {
         setOutput(null);
         setHasFailed(true);
