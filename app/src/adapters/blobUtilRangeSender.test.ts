@@ -1,8 +1,9 @@
+import { dirname } from 'node:path';
 import BlobUtil from 'react-native-blob-util';
 import { sendRangeWithBlobUtil } from './blobUtilRangeSender';
 
 jest.mock('react-native-blob-util', () => ({
-  fs: { dirs: { CacheDir: '/cache' } },
+  fs: { dirs: {} },
   wrap: (path) => `ReactNativeBlobUtil-file://${path}`,
 }));
 jest.mock('./video/blobUtilVideoFiles', () => ({ toAbsolutePath: (path) => `/documents/${path}` }));
@@ -50,6 +51,13 @@ test('sends a copy of the range, not the recording', async () => {
   const [[sourcePath, slicePath, start, end]] = BlobUtil.fs.slice.mock.calls;
   expect([sourcePath, start, end]).toEqual(['/documents/recording.mp4', 3e9, 3e9 + 100]);
   expect(BlobUtil.fetch.mock.calls[0][3]).toBe(BlobUtil.wrap(slicePath));
+});
+
+test('puts the copy where a deletion of the recording removes it', async () => {
+  await sendRange();
+
+  const [[sourcePath, slicePath]] = BlobUtil.fs.slice.mock.calls;
+  expect(dirname(slicePath)).toBe(dirname(sourcePath));
 });
 
 test('reads response headers in any case', async () => {

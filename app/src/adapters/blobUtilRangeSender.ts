@@ -1,5 +1,4 @@
 import BlobUtil from 'react-native-blob-util';
-import { v4 as createUuid } from 'uuid';
 import type { FileRangeSender } from '../services/FileRangeSender';
 import { toAbsolutePath } from './video/blobUtilVideoFiles';
 
@@ -7,9 +6,11 @@ const { fs } = BlobUtil;
 
 /** blob-util sends whole files only, and on iOS from memory, so the range is copied to a file of its own. */
 export const sendRangeWithBlobUtil: FileRangeSender = async ({ url, headers, range, signal }) => {
-  const slicePath = `${fs.dirs.CacheDir}/${createUuid()}`;
+  const videoPath = toAbsolutePath(range.localPath);
+  // If the app is killed, the next attempt overwrites this copy, or it is deleted with the video.
+  const slicePath = `${videoPath}.slice`;
   try {
-    await fs.slice(toAbsolutePath(range.localPath), slicePath, range.start, range.end);
+    await fs.slice(videoPath, slicePath, range.start, range.end);
     return signal.aborted ? null : await sendFile(url, headers, slicePath, signal);
   } finally {
     // On Android, unlink rejects for a missing path.
