@@ -215,6 +215,25 @@ test('a cancellation does not overtake a slow share request', async () => {
   expect(await phone.getServerVideos()).toEqual([]);
 });
 
+describe('after a restart', () => {
+  beforeEach(() => shareVideo());
+
+  test('an uploaded video is still shared', async () => {
+    await restartApp();
+
+    expect(await getUploadState()).toBe('uploaded');
+  });
+
+  test('a video that another phone unshared is local again', async () => {
+    const params = { playerId: DEMO_PLAYER.id, videoId: phone.videoId };
+    await settleAfter(phone.api.unshareVideo({ params }));
+
+    await restartApp();
+
+    expect(await getUploadState()).toBe('local');
+  });
+});
+
 describe('after a change of coach', () => {
   test('an uploaded video is local again', async () => {
     await shareVideo();

@@ -1,9 +1,10 @@
 import { DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
 import { EMPTY_SUMMARY } from '@cricket/core/sessions/summarizeSession';
 import { createParams, createSessionWithShots } from '@cricket/core/test/factories';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { v4 as createUuid } from 'uuid';
+import { saveCoach } from '../../src/database/coach';
 import { insertSession } from '../../src/database/sessionWrites';
 import { insertShot } from '../../src/database/shotWrites';
 import { videosTable } from '../../src/database/videoTables';
@@ -38,6 +39,12 @@ export async function advanceTime(durationMs, stepMs = 100) {
   }
 }
 
+/** Presses the control named `label`, then waits for the writes and seeks that follow. */
+export async function pressControl(label) {
+  fireEvent.press(screen.getByLabelText(label));
+  await advanceTime(500, 25);
+}
+
 /** Runs fake timers, on which WatermelonDB's queue depends, until `promise` settles. */
 export async function awaitWithTimers(promise) {
   let isSettled = false;
@@ -52,6 +59,12 @@ export function createVideoFixture() {
   const database = createTestDatabase();
   const services = createMemoryVideoServices();
   const storage = new VideoStorage(database, services.files, DEMO_PLAYER.id);
+
+  async function addCoach() {
+    const coach = { id: 'coach', displayName: 'Meera Nair', linkId: 'link' };
+    await awaitWithTimers(saveCoach(database, coach));
+    return coach;
+  }
 
   async function addSession(fields = {}) {
     const session = {
@@ -128,6 +141,7 @@ export function createVideoFixture() {
   return {
     ...services,
     database,
+    addCoach,
     addSession,
     addShot,
     addVideo,

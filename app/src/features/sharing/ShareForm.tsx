@@ -1,4 +1,5 @@
 import type { Coach } from '@cricket/core/contracts/coaching';
+import { sumBy } from '@cricket/core/math/sumBy';
 import { useMutation } from '@tanstack/react-query';
 import Film from 'lucide-react-native/icons/film';
 import Layers from 'lucide-react-native/icons/layers';
@@ -48,8 +49,8 @@ export function ShareForm({ video, coach, onClose }: ShareFormProps): ReactNode 
     onSuccess: () => onClose(),
   });
 
-  const duration = formatClock(videos.reduce((sum, { durationMs }) => sum + durationMs, 0));
-  const size = formatByteCount(videos.reduce((sum, { byteCount }) => sum + byteCount, 0));
+  const duration = formatClock(sumBy(videos, ({ durationMs }) => durationMs));
+  const size = formatByteCount(sumBy(videos, ({ byteCount }) => byteCount));
   const [sizeValue, sizeUnit] = size.split(' ');
   const wifiNote = isOnWifi ? 'Uploads on Wi-Fi only' : 'Waits until you’re on Wi-Fi';
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps } from '../../ui/Button';
 import { Icon, type IconSource } from '../../ui/Icon';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING, useTheme, type ColorName } from '../../ui/theme';
@@ -30,7 +31,11 @@ export function StatusCard(props: StatusCardProps): ReactNode {
         <Text variant="caption" color="textSecondary">
           {detail}
         </Text>
-        {percent !== undefined && <ProgressBar percent={percent} />}
+        {percent !== undefined && (
+          <View style={styles.progress}>
+            <ProgressBar fraction={percent / 100} />
+          </View>
+        )}
       </Column>
       {action && <Button variant="link" {...action} style={styles.action} />}
       {children}
@@ -38,26 +43,9 @@ export function StatusCard(props: StatusCardProps): ReactNode {
   );
 }
 
-function ProgressBar({ percent }: { percent: number }): ReactNode {
-  const { colors } = useTheme();
-  return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Upload"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.divider }]}
-    >
-      <View style={{ flex: 1, width: `${percent}%`, backgroundColor: colors.accent }} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   card: { paddingLeft: SPACING.md, paddingRight: SPACING.xs, borderRadius: RADII.control },
   text: { paddingLeft: SPACING.md, paddingVertical: 10 },
   action: { maxWidth: '40%', paddingHorizontal: SPACING.sm },
-  track: { height: 4, marginTop: 6, overflow: 'hidden', borderRadius: RADII.full },
+  progress: { paddingTop: 6 },
 });

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
-  advanceTime,
   awaitWithTimers,
   createVideoFixture,
+  pressControl,
 } from '../../../test/video/videoFixtures';
 import { getShots } from '../../database/sessionReads';
 import { VideosScreen } from './VideosScreen';
@@ -14,11 +14,6 @@ beforeEach(() => {
   fixture = createVideoFixture();
 });
 afterEach(() => jest.useRealTimers());
-
-async function pressControl(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(200, 50);
-}
 
 test('says how to get a first video', async () => {
   await fixture.renderElement(<VideosScreen />);

@@ -10,6 +10,7 @@ import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column } from '../../ui/Stack';
 import { GUTTER, SPACING } from '../../ui/theme';
+import { OtherPhoneVideosRow } from '../sharing/OtherPhoneVideosRow';
 import { ClipList } from './library/ClipList';
 import { observeVideoLibrary, type VideoLibrary } from './library/observeVideoLibrary';
 import { RecordingList } from './library/RecordingList';
@@ -49,6 +50,7 @@ export function VideosScreen(): ReactNode {
           />
         )}
       </QueryView>
+      <OtherPhoneVideosRow />
     </Screen>
   );
 }

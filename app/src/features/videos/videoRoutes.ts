@@ -1,6 +1,6 @@
 interface SessionReference {
   sessionId: string;
-  /** Set when a coach views a linked player's session. */
+  /** Set when the session and its videos come from the server. */
   playerId?: string;
 }
 
@@ -12,6 +12,6 @@ export type VideoRoutes = {
   /** Opens the clip of `shotId`, or all of `videoId`. With neither, plays every clip in turn. */
   VideoPlayer: SessionReference & { shotId?: string; videoId?: string };
   CompareClips: { first: ShotReference; second: ShotReference };
-  /** What a linked player has shared, of one session or of all. */
+  /** What a linked player, or the user, has shared, of one session or of all. */
   SharedVideos: { playerId: string; sessionId?: string };
 };

@@ -2,10 +2,15 @@ import type { SharedVideo } from '@cricket/core/contracts/media';
 import type { Session } from '@cricket/core/contracts/session';
 import type { ReactElement, ReactNode } from 'react';
 import { List } from '../../../ui/List';
+import { Column } from '../../../ui/Stack';
+import { SPACING } from '../../../ui/theme';
+import { useUser } from '../../profile/useUser';
 import type { Clip } from '../../videos/clips';
 import { ClipsHeading } from '../../videos/library/ClipsHeading';
 import { splitIntoRows, TileRow } from '../../videos/library/TileRow';
+import { getSelectionIndex } from '../../videos/library/useClipSelection';
 import type { ShotReference } from '../../videos/videoRoutes';
+import { ServerCopyCard } from '../ServerCopyCard';
 import { SharedClipTile } from './SharedClipTile';
 import { SharedRecordingRow } from './SharedRecordingRow';
 import type { SharedFootage } from './useSharedLibrary';
@@ -37,6 +42,7 @@ interface SharedVideoListProps {
 
 export function SharedVideoList(props: SharedVideoListProps): ReactNode {
   const { library, selection, onPressClip, onLoadNextPage } = props;
+  const { id: userId } = useUser();
 
   function renderTile(session: Session, clip: Clip<SharedVideo>): ReactNode {
     const [clipShot] = clip.shots;
@@ -46,7 +52,7 @@ export function SharedVideoList(props: SharedVideoListProps): ReactNode {
         session={session}
         clip={clip}
         clipShot={clipShot}
-        selectionIndex={selection && selection.findIndex((selected) => selected.shotId === shotId)}
+        selectionIndex={getSelectionIndex(selection, shotId)}
         onPress={() => onPressClip({ playerId: session.playerId, sessionId: session.id, shotId })}
       />
     );
@@ -65,7 +71,16 @@ export function SharedVideoList(props: SharedVideoListProps): ReactNode {
           />
         );
       case 'recording':
-        return <SharedRecordingRow session={session} recording={item.recording} />;
+        return (
+          <>
+            <SharedRecordingRow session={session} recording={item.recording} />
+            {session.playerId === userId && (
+              <Column style={{ paddingBottom: SPACING.md }}>
+                <ServerCopyCard playerId={userId} videoId={item.recording.video.id} />
+              </Column>
+            )}
+          </>
+        );
       case 'tiles':
         return <TileRow items={item.clips} renderTile={(clip) => renderTile(session, clip)} />;
     }

@@ -1,4 +1,5 @@
 import type { SharedVideo } from '@cricket/core/contracts/media';
+import { sumBy } from '@cricket/core/math/sumBy';
 import { SHARING_MESSAGES } from '@cricket/core/media/sharingRules';
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
@@ -11,7 +12,7 @@ function describeVideos(videos: SharedVideo[], isVideoExpected: boolean): string
   const uploadedVideos = videos.filter(({ isUploaded }) => isUploaded);
   if (uploadedVideos.length === 0)
     return isVideoExpected || videos.length > 0 ? SHARING_MESSAGES.notUploaded : 'None shared yet';
-  const durationMs = uploadedVideos.reduce((sum, video) => sum + video.durationMs, 0);
+  const durationMs = sumBy(uploadedVideos, (video) => video.durationMs);
   return `${formatCount(uploadedVideos.length, 'recording')} · ${formatClock(durationMs)}`;
 }
 

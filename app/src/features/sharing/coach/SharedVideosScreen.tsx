@@ -1,6 +1,6 @@
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../../../navigation/routes';
+import { useStackNavigation, type ScreenProps, type StackRoutes } from '../../../navigation/routes';
 import { EmptyState } from '../../../ui/EmptyState';
 import { StackHeader } from '../../../ui/Header';
 import { QueryView } from '../../../ui/QueryView';
@@ -10,25 +10,57 @@ import { SPACING } from '../../../ui/theme';
 import { getFirstName } from '../../coaching/coachingText';
 import { usePlayers } from '../../coaching/playerQueries';
 import { UnlinkedPlayerScreen } from '../../coaching/UnlinkedPlayerScreen';
+import { useUser } from '../../profile/useUser';
 import { CompareButton, SelectionToggle } from '../../videos/library/SelectionControls';
 import { useClipSelection } from '../../videos/library/useClipSelection';
 import { NotUploadedScreen } from './NotUploadedScreen';
 import { SharedVideoList } from './SharedVideoList';
 import { useSharedLibrary } from './useSharedLibrary';
 
-export function SharedVideosScreen({ navigation, route }: ScreenProps<'SharedVideos'>): ReactNode {
+export function SharedVideosScreen({ route: { params } }: ScreenProps<'SharedVideos'>): ReactNode {
+  const { id: userId } = useUser();
   const playersQuery = usePlayers();
-  const query = useSharedLibrary(route.params);
+  if (params.playerId === userId)
+    return (
+      <SharedLibraryScreen
+        params={params}
+        subtitle="Shared with your coach"
+        emptyMessage="Your coach can’t watch any of your recordings. Share one from the Videos tab."
+      />
+    );
+
+  const player = playersQuery.data?.find(({ id }) => id === params.playerId);
+  if (!player) return <UnlinkedPlayerScreen playersQuery={playersQuery} />;
+  return (
+    <SharedLibraryScreen
+      params={params}
+      subtitle={`Shared by ${player.displayName}`}
+      emptyMessage={`Ask ${getFirstName(player.displayName)} to share a recording from the Videos tab. Its clips appear here.`}
+    />
+  );
+}
+
+interface SharedLibraryScreenProps {
+  params: StackRoutes['SharedVideos'];
+  subtitle: string;
+  emptyMessage: string;
+}
+
+function SharedLibraryScreen({
+  params,
+  subtitle,
+  emptyMessage,
+}: SharedLibraryScreenProps): ReactNode {
+  const navigation = useStackNavigation();
+  const query = useSharedLibrary(params);
   const clips = query.data?.flatMap((footage) => footage.clips) ?? [];
   const clipSelection = useClipSelection(clips);
   const { selection, toggleShot } = clipSelection;
 
-  const player = playersQuery.data?.find(({ id }) => id === route.params.playerId);
-  if (!player) return <UnlinkedPlayerScreen playersQuery={playersQuery} />;
-  if (route.params.sessionId && query.data?.length === 0) return <NotUploadedScreen />;
+  if (params.sessionId && query.data?.length === 0) return <NotUploadedScreen />;
 
   const header = (
-    <StackHeader title="Videos" subtitle={`Shared by ${player.displayName}`}>
+    <StackHeader title="Videos" subtitle={subtitle}>
       {(selection || clips.length >= 2) && (
         <Column style={{ paddingRight: SPACING.xs }}>
           <SelectionToggle {...clipSelection} />
@@ -41,13 +73,7 @@ export function SharedVideosScreen({ navigation, route }: ScreenProps<'SharedVid
     return (
       <Screen header={header}>
         <QueryView query={query}>
-          {() => (
-            <EmptyState
-              icon={Video}
-              title="No videos shared yet"
-              message={`Ask ${getFirstName(player.displayName)} to share a recording from the Videos tab. Its clips appear here.`}
-            />
-          )}
+          {() => <EmptyState icon={Video} title="No videos shared" message={emptyMessage} />}
         </QueryView>
       </Screen>
     );

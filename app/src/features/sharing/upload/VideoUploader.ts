@@ -25,6 +25,7 @@ import type { Network, NetworkState } from '../../../services/Network';
 import { getBackoffDelayMs } from '../../../sync/backoff';
 import { canRunTask, observeTasks, type SharingTask, type UploadTask } from './uploadQueue';
 import { uploadVideo } from './uploadVideo';
+import { withdrawUnlistedShares } from './withdrawUnlistedShares';
 
 /** Consecutive attempts that may send nothing before an upload is `failed`. */
 const MAX_ATTEMPT_COUNT = 5;
@@ -72,7 +73,9 @@ export class VideoUploader {
 
   /** Runs until unsubscribed. A task is aborted as soon as it is no longer the first that can run. */
   watchShares(): Subscription {
-    const { database, network } = this.dependencies;
+    const { playerId, database, api, network } = this.dependencies;
+    // If this fails, the next launch repeats it.
+    withdrawUnlistedShares(database, api, playerId).catch(() => undefined);
     return combineLatest([observeTasks(database), observeNetwork(network)])
       .pipe(
         map(([tasks, networkState]) => tasks.find((task) => canRunTask(task, networkState))),

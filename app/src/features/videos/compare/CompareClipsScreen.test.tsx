@@ -1,5 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, createVideoFixture } from '../../../../test/video/videoFixtures';
+import {
+  advanceTime,
+  createVideoFixture,
+  pressControl,
+} from '../../../../test/video/videoFixtures';
 import { CompareClipsScreen } from './CompareClipsScreen';
 
 const TWO_FRAMES_MS = 2000 / 60;
@@ -26,11 +30,6 @@ async function openCompare({ startDelayMs = 0, params = [], user } = {}) {
   fixture.playerDelays.push({}, { loadDelayMs: 200, seekDelayMs: 150, startDelayMs });
   await fixture.renderElement(<CompareClipsScreen route={{ params: { first, second } }} />, user);
   await advanceTime(500, 50);
-}
-
-async function pressControl(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(500, 25);
 }
 
 function rewindToStart() {

@@ -15,7 +15,7 @@ import type { ComparedShot, ComparedShots } from './comparedShots';
 
 /** A wider video is cropped to its middle, where the batter stands. */
 const MAX_ASPECT_RATIO = 0.86;
-const MAX_HEIGHT_SHARE = 0.42;
+const MAX_HEIGHT_FRACTION = 0.42;
 
 function getTagText({ shot, shotNumber, session }: ComparedShot): string {
   if (!session.scoringOn) return `Shot ${shotNumber}`;
@@ -37,7 +37,7 @@ export function ComparePictures({ controller, shots }: ComparePicturesProps): Re
     <Row
       align="stretch"
       gap={SPACING.xs}
-      style={{ height: Math.min(width / 2 / aspectRatio, MAX_HEIGHT_SHARE * height) }}
+      style={{ height: Math.min(width / 2 / aspectRatio, MAX_HEIGHT_FRACTION * height) }}
     >
       {shots.map((compared, index) => (
         <Column

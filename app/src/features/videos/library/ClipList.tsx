@@ -15,6 +15,7 @@ import { FastestClipTile } from './FastestClipTile';
 import type { VideoLibrary } from './observeVideoLibrary';
 import { RecordingRow } from './RecordingRow';
 import { TileRow } from './TileRow';
+import { getSelectionIndex } from './useClipSelection';
 
 interface ClipListProps {
   library: VideoLibrary;
@@ -38,7 +39,7 @@ export function ClipList({
       session,
       clip,
       clipShot,
-      selectionIndex: selection && selection.findIndex((selected) => selected.shotId === shotId),
+      selectionIndex: getSelectionIndex(selection, shotId),
       onPress: () => onPressClip({ sessionId: session.id, shotId }),
     };
   }

@@ -20,7 +20,7 @@ export interface ClipTileProps<TileVideo = Video> {
   clip: Clip<TileVideo>;
   /** The shot of `clip` that the tile shows and opens. */
   clipShot: ClipShot;
-  /** The clip's index in the selection, −1 when it is not selected, or null outside selection mode. */
+  /** A result of `getSelectionIndex`. */
   selectionIndex: number | null;
   onPress: () => void;
 }

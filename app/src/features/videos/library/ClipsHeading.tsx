@@ -10,7 +10,7 @@ import { SessionHeading } from './SessionHeading';
 
 interface ClipsHeadingProps {
   session: Session;
-  /** Set when a coach views a linked player's session. */
+  /** Set when the session and its videos come from the server. */
   playerId?: string;
   clipCount: number;
   isSelecting: boolean;

@@ -9,6 +9,7 @@ import { List } from '../../../ui/List';
 import { Row } from '../../../ui/Stack';
 import { Statistic } from '../../../ui/Statistic';
 import { SPACING } from '../../../ui/theme';
+import { OtherPhoneVideosRow } from '../../sharing/OtherPhoneVideosRow';
 import { formatByteCount } from '../videoText';
 import type { VideoLibrary } from './observeVideoLibrary';
 import { RecordingRow } from './RecordingRow';
@@ -26,6 +27,7 @@ export function RecordingList({ library, onLoadNextPage }: RecordingListProps): 
       keyExtractor={({ session }) => session.id}
       ListHeaderComponent={<StorageUsage />}
       onEndReached={library.hasNextPage ? onLoadNextPage : undefined}
+      ListFooterComponent={<OtherPhoneVideosRow />}
       renderItem={({ item: { session, recordings } }) => (
         <View>
           <SessionHeading session={session} detail={formatCount(recordings.length, 'recording')} />

@@ -10,7 +10,7 @@ import type { PlayableClip } from '../useSessionFootage';
 import { formatImpactOffset } from '../videoText';
 
 /** Leaves the controls in view under a portrait video. */
-const MAX_HEIGHT_SHARE = 0.5;
+const MAX_HEIGHT_FRACTION = 0.5;
 const INITIAL_ASPECT_RATIO = 4 / 3;
 
 interface PlayerPictureProps {
@@ -25,7 +25,7 @@ export function PlayerPicture(props: PlayerPictureProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const [aspectRatio, setAspectRatio] = useState(INITIAL_ASPECT_RATIO);
   return (
-    <View style={{ height: Math.min(width / aspectRatio, MAX_HEIGHT_SHARE * height) }}>
+    <View style={{ height: Math.min(width / aspectRatio, MAX_HEIGHT_FRACTION * height) }}>
       <TrackView
         key={clip.video.id}
         controller={controller}

@@ -1,5 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, createVideoFixture } from '../../../../test/video/videoFixtures';
+import {
+  advanceTime,
+  createVideoFixture,
+  pressControl,
+} from '../../../../test/video/videoFixtures';
 import { VideoPlayerScreen } from './VideoPlayerScreen';
 
 let fixture;
@@ -18,11 +22,6 @@ async function openPlayer(params) {
 async function openClip(impactOffsetsMs, shotIndex = 0, options = {}) {
   const { session, shots } = await fixture.addFilmedSession(impactOffsetsMs, options);
   await openPlayer({ sessionId: session.id, shotId: shots[shotIndex].id });
-}
-
-async function pressControl(label) {
-  fireEvent.press(screen.getByLabelText(label));
-  await advanceTime(400, 50);
 }
 
 const getPositionMs = () => fixture.players[0].getPositionMs();
