@@ -111,6 +111,8 @@ CREATE TABLE "videos" (
 	"byte_count" bigint NOT NULL,
 	"upload_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"upload_expires_at" timestamp with time zone,
+	"url_issued_at" timestamp with time zone,
+	"url_expires_at" timestamp with time zone,
 	CONSTRAINT "videos_player_id_video_id_pk" PRIMARY KEY("player_id","video_id"),
 	CONSTRAINT "videos_upload_id_unique" UNIQUE("upload_id")
 );
