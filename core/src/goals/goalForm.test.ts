@@ -25,6 +25,7 @@ test.each([
   ['− 7', -7],
   ['+3', 3],
   [',5', 0.5],
+  ['१२', 12],
 ])('the target %j is read as %d', (targetText, expectedTarget) => {
   const { data } = parseForm({ parameter: 'impactLiftAngle', targetText });
   expect(data.fields.target).toBe(expectedTarget);
@@ -38,6 +39,11 @@ test.each(['', 'fast', '1e2', '0x10', '1,2,3', '0', '125'])(
     ]);
   },
 );
+
+test('a duration is read with its thousands comma', () => {
+  const { data } = parseForm({ parameter: 'swingDuration', targetText: '1,200' });
+  expect(data.fields.target).toBe(1200);
+});
 
 test('a target with two decimals is refused', () => {
   expect(getMessages(parseForm({ targetText: '99.95' }))).toEqual(['Use at most one decimal.']);

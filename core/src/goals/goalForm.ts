@@ -10,6 +10,7 @@ import type { SpeedUnit } from '../contracts/user';
 import { roundToDecimals } from '../math/scalar';
 import type { ParameterName } from '../swing/parameters';
 import { toStoredValue } from '../swing/units';
+import { parseNumber } from '../text/parseNumber';
 import { formatTargetRange, getTargetRange, toDisplayTarget } from './targets';
 
 export interface GoalFormValues extends Omit<GoalFields, 'target'> {
@@ -21,15 +22,6 @@ export interface GoalFormValues extends Omit<GoalFields, 'target'> {
 export interface GoalFormResult {
   playerIds: string[];
   fields: GoalFields;
-}
-
-/** Accepts a decimal comma and the dashes that keyboards offer for a minus. Returns NaN for other text. */
-function parseDecimal(text: string): number {
-  const normalizedText = text
-    .trim()
-    .replace(/^[-−–]\s*/, '-')
-    .replace(',', '.');
-  return /^[-+]?(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : NaN;
 }
 
 function findTargetError(
@@ -52,7 +44,7 @@ export function createGoalFormSchema(
 
   function findUnchangedTarget(parameter: ParameterName, targetText: string): number | null {
     if (editedGoal?.parameter !== parameter) return null;
-    const isUnchanged = toDisplayTarget(editedGoal, speedUnit) === parseDecimal(targetText);
+    const isUnchanged = toDisplayTarget(editedGoal, speedUnit) === parseNumber(targetText);
     return isUnchanged ? editedGoal.target : null;
   }
 
@@ -61,7 +53,7 @@ export function createGoalFormSchema(
     .refine(hasOrderedDates, DATE_ORDER_ISSUE)
     .superRefine(({ parameter, targetText }, context) => {
       if (findUnchangedTarget(parameter, targetText) !== null) return;
-      const message = findTargetError(parameter, parseDecimal(targetText), speedUnit);
+      const message = findTargetError(parameter, parseNumber(targetText), speedUnit);
       if (message) context.addIssue({ code: 'custom', path: ['targetText'], message });
     })
     .transform(({ playerIds, targetText, ...fields }) => ({
@@ -70,7 +62,7 @@ export function createGoalFormSchema(
         ...fields,
         target:
           findUnchangedTarget(fields.parameter, targetText) ??
-          toStoredValue(fields.parameter, parseDecimal(targetText), speedUnit),
+          toStoredValue(fields.parameter, parseNumber(targetText), speedUnit),
       },
     }));
 }

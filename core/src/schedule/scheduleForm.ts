@@ -1,16 +1,15 @@
 import { z } from 'zod';
 import { playerIdsSchema } from '../contracts/planFields';
 import { scheduleFieldsSchema, weekCountSchema } from '../contracts/schedule';
+import { parseNumber } from '../text/parseNumber';
 
-const integerTextSchema = z
-  .string()
-  .transform((text) => (/^\s*\d+\s*$/.test(text) ? Number(text) : NaN));
+const numberTextSchema = z.string().transform(parseNumber);
 
 export const scheduleFormSchema = scheduleFieldsSchema.extend({
   playerIds: playerIdsSchema,
-  targetShots: integerTextSchema.pipe(scheduleFieldsSchema.shape.targetShots),
+  targetShots: numberTextSchema.pipe(scheduleFieldsSchema.shape.targetShots),
   /** Applies to a new series. */
-  weekCount: integerTextSchema.pipe(weekCountSchema),
+  weekCount: numberTextSchema.pipe(weekCountSchema),
   /** Applies to an edit. */
   includesFollowing: z.boolean(),
 });
