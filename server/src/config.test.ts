@@ -24,6 +24,13 @@ test.each([
   expect(() => readConfig({ ...REQUIRED_VARIABLES, [name]: value })).toThrow(name);
 });
 
+test.each([
+  ['HOST', '127.0.0.1'],
+  ['PORT', 3000],
+])('a blank %s takes its default', (name, expected) => {
+  expect(readConfig({ ...REQUIRED_VARIABLES, [name]: '' })[name]).toBe(expected);
+});
+
 test('trusts no proxy by default', () => {
   expect(readConfig(REQUIRED_VARIABLES).TRUSTED_PROXIES).toEqual([]);
 });

@@ -16,7 +16,7 @@ const configSchema = z.object({
     .trim()
     .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://'),
   MAIL_FROM: z.string('must be set').trim().regex(z.regexes.email, 'must be an e-mail address'),
-  MEDIA_DIRECTORY: z.string('must be set').trim().min(1, 'must be set'),
+  MEDIA_DIRECTORY: z.string('must be set').trim(),
   MEDIA_SIGNING_SECRET: z.string('must be set').trim().min(32, 'must have at least 32 characters'),
   VIDEO_QUOTA_GB: z.coerce.number().positive().default(DEFAULT_VIDEO_QUOTA_GB),
   TRUSTED_PROXIES: z
@@ -29,11 +29,12 @@ const configSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
 });
 
-export type Config = z.infer<typeof configSchema>;
+type Config = z.infer<typeof configSchema>;
 
-/** Throws an error that names every missing or invalid variable of `environment`. */
+/** Throws an error that names every missing or invalid variable. A blank variable counts as unset. */
 export function readConfig(environment: NodeJS.ProcessEnv): Config {
-  const result = configSchema.safeParse(environment);
+  const variables = Object.entries(environment).filter(([, value]) => value?.trim());
+  const result = configSchema.safeParse(Object.fromEntries(variables));
   if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   return result.data;
 }
