@@ -126,6 +126,18 @@ describeBackends((backend) => {
     expect(response.averages).toEqual({ [player.user.id]: 95 });
   });
 
+  test('a revoked coach gets no current average', async () => {
+    await pushSession(90);
+    await player.revokeLink();
+    const query = { parameter: 'maxBatSpeed' };
+    expect(await getApi(coach).listCurrentAverages({ query })).toEqual({ averages: {} });
+  });
+
+  test('another player of the same coach cannot list the goals', async () => {
+    const otherPlayer = await signUpLinkedPlayer(backend, coach);
+    await expect(listGoals(otherPlayer)).rejects.toMatchObject({ code: 'notFound' });
+  });
+
   test('an unknown time zone is refused', async () => {
     const request = getApi(player).setTimeZone({ body: { timeZone: 'Europe/Lords' } });
     await expect(request).rejects.toMatchObject({ code: 'invalidRequest' });
@@ -152,6 +164,21 @@ describeBackends((backend) => {
       await otherPlayer.pushRow('goals', { ...goal, playerId: otherPlayer.user.id });
       expect(await listGoals()).toMatchObject([{ goal }]);
     });
+
+    test('reveals no goal that another player pushes at the same time with the same id', async () => {
+      const players = [player, await signUpLinkedPlayer(backend, coach)];
+      const ids = Array.from({ length: 20 }, () => randomUUID());
+      await Promise.all(
+        players.map(({ pushChanges, user }) =>
+          pushChanges(
+            ids.map((id) => ({ tableName: 'goals', id, row: createGoal({ id, playerId: user.id }) })),
+          ),
+        ),
+      );
+      for (const { pullRows, user } of players) {
+        expect((await pullRows('goals')).filter((goal) => goal.playerId !== user.id)).toEqual([]);
+      }
+    });
   });
 
   describe('the goal of a revoked coach', () => {
@@ -163,6 +190,14 @@ describeBackends((backend) => {
     test('is hidden from that coach', async () => {
       await expect(listGoals()).rejects.toMatchObject({ code: 'notFound' });
       expect(await getApi(coach).listSquadGoals()).toEqual({ goals: [] });
+    });
+
+    test('cannot be edited by that coach', async () => {
+      await expect(assignGoal({ target: 90 })).rejects.toMatchObject({ code: 'notFound' });
+    });
+
+    test('cannot be archived by that coach', async () => {
+      await expect(setArchived(true)).rejects.toMatchObject({ code: 'notFound' });
     });
 
     test('becomes the player’s to edit', async () => {

@@ -87,6 +87,11 @@ describeBackends((backend) => {
     expect(await listWeekItems()).toEqual([firstItem]);
   });
 
+  test('another player of the same coach cannot list the week', async () => {
+    const otherPlayer = await signUpLinkedPlayer(backend, coach);
+    await expect(listWeekItems(otherPlayer)).rejects.toMatchObject({ code: 'notFound' });
+  });
+
   test('the coach sees an item that the player planned', async () => {
     const item = createScheduleItem({ playerId: player.user.id });
     await player.pushRow('scheduleItems', item);
@@ -99,6 +104,10 @@ describeBackends((backend) => {
     test('is hidden from that coach', async () => {
       await expect(listWeekItems()).rejects.toMatchObject({ code: 'notFound' });
       expect(await getApi(coach).listSquadSchedule({ query })).toEqual({ items: [] });
+    });
+
+    test('cannot be deleted by that coach', async () => {
+      await expect(changeSeries(DELETE_CHANGE)).rejects.toMatchObject({ code: 'notFound' });
     });
 
     test('becomes the player’s to delete', async () => {

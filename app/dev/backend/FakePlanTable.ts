@@ -1,3 +1,4 @@
+import { isOwnRow } from '@cricket/core/access/access';
 import { SYNC_MESSAGES } from '@cricket/core/contracts/sync';
 import { getEditorId } from '@cricket/core/goals/getEditorId';
 import { requireLinkedPlayers } from '@cricket/core/goals/requireLinkedPlayers';
@@ -37,7 +38,7 @@ export class FakePlanTable<Row extends PlanRow> implements FakeSyncedTable<Row> 
 
   upsertRow({ playerId }: FakeWrite, pushed: Row): string | null {
     const stored = this.findRow(pushed.id);
-    if (pushed.playerId !== playerId || (stored ?? pushed).playerId !== playerId)
+    if (!isOwnRow(playerId, pushed, stored))
       return SYNC_MESSAGES.notOwner;
     this.saveRow(this.options.mergeRow(pushed, stored, this.findCoachId(playerId)));
     return null;

@@ -1,4 +1,4 @@
-import { canViewSession, createNotFoundError } from '@cricket/core/access/access';
+import { canViewSession, createNotFoundError, isOwnRow } from '@cricket/core/access/access';
 import type { HandlersOf } from '@cricket/core/contracts/endpoint';
 import type { Session, sessionEndpoints } from '@cricket/core/contracts/session';
 import type { Shot } from '@cricket/core/contracts/shot';
@@ -40,7 +40,7 @@ export class FakeSessions {
     findRow: (id) => this.sessionsById.get(id),
     upsertRow: (write, row) => {
       const stored = this.sessionsById.get(row.id) ?? row;
-      if (row.playerId !== write.playerId || stored.playerId !== write.playerId)
+      if (!isOwnRow(write.playerId, row, stored))
         return SYNC_MESSAGES.notOwner;
       this.sessionsById.set(row.id, mergeSession(stored, row));
       this.sync.recordChange(write, 'sessions', row.id, getSessionPriority(stored));

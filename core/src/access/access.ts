@@ -39,3 +39,12 @@ export function canViewSession(
 ): boolean {
   return access.role === 'owner' || state !== 'live' || sharedLive;
 }
+
+/** True unless `pushed`, or the `stored` row that has its id, belongs to another player. */
+export function isOwnRow(
+  playerId: string,
+  pushed: { playerId: string },
+  stored: { playerId: string } = pushed,
+): boolean {
+  return pushed.playerId === playerId && stored.playerId === playerId;
+}

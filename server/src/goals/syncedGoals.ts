@@ -16,15 +16,17 @@ export const syncedGoals: SyncedTable<Goal> = {
     upsertMergedRows(write, rows, {
       table: syncedGoals,
       mergeRow: mergePushedGoal,
-      upsertRow: (row) =>
-        write.transaction
+      async upsertRow(row) {
+        const { rowCount } = await write.transaction
           .insert(goals)
           .values(row)
           .onConflictDoUpdate({
             target: goals.id,
             set: row,
             setWhere: eq(goals.playerId, row.playerId),
-          }),
+          });
+        return rowCount === 1;
+      },
     }),
 
   deleteRows: async (_, ids) => ids.map((id) => ({ id, message: SYNC_MESSAGES.notDeletable })),

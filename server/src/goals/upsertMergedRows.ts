@@ -1,3 +1,4 @@
+import { isOwnRow } from '@cricket/core/access/access';
 import { SYNC_MESSAGES, type Rejection } from '@cricket/core/contracts/sync';
 import { findCoach } from '../coaching/linkQueries';
 import { recordChanges } from '../sync/changeLog';
@@ -7,7 +8,8 @@ import type { PlayerWrite } from '../sync/writePlayerData';
 interface MergeOptions<Row extends { id: string }> {
   table: SyncedTable<Row>;
   mergeRow(pushed: Row, stored: Row | undefined, linkedCoachId: string | undefined): Row;
-  upsertRow(row: Row): PromiseLike<unknown>;
+  /** Returns false when a concurrent push has given the id to another player. */
+  upsertRow(row: Row): Promise<boolean>;
 }
 
 /** Stores the rows that a player pushed to a table that their coach also writes. */
@@ -26,12 +28,10 @@ export async function upsertMergedRows<Row extends { id: string; playerId: strin
   const rejections: Rejection[] = [];
   for (const pushed of pushedRows) {
     const stored = storedRows.find(({ id }) => id === pushed.id);
-    if (pushed.playerId === playerId && (stored ?? pushed).playerId === playerId) {
-      await upsertRow(mergeRow(pushed, stored, coach?.id));
-      acceptedRows.push(pushed);
-    } else {
-      rejections.push({ id: pushed.id, message: SYNC_MESSAGES.notOwner });
-    }
+    const isStored =
+      isOwnRow(playerId, pushed, stored) && (await upsertRow(mergeRow(pushed, stored, coach?.id)));
+    if (isStored) acceptedRows.push(pushed);
+    else rejections.push({ id: pushed.id, message: SYNC_MESSAGES.notOwner });
   }
   // The merged row can differ from the pushed one, so the pushing phone pulls it too.
   await recordChanges({ ...write, clientId: null }, table.name, acceptedRows);

@@ -44,9 +44,10 @@ export function getWeekItems(
     .groupBy(scheduleItems.id);
 }
 
-export async function upsertItems(write: PlayerWrite, items: ScheduleItem[]): Promise<void> {
-  if (items.length === 0) return;
-  await write.transaction
+/** Returns the number of items stored. An id that belongs to another player is skipped. */
+export async function upsertItems(write: PlayerWrite, items: ScheduleItem[]): Promise<number> {
+  if (items.length === 0) return 0;
+  const { rowCount } = await write.transaction
     .insert(scheduleItems)
     .values(items)
     .onConflictDoUpdate({
@@ -54,6 +55,7 @@ export async function upsertItems(write: PlayerWrite, items: ScheduleItem[]): Pr
       set: selectExcluded(['date', 'drill', 'targetShots', 'focusParameter', 'notes', 'done']),
       setWhere: eq(scheduleItems.playerId, write.playerId),
     });
+  return rowCount ?? 0;
 }
 
 export async function deleteItems(write: PlayerWrite, ids: string[]): Promise<void> {

@@ -21,7 +21,7 @@ export const syncedScheduleItems: SyncedTable<ScheduleItem> = {
     upsertMergedRows(write, rows, {
       table: syncedScheduleItems,
       mergeRow: mergePushedItem,
-      upsertRow: (row) => upsertItems(write, [row]),
+      upsertRow: async (row) => (await upsertItems(write, [row])) === 1,
     }),
 
   async deleteRows(write, ids) {
