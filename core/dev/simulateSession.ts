@@ -11,9 +11,9 @@ import { simulateSwing, type SwingOptions } from './simulator/simulateSwing';
 
 const SHOT_INTERVAL_MS = 30_000;
 
-export type PlannedSwing = Pick<SwingOptions, 'stroke' | 'shape' | 'hasContact'>;
+type PlannedSwing = Pick<SwingOptions, 'stroke' | 'shape' | 'hasContact'>;
 
-export interface SessionPlan extends Partial<Omit<Session, 'summary'>> {
+interface SessionPlan extends Partial<Omit<Session, 'summary'>> {
   seed: number;
   playerId: string;
   startedAt: number;

@@ -171,7 +171,11 @@ describeBackends((backend) => {
       await Promise.all(
         players.map(({ pushChanges, user }) =>
           pushChanges(
-            ids.map((id) => ({ tableName: 'goals', id, row: createGoal({ id, playerId: user.id }) })),
+            ids.map((id) => ({
+              tableName: 'goals',
+              id,
+              row: createGoal({ id, playerId: user.id }),
+            })),
           ),
         ),
       );

@@ -60,7 +60,7 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
     await runAdminStatement(databaseUrl, `CREATE DATABASE ${escapeIdentifier(name)}`);
 }
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   databaseUrl: string;
   dropDatabase(): Promise<void>;
 }

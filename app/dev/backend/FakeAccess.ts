@@ -1,5 +1,6 @@
 import { decideAccess, type Access, type CoachLink } from '@cricket/core/access/access';
 import type { PlayerChange } from '@cricket/core/contracts/live';
+import { requireLinkedPlayers } from '@cricket/core/goals/requireLinkedPlayers';
 import { Subject } from 'rxjs';
 
 export class FakeAccess {
@@ -13,6 +14,16 @@ export class FakeAccess {
 
   findActiveLink(playerId: string): CoachLink | undefined {
     return this.coachLinks.find((link) => link.state === 'active' && link.playerId === playerId);
+  }
+
+  getLinkedPlayerIds(coachId: string): string[] {
+    return this.coachLinks
+      .filter((link) => link.state === 'active' && link.coachId === coachId)
+      .flatMap(({ playerId }) => playerId ?? []);
+  }
+
+  requireLinkedPlayers(coachId: string, playerIds: string[]): void {
+    requireLinkedPlayers(playerIds, this.getLinkedPlayerIds(coachId));
   }
 
   /** Announces nothing for a player without a coach. */

@@ -1,4 +1,3 @@
-import { canViewSession } from '@cricket/core/access/access';
 import type { LocalDate } from '@cricket/core/calendar/localDate';
 import type { HandlersOf } from '@cricket/core/contracts/endpoint';
 import {
@@ -7,9 +6,8 @@ import {
   type goalEndpoints,
   type JudgedGoal,
 } from '@cricket/core/contracts/goal';
-import type { Session } from '@cricket/core/contracts/session';
 import { getCurrentAverage } from '@cricket/core/goals/currentAverage';
-import { judgeGoal } from '@cricket/core/goals/judgeGoal';
+import { judgeGoal, keepLatestPeriod } from '@cricket/core/goals/judgeGoal';
 import { mergePushedGoal } from '@cricket/core/goals/mergePushedGoal';
 import { toSessionSums } from '@cricket/core/goals/sessionSum';
 import { DEFAULT_TIME_ZONE, toZonedDate } from '@cricket/core/goals/timeZone';
@@ -30,15 +28,15 @@ export class FakeGoals {
     }),
 
     listSquadGoals: ({ userId }) => ({
-      goals: this.table
+      goals: this.fakes.access
         .getLinkedPlayerIds(userId)
         .flatMap((playerId) => this.judgeGoals(userId, playerId))
         .filter(({ goal, state }) => goal.coachId === userId && state !== 'archived')
-        .map((judged) => ({ ...judged, periods: judged.periods.slice(-1) })),
+        .map(keepLatestPeriod),
     }),
 
     assignGoal: ({ userId: coachId, params: { assignmentId }, body: { playerIds, fields } }) => {
-      this.table.requireLinkedPlayers(coachId, playerIds);
+      this.fakes.access.requireLinkedPlayers(coachId, playerIds);
       for (const playerId of playerIds) {
         const key = { playerId, coachId, assignmentId };
         const goal = this.findGoal(key) ?? { ...key, id: createUuid(), archivedDate: null };
@@ -48,7 +46,7 @@ export class FakeGoals {
     },
 
     setGoalsArchived: ({ userId: coachId, params: { assignmentId }, body }) => {
-      this.table.requireLinkedPlayers(coachId, body.playerIds);
+      this.fakes.access.requireLinkedPlayers(coachId, body.playerIds);
       for (const playerId of body.playerIds) {
         const goal = this.findGoal({ playerId, coachId, assignmentId });
         if (!goal) continue;
@@ -59,8 +57,8 @@ export class FakeGoals {
     },
 
     listCurrentAverages: ({ userId, query: { parameter } }) => {
-      const entries = this.table.getLinkedPlayerIds(userId).map((playerId) => {
-        const sessions = this.getVisibleSessions(userId, playerId);
+      const entries = this.fakes.access.getLinkedPlayerIds(userId).map((playerId) => {
+        const sessions = this.fakes.sessions.getVisibleSessions(userId, playerId);
         return [
           playerId,
           getCurrentAverage(toSessionSums(sessions, parameter), this.getPlayerDate(playerId)),
@@ -93,7 +91,7 @@ export class FakeGoals {
 
   /** Throws `notFound` unless `viewerId` has access to the player. */
   judgeGoals(viewerId: string, playerId: string): JudgedGoal[] {
-    const sessions = this.getVisibleSessions(viewerId, playerId);
+    const sessions = this.fakes.sessions.getVisibleSessions(viewerId, playerId);
     const today = this.getPlayerDate(playerId);
     return this.table
       .getPlayerRows(playerId)
@@ -109,12 +107,5 @@ export class FakeGoals {
     return this.table
       .getPlayerRows(key.playerId)
       .find((goal) => goal.coachId === key.coachId && goal.assignmentId === key.assignmentId);
-  }
-
-  private getVisibleSessions(viewerId: string, playerId: string): Session[] {
-    const access = this.fakes.access.requireAccess(viewerId, playerId);
-    return this.fakes.sessions
-      .getSessions(playerId)
-      .filter((session) => canViewSession(access, session));
   }
 }

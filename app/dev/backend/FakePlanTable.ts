@@ -1,7 +1,6 @@
 import { isOwnRow } from '@cricket/core/access/access';
 import { SYNC_MESSAGES } from '@cricket/core/contracts/sync';
 import { getEditorId } from '@cricket/core/goals/getEditorId';
-import { requireLinkedPlayers } from '@cricket/core/goals/requireLinkedPlayers';
 import type { TableContract } from '@cricket/core/sync/parseChanges';
 import type { FakeAccess } from './FakeAccess';
 import type { FakeSync, FakeSyncedTable, FakeWrite } from './FakeSync';
@@ -38,8 +37,7 @@ export class FakePlanTable<Row extends PlanRow> implements FakeSyncedTable<Row> 
 
   upsertRow({ playerId }: FakeWrite, pushed: Row): string | null {
     const stored = this.findRow(pushed.id);
-    if (!isOwnRow(playerId, pushed, stored))
-      return SYNC_MESSAGES.notOwner;
+    if (!isOwnRow(playerId, pushed, stored)) return SYNC_MESSAGES.notOwner;
     this.saveRow(this.options.mergeRow(pushed, stored, this.findCoachId(playerId)));
     return null;
   }
@@ -54,16 +52,6 @@ export class FakePlanTable<Row extends PlanRow> implements FakeSyncedTable<Row> 
 
   getPlayerRows(playerId: string): Row[] {
     return [...this.rowsById.values()].filter((row) => row.playerId === playerId);
-  }
-
-  getLinkedPlayerIds(coachId: string): string[] {
-    return this.access.coachLinks
-      .filter((link) => link.state === 'active' && link.coachId === coachId)
-      .flatMap(({ playerId }) => playerId ?? []);
-  }
-
-  requireLinkedPlayers(coachId: string, playerIds: string[]): void {
-    requireLinkedPlayers(playerIds, this.getLinkedPlayerIds(coachId));
   }
 
   saveRow(row: Row): void {

@@ -22,13 +22,13 @@ export class FakeSchedule {
     },
 
     listSquadSchedule: ({ userId: coachId, query: { weekStart } }) => ({
-      items: this.table
+      items: this.access
         .getLinkedPlayerIds(coachId)
         .flatMap((playerId) => selectWeekItems(this.getCoachItems(coachId, playerId), weekStart)),
     }),
 
     changeSeries: ({ userId: coachId, params: { seriesId }, body: { playerIds, change } }) => {
-      this.table.requireLinkedPlayers(coachId, playerIds);
+      this.access.requireLinkedPlayers(coachId, playerIds);
       for (const playerId of playerIds) {
         const items = this.getCoachItems(coachId, playerId).filter(
           (item) => item.seriesId === seriesId,

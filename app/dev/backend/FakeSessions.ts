@@ -40,8 +40,7 @@ export class FakeSessions {
     findRow: (id) => this.sessionsById.get(id),
     upsertRow: (write, row) => {
       const stored = this.sessionsById.get(row.id) ?? row;
-      if (!isOwnRow(write.playerId, row, stored))
-        return SYNC_MESSAGES.notOwner;
+      if (!isOwnRow(write.playerId, row, stored)) return SYNC_MESSAGES.notOwner;
       this.sessionsById.set(row.id, mergeSession(stored, row));
       this.sync.recordChange(write, 'sessions', row.id, getSessionPriority(stored));
       return null;
@@ -112,6 +111,12 @@ export class FakeSessions {
       .filter((session) => session.playerId === playerId)
       .sort(compareNewestFirst)
       .map((session) => this.addSummary(session));
+  }
+
+  /** Throws `notFound` unless `viewerId` has access to the player. */
+  getVisibleSessions(viewerId: string, playerId: string): Session[] {
+    const access = this.access.requireAccess(viewerId, playerId);
+    return this.getSessions(playerId).filter((session) => canViewSession(access, session));
   }
 
   /** Throws `notFound` unless the session exists and `userId` may view it. */

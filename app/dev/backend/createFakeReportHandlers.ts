@@ -1,4 +1,3 @@
-import { canViewSession } from '@cricket/core/access/access';
 import type { HandlersOf } from '@cricket/core/contracts/endpoint';
 import type { DateRange, reportEndpoints, SquadQuery } from '@cricket/core/contracts/report';
 import { toTrendSession } from '@cricket/core/insights/assessTrend';
@@ -24,10 +23,8 @@ export function createFakeReportHandlers(fakes: ReportFakes): HandlersOf<typeof 
     { parameter, region }: SquadQuery,
     periods: DateRange[],
   ): ReportInput {
-    const access = fakes.access.requireAccess(viewerId, playerId);
     const sessions = fakes.sessions
-      .getSessions(playerId)
-      .filter((session) => canViewSession(access, session))
+      .getVisibleSessions(viewerId, playerId)
       .map((session) => toTrendSession(session, parameter));
     return { periods, region, sessions, judgedGoals: goals.judgeGoals(viewerId, playerId) };
   }
@@ -39,7 +36,7 @@ export function createFakeReportHandlers(fakes: ReportFakes): HandlersOf<typeof 
     },
 
     getSquadReport({ userId, query }) {
-      const playerIds = goals.table.getLinkedPlayerIds(userId);
+      const playerIds = fakes.access.getLinkedPlayerIds(userId);
       if (playerIds.length === 0) return { periods: [], rows: [] };
       const dates = playerIds.map((id) => goals.getPlayerDate(id));
       const periods = getSquadPeriods(query.interval, dates);

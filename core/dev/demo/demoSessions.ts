@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { ShotWithMotion } from '../../src/contracts/shot';
 import type { User } from '../../src/contracts/user';
 import { interpolateNumber } from '../../src/math/scalar';
@@ -8,8 +9,6 @@ import { STROKES, type StrokeName } from '../simulator/strokes';
 import { DEMO_PLAYERS } from './demoUsers';
 import { SwingPool } from './SwingPool';
 
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
 const SHOT_INTERVAL_MS = 40_000;
 const HISTORY_DAY_COUNT = 91;
 const SHOT_COUNTS = [24, 18, 12, 18, 12, 12, 18];
@@ -179,7 +178,7 @@ export function createDemoSessions(now: number): SimulatedSession[] {
         shotCount: SHOT_COUNTS[index % SHOT_COUNTS.length],
         speedFactor:
           getSpeedFactor(history, daysAgo) * random.getNormal(1, SPEED_DEVIATION.betweenDays),
-        startedAt: now - HOUR_MS - daysAgo * DAY_MS,
+        startedAt: now - millisecondsInHour - daysAgo * millisecondsInDay,
       };
       return playDrill(plan, pool, random);
     }),

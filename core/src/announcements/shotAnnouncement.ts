@@ -7,7 +7,7 @@ import type { ParameterName } from '../swing/parameters';
 import { toDisplayValue } from '../swing/units';
 
 /** Covers the follow-through, the transfer and a retry. An older shot belongs to a backlog. */
-export const MAX_ANNOUNCEMENT_DELAY_MS = 8000;
+const MAX_ANNOUNCEMENT_DELAY_MS = 8000;
 
 type AnnouncedShot = Pick<Shot, 'params' | 'runs' | 'isOut'>;
 

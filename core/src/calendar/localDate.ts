@@ -15,6 +15,10 @@ export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseISO(date), dayCount));
 }
 
+export function getMonthStart(date: LocalDate): LocalDate {
+  return `${date.slice(0, 'yyyy-MM'.length)}-01`;
+}
+
 /** Returns the Monday of the week that contains `date`. */
 export function getWeekStart(date: LocalDate): LocalDate {
   return toLocalDate(startOfISOWeek(parseISO(date)));

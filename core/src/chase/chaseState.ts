@@ -3,7 +3,7 @@ import type { Shot } from '../contracts/shot';
 
 export const BALLS_PER_OVER = 6;
 
-export interface ChaseState {
+interface ChaseState {
   outcome: 'inProgress' | 'won' | 'tied' | 'lost';
   runs: number;
   outs: number;

@@ -1,6 +1,6 @@
-import { sum } from 'jstat';
 import type { Chase } from '../contracts/session';
 import type { SessionSummary } from '../contracts/summary';
+import { sumBy } from '../math/sumBy';
 import { RUN_VALUES } from '../scoring/scoreShot';
 import { BALLS_PER_OVER } from './chaseState';
 
@@ -24,9 +24,9 @@ export function suggestTarget(
   history: Scoring[],
 ): TargetSuggestion {
   const scoring = {
-    shotCount: sum(history.map((summary) => summary.shotCount)),
-    totalRuns: sum(history.map((summary) => summary.totalRuns)),
-    outs: sum(history.map((summary) => summary.outs)),
+    shotCount: sumBy(history, (summary) => summary.shotCount),
+    totalRuns: sumBy(history, (summary) => summary.totalRuns),
+    outs: sumBy(history, (summary) => summary.outs),
   };
   const isFromHistory = scoring.shotCount >= BALLS_PER_OVER;
   const { shotCount, totalRuns, outs } = isFromHistory ? scoring : DEFAULT_SCORING;

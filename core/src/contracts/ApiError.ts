@@ -17,7 +17,7 @@ export const STATUS_BY_ERROR_CODE = {
   unavailable: 503,
 } as const;
 
-export type ApiErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
+type ApiErrorCode = keyof typeof STATUS_BY_ERROR_CODE;
 
 export const errorResponseSchema = z.object({
   code: z.enum(Object.keys(STATUS_BY_ERROR_CODE) as ApiErrorCode[]),

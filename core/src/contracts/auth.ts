@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import { emptyResponseSchema, type EndpointMap } from './endpoint';
 import { userSchema } from './user';
@@ -6,14 +7,13 @@ export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
 const MAX_EMAIL_LENGTH = 254;
 
-const MINUTE_MS = 60_000;
-export const ACCESS_TOKEN_LIFETIME_MS = 15 * MINUTE_MS;
+export const ACCESS_TOKEN_LIFETIME_MS = 15 * millisecondsInMinute;
 /** Counted from the latest refresh, so this is how long a phone can stay offline. */
-export const SIGN_IN_LIFETIME_MS = 365 * 24 * 60 * MINUTE_MS;
+export const SIGN_IN_LIFETIME_MS = 365 * millisecondsInDay;
 
 export const RESET_CODE_LENGTH = 6;
 export const RESET_CODE_LIFETIME_MINUTES = 15;
-export const RESET_CODE_LIFETIME_MS = RESET_CODE_LIFETIME_MINUTES * MINUTE_MS;
+export const RESET_CODE_LIFETIME_MS = RESET_CODE_LIFETIME_MINUTES * millisecondsInMinute;
 export const MAX_RESET_CODE_ATTEMPT_COUNT = 5;
 
 export const AUTH_MESSAGES = {

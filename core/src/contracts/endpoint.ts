@@ -19,7 +19,7 @@ export type EndpointMap = Record<string, Endpoint>;
 type RequestPart = 'params' | 'query' | 'body';
 
 /** Has one property for each of `params`, `query` and `body` that the endpoint declares. */
-export type RequestOf<E extends Endpoint> = { [Part in RequestPart & keyof E]: z.output<E[Part]> };
+type RequestOf<E extends Endpoint> = { [Part in RequestPart & keyof E]: z.output<E[Part]> };
 
 export type UntypedRequest = Partial<Record<RequestPart, unknown>>;
 

@@ -1,7 +1,8 @@
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
-import { toLocalDate, type LocalDate } from '../calendar/localDate';
+import { getMonthStart, toLocalDate, type LocalDate } from '../calendar/localDate';
 import type { Goal, GoalState, JudgedGoal, PeriodResult } from '../contracts/goal';
+import { sumBy } from '../math/sumBy';
 import { groupItems } from './groupItems';
 import type { SessionSum } from './sessionSum';
 
@@ -18,20 +19,19 @@ export function meetsTarget(
 
 function getPeriodKey({ period }: Goal, { sessionId, localDate }: SessionSum): string {
   if (period === 'session') return sessionId;
-  return period === 'day' ? localDate : localDate.slice(0, 'yyyy-MM'.length);
+  return period === 'day' ? localDate : getMonthStart(localDate);
 }
 
 /** Weighs every shot equally. `sessions` must not be empty. */
 export function averageSessions(sessions: SessionSum[]): { shotCount: number; average: number } {
-  const shotCount = sessions.reduce((total, session) => total + session.shotCount, 0);
-  const sum = sessions.reduce((total, session) => total + session.sum, 0);
-  return { shotCount, average: sum / shotCount };
+  const shotCount = sumBy(sessions, (session) => session.shotCount);
+  return { shotCount, average: sumBy(sessions, ({ sum }) => sum) / shotCount };
 }
 
 /** A month is cut to the goal's dates. */
 function getPeriodDates(goal: Goal, date: LocalDate): Pick<PeriodResult, 'firstDate' | 'lastDate'> {
   if (goal.period !== 'month') return { firstDate: date, lastDate: date };
-  const monthStart = `${date.slice(0, 'yyyy-MM'.length)}-01`;
+  const monthStart = getMonthStart(date);
   const monthEnd = toLocalDate(endOfMonth(parseISO(date)));
   return {
     firstDate: monthStart > goal.startDate ? monthStart : goal.startDate,
@@ -80,4 +80,8 @@ export function judgeGoal(goal: Goal, sessions: SessionSum[], today: LocalDate):
     .map((group) => judgePeriod(goal, group, goal.archivedDate ?? today))
     .filter(({ verdict }) => verdict !== null || goal.archivedDate === null);
   return { goal, state: getGoalState(goal, periods, today), periods };
+}
+
+export function keepLatestPeriod(judgedGoal: JudgedGoal): JudgedGoal {
+  return { ...judgedGoal, periods: judgedGoal.periods.slice(-1) };
 }

@@ -9,7 +9,7 @@ const MIN_MATCHED_WEIGHT_SHARE = 0.75;
 export const MIN_CLAIMED_CHANGE = 1;
 
 /** Shots on both sides of a point in time. */
-export interface ShotSplit {
+interface ShotSplit {
   before: ShotParameters[];
   after: ShotParameters[];
 }

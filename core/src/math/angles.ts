@@ -1,3 +1,5 @@
+import { sumBy } from './sumBy';
+
 export function toRadians(degrees: number): number {
   'worklet';
   return (degrees * Math.PI) / 180;
@@ -23,7 +25,5 @@ export function getAngleDifference(fromDeg: number, toDeg: number): number {
 /** Returns the direction of the sum of the angles' unit vectors, in [-180, 180]. */
 export function getCircularMean(anglesDeg: number[]): number {
   const anglesRad = anglesDeg.map(toRadians);
-  const sineSum = anglesRad.reduce((sum, angle) => sum + Math.sin(angle), 0);
-  const cosineSum = anglesRad.reduce((sum, angle) => sum + Math.cos(angle), 0);
-  return toDegrees(Math.atan2(sineSum, cosineSum));
+  return toDegrees(Math.atan2(sumBy(anglesRad, Math.sin), sumBy(anglesRad, Math.cos)));
 }

@@ -1,14 +1,12 @@
-import { sum } from 'jstat';
 import type { JudgedGoal } from '../contracts/goal';
 import type { DateRange, Report, ReportPeriod } from '../contracts/report';
 import { assessTrend, type TrendSession } from '../insights/assessTrend';
 import { roundToDecimals } from '../math/scalar';
+import { sumBy } from '../math/sumBy';
+import { SUM_DECIMAL_COUNT } from '../sessions/statistics';
 import { getGoalHistories } from './goalHistory';
 import { containsDate, joinPeriods } from './periods';
 import { matchesRegion, type RegionFilter } from './regionFilters';
-
-/** Rounding a sum keeps it independent of the order of the sessions. */
-const SUM_DECIMAL_COUNT = 2;
 
 export interface ReportInput {
   periods: DateRange[];
@@ -22,8 +20,11 @@ function summarizePeriod(period: DateRange, sessions: TrendSession[]): ReportPer
   const totals = sessions
     .filter(({ localDate }) => containsDate(period, localDate))
     .flatMap(({ regionTotals }) => regionTotals);
-  const shotCount = sum(totals.map((total) => total.shotCount));
-  const valueSum = roundToDecimals(sum(totals.map((total) => total.valueSum)), SUM_DECIMAL_COUNT);
+  const shotCount = sumBy(totals, (total) => total.shotCount);
+  const valueSum = roundToDecimals(
+    sumBy(totals, (total) => total.valueSum),
+    SUM_DECIMAL_COUNT,
+  );
   return { ...period, shotCount, average: shotCount === 0 ? null : valueSum / shotCount };
 }
 

@@ -1,8 +1,8 @@
-import { sum } from 'jstat';
 import { toDayNumber } from '../calendar/dayNumber';
 import type { LocalDate } from '../calendar/localDate';
 import type { DateRange, ReportInterval, SquadRow } from '../contracts/report';
 import type { TrendSession } from '../insights/assessTrend';
+import { sumBy } from '../math/sumBy';
 import { buildReport, type ReportInput } from './buildReport';
 import { isStalled, tallyGoals } from './goalHistory';
 import { containsDate, getPeriods, joinPeriods } from './periods';
@@ -36,7 +36,7 @@ export function buildSquadRow(playerId: string, input: ReportInput, today: Local
   return {
     playerId,
     averages: periods.map(({ average }) => average),
-    shotCount: sum(periods.map(({ shotCount }) => shotCount)),
+    shotCount: sumBy(periods, ({ shotCount }) => shotCount),
     trend,
     goalTally: tallyGoals(goals),
     stalledParameter: goals.find((history) => isStalled(history, today))?.goal.parameter ?? null,

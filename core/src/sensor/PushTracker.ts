@@ -1,10 +1,11 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { addToSeq, getSeqDistance, getUptimeDistance } from './counters';
 import type { PushCursor, SensorEvent } from './sensorEvents';
 import { decodeMessageHeader, type MessageHeader } from './sensorMessage';
 
 const MAX_CLOCK_DRIFT = 50e-6;
 const MAX_LIVE_DELAY_MS = 10_000;
-const MAX_BACKLOG_DELAY_MS = 3_600_000;
+const MAX_BACKLOG_DELAY_MS = millisecondsInHour;
 
 interface PushedMessage extends MessageHeader {
   bytes: Uint8Array;

@@ -1,8 +1,8 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { createRandom } from '../../dev/random';
 import { SensorClock } from './SensorClock';
 
 const START = Date.UTC(2027, 0, 5);
-const DAY_MS = 24 * 3_600_000;
 
 function createClock(...samples) {
   const clock = new SensorClock();
@@ -25,7 +25,9 @@ test('converts across the wrap of the uptime', () => {
 });
 
 test('keeps a message stored 30 days ago in the past', () => {
-  expect(createClock([0, 31 * DAY_MS, 0]).toEpochTime(DAY_MS)).toBe(START - 30 * DAY_MS);
+  expect(createClock([0, 31 * millisecondsInDay, 0]).toEpochTime(millisecondsInDay)).toBe(
+    START - 30 * millisecondsInDay,
+  );
 });
 
 test('follows the phone’s clock when it is set', () => {
@@ -52,7 +54,7 @@ function measureLargestErrorMs(intervalMs, driftPpm) {
   let time = 0;
   for (let count = 0; count < 5; count++) time = readClock(time);
   const errors = [];
-  while (time < 2 * 3_600_000) {
+  while (time < 2 * millisecondsInHour) {
     time += 10_000 + random.getUniform(0, 30);
     errors.push(Math.abs(clock.toEpochTime(getUptime(time)) - time));
     readClock(time);

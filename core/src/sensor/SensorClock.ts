@@ -1,3 +1,5 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { mean } from 'jstat';
 import { interpolateNumber } from '../math/scalar';
 import { getUptimeDistance, UPTIME_RANGE_MS } from './counters';
 
@@ -10,10 +12,10 @@ const MAX_DISAGREEMENT_MS = 20;
  * a request waits for part of a connection interval and its response for a whole one.
  */
 const REQUEST_SHARE = 0.4;
-const MAX_FUTURE_MS = 24 * 3_600_000;
+const MAX_FUTURE_MS = millisecondsInDay;
 
 /** One read of the sensor's uptime, between two epoch times of the phone. */
-export interface ClockSample {
+interface ClockSample {
   sentAt: number;
   uptimeMs: number;
   receivedAt: number;
@@ -38,7 +40,7 @@ export class SensorClock {
     const estimates = this.samples
       .filter((sample) => getRoundTripMs(sample) <= 2 * minRoundTripMs)
       .map((sample) => estimateEpochTime(sample, uptimeMs));
-    const epochTime = estimates.reduce((sum, estimate) => sum + estimate) / estimates.length;
+    const epochTime = mean(estimates);
 
     // A message that was stored more than 25 days ago is closer to the next wrap of the uptime.
     const isInFuture = epochTime > this.samples[0].sentAt + MAX_FUTURE_MS;

@@ -4,7 +4,7 @@ export const IDLE_TIMEOUT_MS = 10 * 60_000;
 /** Covers the uncertainty of a shot's time at either end of a session. */
 const BOUNDARY_TOLERANCE_MS = 100;
 
-export interface SessionWindow {
+interface SessionWindow {
   session: Pick<Session, 'startedAt' | 'endedAt'>;
   /** True for a session that ended by `IDLE_TIMEOUT_MS`. Its `endedAt` is then its last activity. */
   hasTimedOut: boolean;

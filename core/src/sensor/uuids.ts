@@ -1,5 +1,5 @@
 /** Identifies a GATT characteristic. UUIDs are in lower case, as ble-plx reports them. */
-export interface CharacteristicId {
+interface CharacteristicId {
   serviceUuid: string;
   characteristicUuid: string;
 }

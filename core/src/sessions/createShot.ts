@@ -15,7 +15,7 @@ interface ShotInput {
   firstSampleAt: number;
 }
 
-export type ShotResult =
+type ShotResult =
   ({ isAccepted: true } & ShotWithMotion) | { isAccepted: false; reason: RejectionReason };
 
 /** Turns the bytes of one complete message into a scored shot. */

@@ -8,7 +8,7 @@ import {
 } from '../swing/parameters';
 
 /** Rounding each sum keeps it independent of the order of its terms. */
-const SUM_DECIMAL_COUNT = 2;
+export const SUM_DECIMAL_COUNT = 2;
 
 export const EMPTY_STATISTICS: ShotStatistics = {
   shotCount: 0,

@@ -3,7 +3,7 @@ import { MAX_RECENT_SCORE_COUNT, type SessionSummary } from '../contracts/summar
 import { getScoringRegion } from '../scoring/regions';
 import { EMPTY_STATISTICS, getShotStatistics, mergeStatistics } from './statistics';
 
-export type ScoredShot = Pick<Shot, 'params' | 'direction' | 'runs' | 'isOut'>;
+type ScoredShot = Pick<Shot, 'params' | 'direction' | 'runs' | 'isOut'>;
 
 export const EMPTY_SUMMARY: SessionSummary = {
   ...EMPTY_STATISTICS,

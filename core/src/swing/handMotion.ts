@@ -41,7 +41,7 @@ const PRIORS = {
 const PASS_COUNT = 3;
 const AXES = [X_AXIS, Y_AXIS, Z_AXIS];
 
-export interface HandMotion {
+interface HandMotion {
   /** The force at rest, which points up. Its length is fitted freely, as a check on the readings. */
   gravity: Vector;
   velocities: Vector[];

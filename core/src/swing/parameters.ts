@@ -16,7 +16,7 @@ export type ParameterName = (typeof PARAMETER_NAMES)[number];
 export type ShotParameters = Record<ParameterName, number>;
 
 /** Speeds are stored in km/h, angles in degrees and durations in ms. An index runs from 0 to 100. */
-export type Quantity = 'speed' | 'angle' | 'duration' | 'index';
+type Quantity = 'speed' | 'angle' | 'duration' | 'index';
 
 /** `straightest` and `flattest` both mean nearest zero. */
 export type BestKind = 'highest' | 'straightest' | 'flattest' | 'quickest';

@@ -1,4 +1,5 @@
 import { goalEndpoints } from '@cricket/core/contracts/goal';
+import { keepLatestPeriod } from '@cricket/core/goals/judgeGoal';
 import type { FastifyInstance } from 'fastify';
 import { requireAccess } from '../access/requireAccess';
 import type { Dependencies } from '../dependencies';
@@ -28,9 +29,7 @@ export function registerGoalRoutes(server: FastifyInstance, dependencies: Depend
     async listSquadGoals({ userId }) {
       const goals = await getAssignedGoals(database, userId);
       const judgedGoals = await judgeGoals(database, goals, { viewerId: userId, time: getTime() });
-      return {
-        goals: judgedGoals.map((judged) => ({ ...judged, periods: judged.periods.slice(-1) })),
-      };
+      return { goals: judgedGoals.map(keepLatestPeriod) };
     },
 
     async assignGoal({ userId: coachId, params: { assignmentId }, body: { playerIds, fields } }) {

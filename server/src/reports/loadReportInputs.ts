@@ -1,7 +1,7 @@
+import { getMonthStart, type LocalDate } from '@cricket/core/calendar/localDate';
+import type { Goal, JudgedGoal } from '@cricket/core/contracts/goal';
 import type { DateRange, SquadQuery } from '@cricket/core/contracts/report';
 import { judgeGoal } from '@cricket/core/goals/judgeGoal';
-import type { LocalDate } from '@cricket/core/calendar/localDate';
-import type { Goal, JudgedGoal } from '@cricket/core/contracts/goal';
 import type { ReportInput } from '@cricket/core/reports/buildReport';
 import { joinPeriods } from '@cricket/core/reports/periods';
 import type { QueryExecutor } from '../database/database';
@@ -21,7 +21,7 @@ function getSumRange(
   { playerId, parameter, startDate, endDate }: Goal,
   range: DateRange,
 ): SumRange {
-  const monthStart = `${range.firstDate.slice(0, 'yyyy-MM'.length)}-01`;
+  const monthStart = getMonthStart(range.firstDate);
   return {
     playerId,
     parameter,
