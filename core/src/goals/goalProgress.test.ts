@@ -35,6 +35,11 @@ describe('a shot', () => {
     expect(getShotVerdicts(goals, '2027-01-08', params)).toEqual({ maxBatSpeed: false });
   });
 
+  test('has no verdict from a goal that was archived that day', () => {
+    const goals = [createGoal({ target: 120, archivedDate: '2027-01-08' }), createGoal()];
+    expect(getShotVerdicts(goals, '2027-01-08', params)).toEqual({ maxBatSpeed: true });
+  });
+
   test('has no verdict from a goal that started later', () => {
     expect(getShotVerdicts([createGoal()], '2026-12-31', params)).toEqual({});
   });

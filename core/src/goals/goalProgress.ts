@@ -51,14 +51,18 @@ export function sortGoals(goals: JudgedGoal[]): JudgedGoal[] {
   );
 }
 
-/** Returns, for each parameter that has goals on `date`, whether the shot meets all of them. */
+/**
+ * Returns, for each parameter that has goals on `date`, whether the shot meets all of them. A goal
+ * archived on `date` is left out, so that it cannot overrule the goal that replaced it.
+ */
 export function getShotVerdicts(
   goals: Goal[],
   date: LocalDate,
   params: ShotParameters,
 ): Partial<Record<ParameterName, boolean>> {
   const verdicts: Partial<Record<ParameterName, boolean>> = {};
-  for (const goal of goals.filter((candidate) => coversDate(candidate, date))) {
+  const runningGoals = goals.filter((goal) => coversDate(goal, date) && goal.archivedDate !== date);
+  for (const goal of runningGoals) {
     const { parameter } = goal;
     verdicts[parameter] = (verdicts[parameter] ?? true) && meetsTarget(goal, params[parameter]);
   }
