@@ -50,12 +50,14 @@ function applyShotChanges(
 ): Partial<FeedState> {
   const outdatedIds = new Set([...deletedShotIds, ...shots.map(({ id }) => id)]);
   const keptShots = isSnapshot ? [] : state.shots.filter(({ id }) => !outdatedIds.has(id));
+  const allShots = sortShots([...keptShots, ...shots]);
   const shot = shots.at(-1);
-  // Keeping the motion's identity stops a shot that is sent again from replaying its swing.
-  const hasNewMotion = shot && lastMotion && shot.id !== state.lastReceived?.shot.id;
+  // Keeping the motion's identity stops a change to a known shot from replaying the latest swing.
+  const hasNewMotion =
+    shot && lastMotion && shot === allShots.at(-1) && shot.id !== state.lastReceived?.shot.id;
   return {
     session,
-    shots: sortShots([...keptShots, ...shots]),
+    shots: allShots,
     lastReceived: hasNewMotion ? { shot, motion: lastMotion } : state.lastReceived,
   };
 }
