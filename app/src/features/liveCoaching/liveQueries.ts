@@ -21,6 +21,8 @@ export function useLivePlayers(): LivePlayer[] {
   const query = useQuery({
     queryKey: LIVE_SESSIONS_QUERY_KEY,
     queryFn: async () => (await api.listLiveSessions()).liveSessions,
+    // An unobserved copy is never refetched, so it could keep a revoked player's session.
+    gcTime: 0,
   });
   if (!isOnline || !query.isSuccess) return [];
   return query.data.flatMap((liveSession) => {
