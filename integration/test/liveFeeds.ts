@@ -4,7 +4,7 @@ import { SessionFeed } from '../../app/src/features/liveCoaching/channel/Session
 export const SENSOR_STATUS = { connection: 'connected', batteryPercent: 82 };
 export const SHARED_SESSION_FIELDS = { state: 'live', endedAt: null, sharedLive: true };
 
-export function createChannelDependencies(liveChannel, caller) {
+function createChannelDependencies(liveChannel, caller) {
   return {
     liveChannel,
     network: createFakeNetwork(),

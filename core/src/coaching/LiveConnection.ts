@@ -13,7 +13,7 @@ import { SessionChannel } from './SessionChannel';
 
 export const MAX_QUEUED_TASK_COUNT = 32;
 
-export interface ServerSocket {
+interface ServerSocket {
   /** Resolves once `text` has left the process, or the socket has closed. Never rejects. */
   sendText(text: string): Promise<void>;
   closeSocket(): void;

@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import type { CoachLink } from '../access/access';
 import { ApiError } from '../contracts/ApiError';
 import type { Role } from '../contracts/user';
@@ -5,7 +6,7 @@ import { MAX_PLAYERS_PER_COACH } from '../limits';
 
 export const INVITE_CODE_LENGTH = 6;
 export const INVITE_LIFETIME_DAYS = 7;
-export const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * 24 * 60 * 60_000;
+export const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * millisecondsInDay;
 
 /** Omits 0, O, 1, I and L, and the digits that resemble Z, S and B. */
 const INVITE_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ34679';

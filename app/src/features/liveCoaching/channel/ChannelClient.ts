@@ -8,6 +8,7 @@ import { Subscription } from 'rxjs';
 import { createUnavailableError } from '../../../services/ApiTransport';
 import type { LiveChannel, LiveSocket } from '../../../services/LiveChannel';
 import type { Network } from '../../../services/Network';
+import { getBackoffDelayMs } from '../../../sync/backoff';
 
 const FIRST_REJOIN_DELAY_MS = 500;
 export const MAX_REJOIN_DELAY_MS = 8000;
@@ -23,12 +24,6 @@ interface ChannelListener {
   onEvent: (event: ServerEvent) => void;
   /** Called after a lost connection and after each failed attempt. */
   onDisconnect?: (error: unknown) => void;
-}
-
-/** The jitter spreads the clients of a stopped server process over half the delay. */
-function getRejoinDelayMs(firstDelayMs: number, failureCount: number): number {
-  const delayMs = Math.min(firstDelayMs * 2 ** failureCount, MAX_REJOIN_DELAY_MS);
-  return (delayMs * (1 + Math.random())) / 2;
 }
 
 /** Stays in one channel from `joinChannel` to `leaveChannel`, rejoining after every failure. */
@@ -74,10 +69,13 @@ export class ChannelClient {
       .runWithAccessToken((accessToken) => this.runSocket(accessToken, attempt))
       .catch((error: unknown) => {
         if (attempt.closed) return;
-        const delayMs = getRejoinDelayMs(this.firstRejoinDelayMs, this.failureCount);
+        this.failureCount += 1;
+        const delayMs = getBackoffDelayMs(this.failureCount, Math.random(), {
+          firstDelayMs: this.firstRejoinDelayMs,
+          maxDelayMs: MAX_REJOIN_DELAY_MS,
+        });
         const timer = setTimeout(() => this.startAttempt(), delayMs);
         attempt.add(() => clearTimeout(timer));
-        this.failureCount += 1;
         this.listener.onDisconnect?.(error);
       });
   }

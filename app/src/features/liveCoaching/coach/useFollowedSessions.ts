@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
+import { useIsInBackground } from '../../videos/useIsInBackground';
 import { useChannelDependencies } from '../channel/useChannelDependencies';
-import { useIsInForeground } from '../useIsInForeground';
 import { SessionFollower, type FollowerState, type SessionTarget } from './SessionFollower';
 
 export interface FollowedSessions extends FollowerState {
@@ -12,11 +12,11 @@ export interface FollowedSessions extends FollowerState {
 export function useFollowedSessions(firstTarget: SessionTarget): FollowedSessions {
   const dependencies = useChannelDependencies();
   const [follower] = useState(() => new SessionFollower(dependencies, firstTarget));
-  const isInForeground = useIsInForeground();
+  const isInBackground = useIsInBackground();
   useEffect(() => {
-    if (!isInForeground) return undefined;
+    if (isInBackground) return undefined;
     follower.joinChannels();
     return () => follower.leaveChannels();
-  }, [follower, isInForeground]);
+  }, [follower, isInBackground]);
   return { ...useStore(follower.store), selectSession: (target) => follower.selectSession(target) };
 }

@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useUser } from '../../profile/useUser';
+import { useIsInBackground } from '../../videos/useIsInBackground';
 import { useChannelDependencies } from '../channel/useChannelDependencies';
-import { useIsInForeground } from '../useIsInForeground';
 import { SquadSubscription } from './SquadSubscription';
 
 /** Does nothing for a user whose role is player. */
@@ -10,9 +10,9 @@ export function useSquadSubscription(): void {
   const dependencies = useChannelDependencies();
   const queryClient = useQueryClient();
   const isCoach = useUser().role === 'coach';
-  const isInForeground = useIsInForeground();
+  const isInBackground = useIsInBackground();
   useEffect(() => {
-    if (!isCoach || !isInForeground) return undefined;
+    if (!isCoach || isInBackground) return undefined;
     return new SquadSubscription(dependencies, queryClient).subscribeToChanges();
-  }, [isCoach, isInForeground, dependencies, queryClient]);
+  }, [isCoach, isInBackground, dependencies, queryClient]);
 }
