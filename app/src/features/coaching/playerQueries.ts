@@ -19,13 +19,20 @@ export function getPlayerQueryKey(playerId: string | undefined, ...parts: unknow
   return [...ALL_PLAYER_QUERIES_KEY, playerId, ...parts];
 }
 
-/** An open screen loses its data too, and its next request is refused. */
-function clearUnlinkedPlayers(queryClient: QueryClient, players: Player[]): void {
+/** Resets every query that can hold data of a player who is not among `players`. An open screen loses that data too. */
+export function clearUnlinkedPlayers(queryClient: QueryClient, players: Player[]): void {
   const linkedIds = new Set<unknown>(players.map(({ id }) => id));
   void queryClient.resetQueries({
     queryKey: ALL_PLAYER_QUERIES_KEY,
     predicate: ({ queryKey: [, playerId], state }) =>
       !linkedIds.has(playerId) && state.data !== undefined,
+  });
+
+  const previousPlayers = queryClient.getQueryData<Player[]>(PLAYERS_QUERY_KEY) ?? [];
+  if (previousPlayers.every(({ id }) => linkedIds.has(id))) return;
+  void queryClient.resetQueries({
+    queryKey: PLAYERS_QUERY_KEY,
+    predicate: ({ queryKey }) => queryKey.length > PLAYERS_QUERY_KEY.length,
   });
 }
 
