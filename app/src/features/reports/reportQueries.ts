@@ -1,5 +1,4 @@
 import type { LocalDate } from '@cricket/core/calendar/localDate';
-import type { ApiOf } from '@cricket/core/contracts/endpoint';
 import {
   reportEndpoints,
   type Report,
@@ -15,10 +14,8 @@ import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react
 import { combineLatest, map, type Observable } from 'rxjs';
 import { observeJudgedGoals } from '../../database/goals';
 import { observeSessionsBetween } from '../../database/sessionReads';
-import { useDevice } from '../../lifecycle/Device';
-import { createApi } from '../../services/createApi';
+import { useApi } from '../../services/useApi';
 import { getPlayerQueryKey, PLAYERS_QUERY_KEY } from '../coaching/playerQueries';
-import { useUser } from '../profile/useUser';
 
 /** A report stays on screen while the next one loads, so it carries the query that labels it. */
 export type LoadedReport = Report & { query: ReportQuery };
@@ -39,15 +36,11 @@ export function observeOwnReport(
   }).pipe(map((rows) => ({ ...buildReport({ ...rows, periods, region: query.region }), query })));
 }
 
-function useReportApi(): ApiOf<typeof reportEndpoints> {
-  return createApi(reportEndpoints, useDevice().auth.createRequestSender(useUser().id));
-}
-
 export function usePlayerReport(
   playerId: string,
   query: ReportQuery,
 ): UseQueryResult<LoadedReport> {
-  const api = useReportApi();
+  const api = useApi(reportEndpoints);
   return useQuery({
     queryKey: getPlayerQueryKey(playerId, 'report', query),
     queryFn: async () => ({ ...(await api.getReport({ params: { playerId }, query })), query }),
@@ -56,7 +49,7 @@ export function usePlayerReport(
 }
 
 export function useSquadReport(query: SquadQuery): UseQueryResult<LoadedSquadReport> {
-  const api = useReportApi();
+  const api = useApi(reportEndpoints);
   return useQuery({
     queryKey: [...PLAYERS_QUERY_KEY, 'report', query],
     queryFn: async () => ({ ...(await api.getSquadReport({ query })), query }),
