@@ -2,6 +2,8 @@ import { addLocalDays, type LocalDate } from '@cricket/core/calendar/localDate';
 import type { Player } from '@cricket/core/contracts/coaching';
 import { formatDay } from '../../ui/format';
 
+export const OFFLINE_TITLE = 'Coach view unavailable offline';
+
 export function getFirstName(displayName: string): string {
   return displayName.split(/\s+/, 1)[0];
 }

@@ -1,9 +1,8 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
-import { useEffect, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { DiscardGuard } from '../../../navigation/DiscardGuard';
 import { Button } from '../../../ui/Button';
-import { ConfirmSheet } from '../../../ui/ConfirmSheet';
 import { ErrorText } from '../../../ui/ErrorText';
 import { getErrorMessage } from '../../../ui/getErrorMessage';
 import { StackHeader } from '../../../ui/Header';
@@ -32,13 +31,6 @@ export function PlanFormScreen({
   children,
 }: PlanFormScreenProps): ReactNode {
   const navigation = useNavigation();
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-
-  usePreventRemove(isDirty && !saving.isSuccess, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
-
   useEffect(() => {
     if (saving.isSuccess) navigation.goBack();
   }, [saving.isSuccess, navigation]);
@@ -56,15 +48,11 @@ export function PlanFormScreen({
       }
     >
       <Column gap={SPACING.md}>{children}</Column>
-      {blockedAction && (
-        <ConfirmSheet
-          title="Discard your changes?"
-          message="They haven’t been saved."
-          confirmTitle="Discard"
-          onConfirm={async () => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard
+        isEnabled={isDirty && !saving.isSuccess}
+        title="Discard your changes?"
+        message="They haven’t been saved."
+      />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import MessageSquareWarning from 'lucide-react-native/icons/message-square-warning';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { useState, type ReactNode } from 'react';
 import { formatCount } from '../../../ui/format';
@@ -5,19 +6,27 @@ import { ListRow } from '../../../ui/ListRow';
 import type { SessionWithShots } from '../../sessions/useSessionWithShots';
 import { useConversation } from '../liveQueries';
 import { ConversationSheet } from './ConversationSheet';
+import { useRetainedMessages } from './unsentMessages';
 
 /** Opens the chat of a session that was shared live. Renders nothing if nobody wrote. */
 export function ConversationRow({ session, shots }: SessionWithShots): ReactNode {
   const query = useConversation(session);
   const [isOpen, setIsOpen] = useState(false);
-  const messageCount = query.data?.length;
-  if (messageCount === 0 || !query.isFetched) return null;
+  const unsentMessages = useRetainedMessages(session.id, query.data ?? []);
+  const isEmpty = !query.isFetched || query.data?.length === 0;
+  if (isEmpty && unsentMessages.length === 0) return null;
+
+  const subtitleParts = [
+    query.data?.length && formatCount(query.data.length, 'message'),
+    query.isError && !query.data && 'Needs a connection',
+    unsentMessages.length > 0 && `${formatCount(unsentMessages.length, 'message')} not sent`,
+  ];
   return (
     <>
       <ListRow
-        icon={MessagesSquare}
+        icon={unsentMessages.length > 0 ? MessageSquareWarning : MessagesSquare}
         title="Coaching chat"
-        subtitle={messageCount ? formatCount(messageCount, 'message') : 'Needs a connection'}
+        subtitle={subtitleParts.filter(Boolean).join(' · ')}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
@@ -25,6 +34,7 @@ export function ConversationRow({ session, shots }: SessionWithShots): ReactNode
           session={session}
           shots={shots}
           query={query}
+          unsentMessages={unsentMessages}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -7,6 +7,7 @@ import { useStackNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/Services';
 import { EmptyState } from '../../../ui/EmptyState';
 import { GUTTER, useTheme } from '../../../ui/theme';
+import { OFFLINE_TITLE } from '../../coaching/coachingText';
 import type { SessionFeed } from '../channel/SessionFeed';
 
 /** Stands in for a session that has not arrived, or that the server has refused. */
@@ -37,7 +38,7 @@ export function JoinStatus({ feed }: { feed: SessionFeed }): ReactNode {
       ) : (
         <EmptyState
           icon={WifiOff}
-          title="Coach view unavailable offline"
+          title={OFFLINE_TITLE}
           message="You’ll join as soon as the server can be reached."
         />
       )}

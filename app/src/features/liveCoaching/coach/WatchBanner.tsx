@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../../services/Services';
 import { Banner } from '../../../ui/Banner';
+import { OFFLINE_TITLE } from '../../coaching/coachingText';
 import type { SessionFeed } from '../channel/SessionFeed';
 
 const CATCH_UP_MESSAGE = 'Shots and messages you miss will catch up.';
@@ -13,10 +14,7 @@ export function WatchBanner({ feed, name }: { feed: SessionFeed; name: string })
   const { isOnline } = useStore(useServices().network);
   const { connection, session, presence } = useStore(feed.store);
   if (session?.state !== 'live') return null;
-  if (!isOnline)
-    return (
-      <Banner icon={WifiOff} title="Coach view unavailable offline" message={CATCH_UP_MESSAGE} />
-    );
+  if (!isOnline) return <Banner icon={WifiOff} title={OFFLINE_TITLE} message={CATCH_UP_MESSAGE} />;
   if (connection === 'rejoining')
     return (
       <Banner icon={RefreshCw} title="Connection lost – rejoining" message={CATCH_UP_MESSAGE} />

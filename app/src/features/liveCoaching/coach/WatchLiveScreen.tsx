@@ -9,7 +9,8 @@ import { getFirstName } from '../../coaching/coachingText';
 import { usePlayers } from '../../coaching/playerQueries';
 import { useKeepAwake } from '../../handsFree/useKeepAwake';
 import { JoinStatus } from './JoinStatus';
-import { PlayerSwitcher } from './PlayerSwitcher';
+import { LivePlayerTabs } from './LivePlayerTabs';
+import { UnsentMessageGuard } from './UnsentMessageGuard';
 import { useFollowedSessions } from './useFollowedSessions';
 import { WatchedSession } from './WatchedSession';
 import { WatchHeader } from './WatchHeader';
@@ -31,7 +32,7 @@ export function WatchLiveScreen({ route }: ScreenProps<'WatchLive'>): ReactNode 
       style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
       <WatchHeader feed={feed} title={displayName} />
-      <PlayerSwitcher {...followedSessions} />
+      <LivePlayerTabs {...followedSessions} />
       {session ? (
         <WatchedSession
           key={session.id}
@@ -42,6 +43,7 @@ export function WatchLiveScreen({ route }: ScreenProps<'WatchLive'>): ReactNode 
       ) : (
         <JoinStatus feed={feed} />
       )}
+      <UnsentMessageGuard selected={followedSessions.selected} />
     </KeyboardAvoidingView>
   );
 }

@@ -7,11 +7,12 @@ import { useStore } from 'zustand';
 import { useServices } from '../../../services/Services';
 import { Banner } from '../../../ui/Banner';
 import { GUTTER } from '../../../ui/theme';
-import { getFirstName } from '../../coaching/coachingText';
+import { getFirstName, OFFLINE_TITLE } from '../../coaching/coachingText';
 import { useCoach } from '../../coaching/coachQueries';
 import type { SessionWithShots } from '../../sessions/useSessionWithShots';
 import { Chat } from '../chat/Chat';
 import { ChatSheet } from '../chat/ChatSheet';
+import { useRetainUnsentMessages } from '../chat/unsentMessages';
 import { CoachStrip } from './CoachStrip';
 import { useBroadcast } from './useBroadcast';
 import { useMessageAnnouncements } from './useMessageAnnouncements';
@@ -34,13 +35,14 @@ export function LiveSharing(props: SessionWithShots): ReactNode {
 function Broadcast({ coach, session, shots }: SessionWithShots & { coach: Coach }): ReactNode {
   const feed = useBroadcast(session.id);
   useMessageAnnouncements(feed);
+  useRetainUnsentMessages(feed, session.id);
   const { isOnline } = useStore(useServices().network);
   const [isChatOpen, setIsChatOpen] = useState(false);
   const firstName = getFirstName(coach.displayName);
   const offlineBanner = (
     <Banner
       icon={WifiOff}
-      title="Coach view unavailable offline"
+      title={OFFLINE_TITLE}
       message={`Keep batting. ${firstName} catches up later.`}
     />
   );

@@ -13,7 +13,7 @@ import { useLivePlayers } from '../liveQueries';
 import type { FollowedSessions } from './useFollowedSessions';
 
 /** One tab for each live player. Renders nothing when there is nobody to switch to. */
-export function PlayerSwitcher(props: FollowedSessions): ReactNode {
+export function LivePlayerTabs(props: FollowedSessions): ReactNode {
   const { selected, unreadSessionIds, selectSession } = props;
   const { colors } = useTheme();
   const { speedUnit } = useUser();
