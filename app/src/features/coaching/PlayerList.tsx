@@ -21,6 +21,7 @@ interface PlayerListProps {
 export function PlayerList({ players, searchText }: PlayerListProps): ReactNode {
   const today = useToday();
   const livePlayers = useLivePlayers();
+  const livePlayerIds = new Set(livePlayers.map(({ session }) => session.playerId));
   const isSearching = searchText !== null;
   const items = useRosterItems(searchPlayers(players, searchText ?? ''));
   return (
@@ -40,7 +41,13 @@ export function PlayerList({ players, searchText }: PlayerListProps): ReactNode 
         <EmptyState icon={SearchX} title="No match" message="Check the spelling, or invite them." />
       }
       ListFooterComponent={isSearching ? null : <OwnCoachRow />}
-      renderItem={({ item }) => <RosterRow item={item} today={today} />}
+      renderItem={({ item }) => (
+        <RosterRow
+          item={item}
+          today={today}
+          hasLiveBadge={isSearching && livePlayerIds.has(item.player.id)}
+        />
+      )}
     />
   );
 }

@@ -16,6 +16,7 @@ import { SharedVideosRow } from '../sharing/coach/SharedVideosRow';
 import { describeLastSession, getFirstName } from './coachingText';
 import { usePlayers, usePlayerSessions } from './playerQueries';
 import { RecentForm } from './RecentForm';
+import { StaleDataBanner } from './StaleDataBanner';
 import { UnlinkedPlayerScreen } from './UnlinkedPlayerScreen';
 import { UnlinkPlayerButton } from './UnlinkPlayerButton';
 
@@ -43,6 +44,7 @@ function LinkedPlayerScreen({ player }: { player: Player }): ReactNode {
   );
   const overview = (
     <>
+      <StaleDataBanner query={query} />
       <LiveNowList livePlayers={livePlayers} />
       <RecentForm sessions={query.data ?? []} />
       <PlayerPlanRow playerId={player.id} />

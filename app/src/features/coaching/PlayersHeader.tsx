@@ -1,12 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useStore } from 'zustand';
-import { useServices } from '../../services/Services';
-import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { TabHeader } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
@@ -14,6 +10,7 @@ import { Column } from '../../ui/Stack';
 import { TextField } from '../../ui/TextField';
 import { GUTTER, SPACING } from '../../ui/theme';
 import { usePlayers } from './playerQueries';
+import { StaleDataBanner } from './StaleDataBanner';
 
 interface PlayersHeaderProps {
   /** Null closes the search field. */
@@ -23,8 +20,7 @@ interface PlayersHeaderProps {
 }
 
 export function PlayersHeader({ searchText, onSearch, onInvite }: PlayersHeaderProps): ReactNode {
-  const { isOnline } = useStore(useServices().network);
-  const { isError } = usePlayers();
+  const playersQuery = usePlayers();
   const isSearching = searchText !== null;
   return (
     <>
@@ -56,13 +52,7 @@ export function PlayersHeader({ searchText, onSearch, onInvite }: PlayersHeaderP
             enterKeyHint="search"
           />
         )}
-        {(!isOnline || isError) && (
-          <Banner
-            icon={WifiOff}
-            title="Coach view unavailable offline"
-            message="This list may be out of date."
-          />
-        )}
+        <StaleDataBanner query={playersQuery} />
       </Column>
     </>
   );

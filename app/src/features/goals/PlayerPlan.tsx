@@ -6,16 +6,18 @@ import { formatCount } from '../../ui/format';
 import { ListRow } from '../../ui/ListRow';
 import { QueryFallback } from '../../ui/QueryView';
 import { useToday } from '../../ui/useToday';
+import { StaleDataBanner } from '../coaching/StaleDataBanner';
+import { useUser } from '../profile/useUser';
 import { ScheduleSection } from '../schedule/ScheduleSection';
 import { usePlayerGoals } from './goalQueries';
 import { GoalRow } from './GoalRow';
 import { NoGoalsCard } from './NoGoalsCard';
-import { OutdatedBanner } from './OutdatedBanner';
 
 /** The goals and the schedule of the user or of a linked player. */
 export function PlayerPlan({ playerId }: { playerId: string }): ReactNode {
   const navigation = useStackNavigation();
   const query = usePlayerGoals(playerId, { minEndDate: useToday() });
+  const isOwn = playerId === useUser().id;
   if (!query.data) return <QueryFallback query={query} />;
 
   const { goals, totalCount, today } = query.data;
@@ -23,7 +25,7 @@ export function PlayerPlan({ playerId }: { playerId: string }): ReactNode {
   const pastGoalCount = totalCount - currentGoals.length;
   return (
     <>
-      <OutdatedBanner query={query} />
+      {!isOwn && <StaleDataBanner query={query} />}
       {currentGoals.map((judged) => (
         <GoalRow key={judged.goal.id} judged={judged} today={today} />
       ))}

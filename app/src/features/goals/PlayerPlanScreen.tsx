@@ -4,28 +4,30 @@ import type { ScreenProps } from '../../navigation/routes';
 import { StackHeader } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
+import { usePlayers } from '../coaching/playerQueries';
+import { UnlinkedPlayerScreen } from '../coaching/UnlinkedPlayerScreen';
 import { PlayerPlan } from './PlayerPlan';
-import { usePlayersTitle } from './players/usePlayerNames';
 import { usePlanRefresh } from './usePlanRefresh';
 
 export function PlayerPlanScreen({ navigation, route }: ScreenProps<'PlayerPlan'>): ReactNode {
-  const playerIds = [route.params.playerId];
-  const playerName = usePlayersTitle(playerIds);
+  const playersQuery = usePlayers();
+  const player = playersQuery.data?.find(({ id }) => id === route.params.playerId);
   usePlanRefresh();
+  if (!player) return <UnlinkedPlayerScreen playersQuery={playersQuery} />;
   return (
     <Screen
       header={
-        <StackHeader title="Goals and schedule" subtitle={playerName}>
+        <StackHeader title="Goals and schedule" subtitle={player.displayName}>
           <IconButton
             icon={Plus}
             label="New goal"
             background="surfaceRaised"
-            onPress={() => navigation.navigate('GoalForm', { playerIds })}
+            onPress={() => navigation.navigate('GoalForm', { playerIds: [player.id] })}
           />
         </StackHeader>
       }
     >
-      <PlayerPlan playerId={route.params.playerId} />
+      <PlayerPlan playerId={player.id} />
     </Screen>
   );
 }

@@ -1,27 +1,25 @@
 import { createReportTable } from '@cricket/core/reports/createReportTable';
-import Users from 'lucide-react-native/icons/users';
-import { useReducer, useState, type ReactNode } from 'react';
+import { useReducer, type ReactNode } from 'react';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import type { ScreenProps } from '../../navigation/routes';
 import { StackHeader } from '../../ui/Header';
-import { IconButton } from '../../ui/IconButton';
-import { OptionSheet } from '../../ui/OptionSheet';
 import { QueryView, type QueryState } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { Column } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
 import { useToday } from '../../ui/useToday';
 import { usePlayers } from '../coaching/playerQueries';
+import { StaleDataBanner } from '../coaching/StaleDataBanner';
 import { UnlinkedPlayerScreen } from '../coaching/UnlinkedPlayerScreen';
 import { ExportButton } from '../export/ExportButton';
 import { useUser } from '../profile/useUser';
+import { ChoosePlayerButton } from './ChoosePlayerButton';
 import { RangeControls, type QueryControlProps } from './RangeControls';
 import { ReportBody } from './ReportBody';
 import { ReportControls } from './ReportControls';
 import { observeOwnReport, usePlayerReport, type LoadedReport } from './reportQueries';
 import { DEFAULT_REPORT_QUERY, updateReportQuery } from './reportRanges';
 import { formatRange } from './reportText';
-import { StaleReportBanner } from './StaleReportBanner';
 
 export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactNode {
   const { playerId, ...initialFields } = route.params ?? {};
@@ -56,32 +54,17 @@ interface PlayerReportProps extends QueryControlProps {
 function PlayerReport({ playerId, onChangePlayer, ...props }: PlayerReportProps): ReactNode {
   const playersQuery = usePlayers();
   const result = usePlayerReport(playerId, props.query);
-  const [isChoosing, setIsChoosing] = useState(false);
-  const players = playersQuery.data ?? [];
-  const player = players.find(({ id }) => id === playerId);
+  const player = playersQuery.data?.find(({ id }) => id === playerId);
   if (!player) return <UnlinkedPlayerScreen playersQuery={playersQuery} />;
   return (
-    <>
-      <ReportView
-        {...props}
-        title={player.displayName}
-        playerName={player.displayName}
-        result={result}
-        action={
-          <IconButton icon={Users} label="Choose player" onPress={() => setIsChoosing(true)} />
-        }
-        banner={<StaleReportBanner result={result} />}
-      />
-      {isChoosing && (
-        <OptionSheet
-          label="Player"
-          options={players.map(({ id, displayName }) => ({ value: id, title: displayName }))}
-          value={playerId}
-          onChange={onChangePlayer}
-          onClose={() => setIsChoosing(false)}
-        />
-      )}
-    </>
+    <ReportView
+      {...props}
+      title={player.displayName}
+      playerName={player.displayName}
+      result={result}
+      action={<ChoosePlayerButton playerId={playerId} onChange={onChangePlayer} />}
+      banner={<StaleDataBanner query={result} />}
+    />
   );
 }
 

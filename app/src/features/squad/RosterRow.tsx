@@ -9,6 +9,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { useStackNavigation } from '../../navigation/routes';
 import { Avatar } from '../../ui/Avatar';
 import { ListRow } from '../../ui/ListRow';
+import { LiveBadge } from '../../ui/LiveBadge';
 import { Numeral } from '../../ui/Numeral';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Column, Row } from '../../ui/Stack';
@@ -39,8 +40,15 @@ function describeReason(reason: AttentionReason): string {
   }
 }
 
+interface RosterRowProps {
+  item: RosterItem;
+  today: LocalDate;
+  /** Replaces the player's figures. */
+  hasLiveBadge: boolean;
+}
+
 /** A row of the Players tab, under its section's header if it is the first. */
-export function RosterRow({ item, today }: { item: RosterItem; today: LocalDate }): ReactNode {
+export function RosterRow({ item, today, hasLiveBadge }: RosterRowProps): ReactNode {
   const navigation = useStackNavigation();
   const { speedUnit } = useUser();
   const { player, form, section } = item;
@@ -55,6 +63,8 @@ export function RosterRow({ item, today }: { item: RosterItem; today: LocalDate 
     average !== null && `average ${formatValueWithUnit(parameter, average, speedUnit)}`,
     change !== null && `change ${formatChange(parameter, change, speedUnit)}`,
   ];
+  const figures =
+    form && average !== null ? <FormFigures form={form} average={average} /> : undefined;
   return (
     <View>
       {section && <SectionHeader {...section} />}
@@ -63,9 +73,7 @@ export function RosterRow({ item, today }: { item: RosterItem; today: LocalDate 
         subtitle={lastSession}
         label={labelParts.filter(Boolean).join(', ')}
         leading={<Avatar name={player.displayName} />}
-        trailing={
-          form && average !== null ? <FormFigures form={form} average={average} /> : undefined
-        }
+        trailing={hasLiveBadge ? <LiveBadge text="Live now" /> : figures}
         onPress={() => navigation.navigate('Player', { playerId: player.id })}
       >
         {warning ? (

@@ -10,18 +10,20 @@ import { Screen } from '../../ui/Screen';
 import { Column } from '../../ui/Stack';
 import { GUTTER, SPACING } from '../../ui/theme';
 import { usePlayers } from '../coaching/playerQueries';
+import { StaleDataBanner } from '../coaching/StaleDataBanner';
 import { RegionPill } from '../reports/FilterPill';
 import { ReportControls } from '../reports/ReportControls';
 import { useSquadReport } from '../reports/reportQueries';
 import { formatRange } from '../reports/reportText';
-import { StaleReportBanner } from '../reports/StaleReportBanner';
 import { SquadTable } from './SquadTable';
+import { useSquadTable } from './useSquadTable';
 
 export function SquadScreen(): ReactNode {
   const [query, setQuery] = useState(ATTENTION_QUERY);
   const playersQuery = usePlayers();
   const result = useSquadReport(query);
   const [players, report] = [playersQuery.data, result.data];
+  const table = useSquadTable(players, report);
   const changeQuery = (changes: Partial<SquadQuery>): void => setQuery({ ...query, ...changes });
   const regionControl = (
     <RegionPill value={query.region} onChange={(region) => changeQuery({ region })} />
@@ -32,8 +34,8 @@ export function SquadScreen(): ReactNode {
         title="Squad"
         subtitle={report?.rows.length ? formatRange(report.periods) : undefined}
       />
-      <Column gap={SPACING.sm} style={styles.controls}>
-        <StaleReportBanner result={result} />
+      <Column style={styles.controls}>
+        <StaleDataBanner query={result} />
         <ReportControls query={query} onChange={changeQuery} />
       </Column>
     </>
@@ -60,7 +62,7 @@ export function SquadScreen(): ReactNode {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <SquadTable players={players} report={report} regionControl={regionControl} />
+      <SquadTable table={table} report={report} regionControl={regionControl} />
     </Screen>
   );
 }

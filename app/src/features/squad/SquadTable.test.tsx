@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { renderComponent } from '../../../test/renderComponent';
 import { createSquadEntries, sortSquadEntries } from './squadEntries';
 import { SquadTable } from './SquadTable';
+import { useSquadTable } from './useSquadTable';
 
 jest.mock('../../ui/useToday', () => ({ useToday: () => '2027-01-08' }));
 
@@ -50,19 +51,51 @@ describe('entries', () => {
   });
 });
 
-describe('the chart', () => {
-  beforeEach(async () => {
-    renderComponent(
-      <GestureHandlerRootView>
-        <SquadTable players={PLAYERS} report={REPORT} />
-      </GestureHandlerRootView>,
-    );
-    await screen.findByLabelText('Chart Finn');
+function Squad({ report }) {
+  const table = useSquadTable(PLAYERS, report);
+  return (
+    <GestureHandlerRootView>
+      {report && <SquadTable table={table} report={report} />}
+    </GestureHandlerRootView>
+  );
+}
+
+async function renderSquad() {
+  renderComponent(<Squad report={REPORT} />);
+  await screen.findByLabelText('Chart Finn');
+}
+
+function togglePlayers(...names) {
+  for (const name of names) fireEvent.press(screen.getByLabelText(`Chart ${name}`));
+}
+
+describe('a failed request', () => {
+  beforeEach(renderSquad);
+
+  function failAndRetryRequest() {
+    screen.rerender(<Squad report={undefined} />);
+    screen.rerender(<Squad report={REPORT} />);
+  }
+
+  test('keeps the charted players', async () => {
+    togglePlayers('Finn');
+
+    failAndRetryRequest();
+
+    expect(await screen.findByLabelText('Chart Finn')).toBeChecked();
   });
 
-  function togglePlayers(...names) {
-    for (const name of names) fireEvent.press(screen.getByLabelText(`Chart ${name}`));
-  }
+  test('keeps the sort order', async () => {
+    fireEvent.press(screen.getByLabelText('Sort by name'));
+
+    failAndRetryRequest();
+
+    expect(await screen.findByLabelText('Sorted by name, ascending')).toBeOnTheScreen();
+  });
+});
+
+describe('the chart', () => {
+  beforeEach(renderSquad);
 
   test('starts with the three highest averages', () => {
     expect(screen.getByRole('slider')).toHaveAccessibilityValue({

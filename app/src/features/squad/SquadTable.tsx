@@ -1,7 +1,6 @@
-import type { Player } from '@cricket/core/contracts/coaching';
 import { SQUAD_PERIOD_COUNT } from '@cricket/core/reports/buildSquadRow';
 import { getUnitLabel } from '@cricket/core/swing/units';
-import { useMemo, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStackNavigation } from '../../navigation/routes';
 import { List } from '../../ui/List';
 import { Column } from '../../ui/Stack';
@@ -10,32 +9,26 @@ import { SPACING } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
 import type { LoadedSquadReport } from '../reports/reportQueries';
 import { SquadChart } from './SquadChart';
-import { createSquadEntries, sortSquadEntries, type SquadSort } from './squadEntries';
 import { SquadTableHeader } from './SquadTableHeader';
 import { SquadTableRow } from './SquadTableRow';
-import { useChartedPlayers } from './useChartedPlayers';
+import type { SquadTableState } from './useSquadTable';
 
 interface SquadTableProps {
-  players: Player[];
+  table: SquadTableState;
   report: LoadedSquadReport;
   regionControl: ReactNode;
 }
 
 /** The sortable table of all players, under a chart of the ticked ones. */
-export function SquadTable({ players, report, regionControl }: SquadTableProps): ReactNode {
+export function SquadTable({ table, report, regionControl }: SquadTableProps): ReactNode {
   const navigation = useStackNavigation();
   const { speedUnit } = useUser();
-  const [sort, setSort] = useState<SquadSort>({ column: 'average', isAscending: false });
-  const entries = useMemo(
-    () => createSquadEntries(players, report, speedUnit),
-    [players, report, speedUnit],
-  );
-  const { chartedPlayers, isFull, togglePlayer } = useChartedPlayers(entries);
+  const { entries, sort, setSort, chartedPlayers, isFull, togglePlayer } = table;
   const { parameter, interval } = report.query;
   const unit = getUnitLabel(parameter, speedUnit);
   return (
     <List
-      data={sortSquadEntries(entries, sort)}
+      data={entries}
       keyExtractor={({ playerId }) => playerId}
       ListHeaderComponent={
         <Column gap={SPACING.xs}>

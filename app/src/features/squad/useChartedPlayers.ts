@@ -9,7 +9,7 @@ export interface ChartedPlayer {
   style: SeriesStyle;
 }
 
-interface ChartedPlayers {
+export interface ChartedPlayers {
   chartedPlayers: ChartedPlayer[];
   isFull: boolean;
   togglePlayer: (playerId: string) => void;
@@ -24,13 +24,14 @@ function chartTopPlayers(entries: SquadEntry[]): Map<string, SeriesStyle> {
   );
 }
 
-/** Starts with the highest averages. A player keeps their style while others are added or removed. */
+/** Starts with the highest averages of the first `entries` that are not empty. A player keeps their style while others are added or removed. */
 export function useChartedPlayers(entries: SquadEntry[]): ChartedPlayers {
-  const [stylesByPlayerId, setStyles] = useState(() => chartTopPlayers(entries));
+  const [stylesByPlayerId, setStyles] = useState<Map<string, SeriesStyle> | null>(null);
+  if (!stylesByPlayerId && entries.length > 0) setStyles(chartTopPlayers(entries));
   const chartedPlayers = useMemo(
     () =>
       entries.flatMap((entry) => {
-        const style = stylesByPlayerId.get(entry.playerId);
+        const style = stylesByPlayerId?.get(entry.playerId);
         return style ? { entry, style } : [];
       }),
     [entries, stylesByPlayerId],

@@ -12,7 +12,7 @@ import { searchPlayers } from '../../coaching/searchPlayers';
 interface PlayerSheetProps {
   title: string;
   /** Shown above the players, except during a search. */
-  header: ReactElement;
+  header?: ReactElement;
   footer?: ReactNode;
   renderPlayer: (player: Player) => ReactElement;
   onClose: () => void;

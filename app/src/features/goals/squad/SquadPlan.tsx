@@ -8,13 +8,13 @@ import { ProgressBar } from '../../../ui/ProgressBar';
 import { QueryFallback } from '../../../ui/QueryView';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { useToday } from '../../../ui/useToday';
+import { StaleDataBanner } from '../../coaching/StaleDataBanner';
 import { useUser } from '../../profile/useUser';
 import { ScheduleSection } from '../../schedule/ScheduleSection';
 import { useSquadGoals } from '../goalQueries';
 import { GoalRow } from '../GoalRow';
 import { describeGoalRule } from '../goalText';
 import { NoGoalsCard } from '../NoGoalsCard';
-import { OutdatedBanner } from '../OutdatedBanner';
 import { usePlayersTitle } from '../players/usePlayerNames';
 import { ProgressRow } from '../ProgressRow';
 import { describeSquadResult, getOnTargetFraction, groupSquadGoals } from './squadGoals';
@@ -33,7 +33,7 @@ export function SquadPlan({ playerIds }: { playerIds: string[] }): ReactNode {
     ));
   return (
     <>
-      <OutdatedBanner query={query} />
+      <StaleDataBanner query={query} />
       {renderRows(currentGoals)}
       {currentGoals.length === 0 && (
         <NoGoalsCard
