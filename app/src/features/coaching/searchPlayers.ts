@@ -1,6 +1,6 @@
 import type { Player } from '@cricket/core/contracts/coaching';
 
-function foldText(text: string): string {
+function normalizeText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’]/g, '')
@@ -9,8 +9,8 @@ function foldText(text: string): string {
 
 /** Keeps the players whose name contains every word of `searchText`, ignoring case, accents and apostrophes. */
 export function searchPlayers(players: Player[], searchText: string): Player[] {
-  const words = foldText(searchText).split(/\s+/);
+  const words = normalizeText(searchText).split(/\s+/);
   return players.filter(({ displayName }) =>
-    words.every((word) => foldText(displayName).includes(word)),
+    words.every((word) => normalizeText(displayName).includes(word)),
   );
 }

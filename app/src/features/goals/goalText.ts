@@ -9,6 +9,7 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { formatCount, formatDay } from '../../ui/format';
+import { NO_VALUE } from '../reports/reportText';
 
 export const COMPARISON_LABELS = { atLeast: 'At least', atMost: 'At most' };
 
@@ -70,6 +71,10 @@ export interface ResultText {
   isOnTarget: boolean | null;
 }
 
+export function createEmptyResult(status: string): ResultText {
+  return { value: NO_VALUE, unit: '', status, isOnTarget: null };
+}
+
 export function describePeriodResult(
   goal: GoalFields,
   { average, verdict }: PeriodResult,
@@ -105,7 +110,7 @@ export function describeLatestResult(
 ): ResultText {
   const period = judged.periods.at(-1);
   if (period) return describePeriodResult(judged.goal, period, speedUnit);
-  return { value: '–', unit: '', status: describeEmptyGoal(judged, today), isOnTarget: null };
+  return createEmptyResult(describeEmptyGoal(judged, today));
 }
 
 /** For screen readers: "105 km/h, Met". */

@@ -3,6 +3,7 @@ import type { SpeedUnit } from '@cricket/core/contracts/user';
 import { meetsTarget } from '@cricket/core/goals/judgeGoal';
 import { toDisplayProgress } from '@cricket/core/goals/goalProgress';
 import { formatDecimal, formatDecimalWithUnit, toDisplayTarget } from '@cricket/core/goals/targets';
+import { sumBy } from '@cricket/core/math/sumBy';
 import { findChartGoal } from '@cricket/core/reports/goalHistory';
 import { PARAMETERS, type ParameterName } from '@cricket/core/swing/parameters';
 import { formatValue, formatValueWithUnit, toDisplayValue } from '@cricket/core/swing/units';
@@ -65,7 +66,7 @@ export function ReportChart({ report, selectedIndex, onSelect }: ReportChartProp
       ? 'no shots'
       : `${formatValueWithUnit(parameter, average, speedUnit)}, ${formatCount(shotCount, 'shot')}`;
   const shotCounts = report.periods.map((reportPeriod) => reportPeriod.shotCount);
-  const totalShotCount = shotCounts.reduce((a, b) => a + b);
+  const totalShotCount = sumBy(report.periods, (reportPeriod) => reportPeriod.shotCount);
   return (
     <LineChart
       data={data}

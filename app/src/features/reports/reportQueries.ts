@@ -32,7 +32,7 @@ export function observeOwnReport(
     sessions: observeSessionsBetween(database, firstDate, lastDate).pipe(
       map((sessions) => sessions.map((session) => toTrendSession(session, query.parameter))),
     ),
-    judgedGoals: observeJudgedGoals(database, today),
+    judgedGoals: observeJudgedGoals(database, today, { minEndDate: firstDate }),
   }).pipe(map((rows) => ({ ...buildReport({ ...rows, periods, region: query.region }), query })));
 }
 

@@ -15,7 +15,7 @@ export interface ChartedPlayers {
   togglePlayer: (playerId: string) => void;
 }
 
-function chartTopPlayers(entries: SquadEntry[]): Map<string, SeriesStyle> {
+function selectTopPlayers(entries: SquadEntry[]): Map<string, SeriesStyle> {
   const ranking = sortSquadEntries(entries, { column: 'average', isAscending: false });
   return new Map(
     ranking
@@ -27,7 +27,7 @@ function chartTopPlayers(entries: SquadEntry[]): Map<string, SeriesStyle> {
 /** Starts with the highest averages of the first `entries` that are not empty. A player keeps their style while others are added or removed. */
 export function useChartedPlayers(entries: SquadEntry[]): ChartedPlayers {
   const [stylesByPlayerId, setStyles] = useState<Map<string, SeriesStyle> | null>(null);
-  if (!stylesByPlayerId && entries.length > 0) setStyles(chartTopPlayers(entries));
+  if (!stylesByPlayerId && entries.length > 0) setStyles(selectTopPlayers(entries));
   const chartedPlayers = useMemo(
     () =>
       entries.flatMap((entry) => {

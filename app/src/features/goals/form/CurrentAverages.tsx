@@ -10,6 +10,7 @@ import { Column } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { GUTTER, RADII, SPACING, useTheme } from '../../../ui/theme';
 import { useUser } from '../../profile/useUser';
+import { formatOptionalValue } from '../../reports/reportText';
 import { usePlayerNames } from '../players/usePlayerNames';
 import type { Averages } from './useCurrentAverages';
 
@@ -88,7 +89,7 @@ export function AverageStrip({ parameter, playerIds, query: { data } }: Averages
         >
           <Numeral
             size="table"
-            value={average === null ? '–' : formatValue(parameter, average, speedUnit)}
+            value={formatOptionalValue(parameter, average, speedUnit)}
           />
           <Text variant="label" color="textSecondary" numberOfLines={1}>
             {playerNames.get(id)}

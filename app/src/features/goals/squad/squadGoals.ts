@@ -1,7 +1,7 @@
 import type { JudgedGoal } from '@cricket/core/contracts/goal';
 import { isOnTarget } from '@cricket/core/goals/goalProgress';
 import { groupItems } from '@cricket/core/goals/groupItems';
-import type { ResultText } from '../goalText';
+import { createEmptyResult, type ResultText } from '../goalText';
 
 /** Groups the goals of each assignment. A goal that was edited for one player leaves its group, so a group's edit never overwrites it. */
 export function groupSquadGoals(goals: JudgedGoal[]): JudgedGoal[][] {
@@ -17,7 +17,7 @@ export function getOnTargetFraction(group: JudgedGoal[]): number {
 export function describeSquadResult(group: JudgedGoal[]): ResultText {
   const onTargetCount = group.filter(isOnTarget).length;
   const hasResults = group.some(({ periods }) => periods.length > 0);
-  if (!hasResults) return { value: '–', unit: '', status: 'No shots yet', isOnTarget: null };
+  if (!hasResults) return createEmptyResult('No shots yet');
   return {
     value: `${onTargetCount}/${group.length}`,
     unit: '',

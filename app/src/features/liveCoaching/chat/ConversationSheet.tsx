@@ -1,5 +1,6 @@
 import type { Message } from '@cricket/core/contracts/live';
 import type { Shot } from '@cricket/core/contracts/shot';
+import { groupItems } from '@cricket/core/goals/groupItems';
 import type { ReactNode } from 'react';
 import { ErrorText } from '../../../ui/ErrorText';
 import { QueryView, type QueryState } from '../../../ui/QueryView';
@@ -11,14 +12,9 @@ import { ChatSheet } from './ChatSheet';
 import { MessageRow } from './MessageRow';
 import type { UnsentMessage } from './unsentMessages';
 
-/** The key is the number of shots played before the messages. */
-function groupByShotCount(messages: Message[], shots: Shot[]): Map<number, Message[]> {
-  const groups = new Map<number, Message[]>();
-  for (const message of messages) {
-    const shotCount = shots.filter(({ timestamp }) => timestamp < message.sentAt).length;
-    groups.set(shotCount, [...(groups.get(shotCount) ?? []), message]);
-  }
-  return groups;
+function describePosition({ sentAt }: Message, shots: Shot[]): string {
+  const shotCount = shots.filter(({ timestamp }) => timestamp < sentAt).length;
+  return shotCount === 0 ? 'Before the first shot' : `After shot ${shotCount}`;
 }
 
 interface ConversationSheetProps extends SessionWithShots {
@@ -68,10 +64,10 @@ function Transcript({
       {messages.some(({ senderId }) => senderId !== playerId) && (
         <Text color="textSecondary">Tap a coach’s message to see what changed after it.</Text>
       )}
-      {[...groupByShotCount(messages, shots)].map(([shotCount, group]) => (
-        <Column key={shotCount}>
+      {groupItems(messages, (message) => describePosition(message, shots)).map((group) => (
+        <Column key={group[0].id}>
           <Text variant="overline" color="textSecondary" align="center" role="heading">
-            {shotCount === 0 ? 'Before the first shot' : `After shot ${shotCount}`}
+            {describePosition(group[0], shots)}
           </Text>
           {group.map((message) => (
             <MessageRow
