@@ -1,4 +1,5 @@
 import { INVITE_MESSAGES } from '@cricket/core/coaching/invites';
+import { DEMO_COACH } from '@cricket/core/dev/demo/demoUsers';
 import { eq } from 'drizzle-orm';
 import { coachLinks } from '../../server/src/access/tables';
 import { connectDatabase } from '../../server/src/database/database';
@@ -49,4 +50,21 @@ test('check 9: an invite code links player and coach, unless it has expired', as
   await coach.pressButton('Back');
   await coach.pressButton(/^Arjun Rao, No sessions yet/);
   await expect(coach.getByRole('heading', 'No sessions yet')).toBeVisible();
+});
+
+test('a player’s session is read-only for their coach', async ({ phone }) => {
+  await phone.signIn(DEMO_COACH.email);
+  await phone.openTab('Players');
+  await phone.pressButton(/^Arjun Rao, /);
+  await phone
+    .getByRole('button', /^Cover drive nets/)
+    .first()
+    .click();
+
+  await phone.selectOption(/^\d+ shots$/);
+  await expect(phone.getByRole('button', 'Delete session')).toBeHidden();
+
+  await phone.pressButton(/^Shot 1,/);
+  await expect(phone.getByRole('heading', 'Shot 1')).toBeVisible();
+  await expect(phone.getByRole('button', 'Delete shot')).toBeHidden();
 });

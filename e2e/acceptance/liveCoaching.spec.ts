@@ -1,5 +1,6 @@
 import { openLinkedPhones, revokeLink } from '../support/coaching';
 import { expect, test } from '../support/fixtures';
+import { setSpeedGoal } from '../support/goals';
 import { sendMessage, startSharedSession, watchPlayer } from '../support/liveCoaching';
 import { playDrives } from '../support/playDrives';
 
@@ -70,9 +71,7 @@ test('a revoked coach is cut off mid-session, on every open screen', async ({ op
   await expect(coachPhone.getByRole('heading', /^No players yet/)).toBeVisible();
 });
 
-test('cue: a coach’s message opens the change that followed it, live and later', async ({
-  openPhone,
-}) => {
+test('cue: a coach’s message opens the change that followed it', async ({ openPhone }) => {
   const { coachPhone, playerPhone } = await openLinkedPhones(openPhone);
   await startSharedSession(playerPhone);
   await watchPlayer(coachPhone);
@@ -89,4 +88,44 @@ test('cue: a coach’s message opens the change that followed it, live and later
   await playerPhone.pressButton('Coaching chat, 1 message');
   await playerPhone.pressButton('Meera Nair: Swing harder');
   await expect(playerPhone.getByText(/^Max bat speed went up/)).toBeVisible();
+});
+
+test('a shot that reaches a goal is ticked on every screen that shows it', async ({
+  openPhone,
+}) => {
+  const { coachPhone, playerPhone } = await openLinkedPhones(openPhone);
+  const getTick = (phone) => phone.getByLabel(/^Max bat speed.*on target/);
+  await setSpeedGoal(coachPhone, 80);
+  await startSharedSession(playerPhone);
+  await watchPlayer(coachPhone);
+
+  await playDrives(playerPhone, 1, 90);
+
+  await expect(getTick(coachPhone)).toBeVisible();
+  await coachPhone.pressButton('Open shot 1');
+  await playerPhone.pressButton('Open the 3D swing of shot 1');
+  for (const phone of [coachPhone, playerPhone]) {
+    await expect(phone.getByRole('heading', 'Shot 1')).toBeVisible();
+    await expect(getTick(phone)).toBeVisible();
+  }
+});
+
+test('neither app closes the live screen without mentioning an unsent message', async ({
+  openPhone,
+}) => {
+  const { coachPhone, playerPhone } = await openLinkedPhones(openPhone);
+  await startSharedSession(playerPhone);
+  await watchPlayer(coachPhone);
+  await playerPhone.pressButton(/^Open chat/);
+  for (const phone of [coachPhone, playerPhone]) await phone.setOnline(false);
+  await coachPhone.pressButton('Send “Good shot”');
+  await playerPhone.pressButton('Send “Got it”');
+  await playerPhone.pressButton('Close');
+
+  await coachPhone.pressButton('Back');
+  await playerPhone.stopSession();
+
+  await expect(coachPhone.getByText('What you wrote to Arjun hasn’t been sent.')).toBeVisible();
+  await playerPhone.pressButton(/^Coaching chat.*1 message not sent$/);
+  await expect(playerPhone.getByText('Got it')).toBeVisible();
 });

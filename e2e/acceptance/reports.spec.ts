@@ -76,7 +76,7 @@ test.describe('the demo coach', () => {
     await expect(phone.getByRole('button', /^Zara Khan, No session for \d+ days/)).toBeVisible();
   });
 
-  test('export: a report has a header and one row for each week', async ({ phone }) => {
+  test('export: a report has one row for each week under its header', async ({ phone }) => {
     await openPlayerReport(phone);
     const downloadEvent = phone.page.waitForEvent('download');
 

@@ -1,6 +1,7 @@
 import { DEMO_COACH } from '@cricket/core/dev/demo/demoUsers';
 import { createAccount, openSignedInPhone } from '../support/coaching';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
+import { captureRequestStates } from '../support/requestStates';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
 
 test('linking a coach', async ({ openPhone }) => {
@@ -31,20 +32,46 @@ test('linking a coach', async ({ openPhone }) => {
   await coach.pressButton('Back');
   await coach.pressButton(/^Arjun Rao/);
   await captureScreen(coach, 'player-empty');
+  await player.pressButton('Unlink coach');
+  await captureScreen(player, 'coach-unlink');
+  await player.pressButton('Unlink now');
+  await expect(coach.getByText('No longer linked')).toBeVisible();
+  await captureScreen(coach, 'player-unlinked');
 });
 
 test('a coach’s players', async ({ openPhone }) => {
   const coach = await openSignedInPhone(openPhone, { user: DEMO_COACH });
   await followSystemTheme(coach);
   await coach.openTab('Players');
+  await captureRequestStates(coach, 'invites', /\/invites$/, () =>
+    coach.pressButton('Invite a player'),
+  );
+  await coach.pressButton('Back');
   await coach.pressButton('Search players');
   await coach.fillField('Player’s name', 'xyz');
   await captureScreen(coach, 'players-no-match');
   await coach.fillField('Player’s name', 'rao');
-  await coach.pressButton(/^Arjun Rao/);
+  await captureRequestStates(coach, 'player', /\/players\/.*\/sessions/, () =>
+    coach.pressButton(/^Arjun Rao/),
+  );
   await captureScreen(coach, 'player');
+  await coach.pressButton(/^Goals and schedule/);
+  await captureScreen(coach, 'player-plan');
+  await coach.pressButton('Back');
+  await coach
+    .getByRole('button', /^Cover drive nets/)
+    .first()
+    .click();
+  await captureScreen(coach, 'player-summary');
+  await coach.selectOption(/^\d+ shots$/);
+  await coach.pressButton(/^Shot 1,/);
+  await expect(coach.getByLabel(/^Max bat speed.* target$/)).toBeVisible();
+  await captureScreen(coach, 'player-shot');
+  await coach.pressButton('Back');
+  await coach.pressButton('Back');
+  await coach.setOnline(false);
+  await captureScreen(coach, 'player-offline');
   await coach.pressButton('Back');
   await coach.pressButton('Close search');
-  await coach.setOnline(false);
   await captureScreen(coach, 'players-offline');
 });

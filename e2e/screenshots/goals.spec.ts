@@ -1,6 +1,8 @@
 import { DEMO_COACH, DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
 import { createAccount, createLinkedPlayer, openSignedInPhone } from '../support/coaching';
 import { expect, test } from '../support/fixtures';
+import { LONG_NAME } from '../support/largeSquad';
+import { captureRequestStates } from '../support/requestStates';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
 
 async function openGoalsTab(openPhone, user) {
@@ -21,7 +23,9 @@ test('a coach’s goals', async ({ openPhone }) => {
   await phone.pressButton('Back');
   await phone.pressButton('Showing All players');
   await captureScreen(phone, 'goals-switcher');
-  await phone.selectOption('Arjun Rao');
+  await captureRequestStates(phone, 'goals', /\/players\/.*\/goals/, () =>
+    phone.selectOption('Arjun Rao'),
+  );
   await captureScreen(phone, 'goals-coach');
   await phone.pressButton(/^Backlift angle/);
   await captureScreen(phone, 'goals-goal');
@@ -30,7 +34,7 @@ test('a coach’s goals', async ({ openPhone }) => {
   await captureScreen(phone, 'goals-past');
   await phone.setOnline(false);
   await phone.pressButton('Back');
-  await phone.getByText('Couldn’t refresh').scrollIntoViewIfNeeded();
+  await phone.getByText('Coach view unavailable offline').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'goals-coach-offline');
 });
 
@@ -80,11 +84,15 @@ test('a player’s goals and drill', async ({ openPhone }) => {
   await captureScreen(phone, 'schedule-item-player');
 });
 
-test('a new player’s first goal and drill', async ({ openPhone }) => {
-  const phone = await openGoalsTab(openPhone, (await createAccount('Zara Khan', 'player')).user);
+test('the first goal and drill of a left-hander in mph', async ({ phone }) => {
+  await phone.signUp({ name: 'Zara Khan', hand: 'Left-handed' });
+  await followSystemTheme(phone);
+  await phone.openTab('Profile');
+  await phone.selectOption('mph');
+  await phone.openTab('Goals');
   await captureScreen(phone, 'goals-empty');
   await phone.pressButton('Set a goal');
-  await phone.fillField('Target', '80');
+  await phone.fillField('Target', '52,5');
   await captureScreen(phone, 'goals-form-own');
   await phone.pressButton('Save goal');
   await phone.pressButton(/^Max bat speed/);
@@ -103,11 +111,14 @@ test('a new player’s first goal and drill', async ({ openPhone }) => {
   await phone.playStrokes('coverDrive', 'pull', 'cut', 'coverDrive');
   await phone.waitForShot(4);
   await captureScreen(phone, 'schedule-live');
+  await phone.stopSession();
+  await phone.pressButton('Back');
+  await captureScreen(phone, 'goals-mph');
 });
 
 test('a squad without goals, with a long name', async ({ openPhone }) => {
   const coach = await createAccount('Meera Nair', 'coach');
-  await createLinkedPlayer(coach, 'Warnakulasuriya Patabendige Ushantha Joseph Fernando');
+  await createLinkedPlayer(coach, LONG_NAME);
   const phone = await openGoalsTab(openPhone, coach.user);
   await captureScreen(phone, 'goals-squad-empty');
   await phone.pressButton('Set a goal');

@@ -6,6 +6,7 @@ import {
   revokeLink,
 } from '../support/coaching';
 import { expect, test } from '../support/fixtures';
+import { setSpeedGoal } from '../support/goals';
 import { sendMessage, startSharedSession, watchPlayer } from '../support/liveCoaching';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
 
@@ -13,6 +14,7 @@ test('a coached session', async ({ openPhone }) => {
   test.slow();
   const { coachPhone, playerPhone } = await openLinkedPhones(openPhone);
   await Promise.all([coachPhone, playerPhone].map(followSystemTheme));
+  await setSpeedGoal(coachPhone, 70);
   await startSharedSession(playerPhone);
   await watchPlayer(coachPhone);
   await captureScreen(coachPhone, 'watch-empty');
@@ -24,6 +26,7 @@ test('a coached session', async ({ openPhone }) => {
   await playerPhone.pressButton(/^Open chat/);
   await sendMessage(playerPhone, 'Better on that one?');
   await sendMessage(coachPhone, 'That’s it. Now finish higher.');
+  await playerPhone.fillField('Message', 'One more over?');
   await captureScreen(playerPhone, 'live-chat');
   await playerPhone.pressButton('Close');
   await captureScreen(playerPhone, 'live-coached');
@@ -43,6 +46,8 @@ test('a coached session', async ({ openPhone }) => {
   await coachPhone.pressButton(/see summary$/);
   await coachPhone.pressButton(/^Coaching chat/);
   await captureScreen(coachPhone, 'summary-chat');
+  await playerPhone.pressButton(/^Coaching chat/);
+  await captureScreen(playerPhone, 'summary-chat-unsent');
 });
 
 test('two live players', async ({ openPhone }) => {
@@ -72,6 +77,9 @@ test('two live players', async ({ openPhone }) => {
   await coachPhone.pressButton('Send “Good shot”');
   await expect(coachPhone.getByText('Not sent')).toBeVisible({ timeout: 20_000 });
   await captureScreen(coachPhone, 'watch-offline');
+  await coachPhone.pressButton('Back');
+  await captureScreen(coachPhone, 'watch-unsent');
+  await coachPhone.pressButton('Cancel');
   await revokeLink(otherPlayer);
   await coachPhone.setOnline(true);
   await captureScreen(coachPhone, 'watch-revoked');

@@ -87,10 +87,7 @@ export function AverageStrip({ parameter, playerIds, query: { data } }: Averages
           aria-label={`${playerNames.get(id)}: ${describeAverage(parameter, average, speedUnit)}`}
           style={[styles.tile, { backgroundColor: colors.surface }]}
         >
-          <Numeral
-            size="table"
-            value={formatOptionalValue(parameter, average, speedUnit)}
-          />
+          <Numeral size="table" value={formatOptionalValue(parameter, average, speedUnit)} />
           <Text variant="label" color="textSecondary" numberOfLines={1}>
             {playerNames.get(id)}
           </Text>
