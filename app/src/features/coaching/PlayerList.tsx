@@ -23,7 +23,7 @@ export function PlayerList({ players, searchText }: PlayerListProps): ReactNode 
   const livePlayers = useLivePlayers();
   const livePlayerIds = new Set(livePlayers.map(({ session }) => session.playerId));
   const isSearching = searchText !== null;
-  const items = useRosterItems(searchPlayers(players, searchText ?? ''));
+  const items = useRosterItems(searchPlayers(players, searchText ?? ''), livePlayerIds);
   return (
     <List
       data={items}

@@ -9,14 +9,14 @@ import type { QueryState } from '../../ui/QueryView';
 import { SPACING } from '../../ui/theme';
 import { OFFLINE_TITLE } from './coachingText';
 
-const MESSAGE = 'What you see may be out of date.';
+const MESSAGE = 'This may be out of date.';
 
 /** Shows while the cached data of `query`, a request to the server, cannot be refreshed. */
 export function StaleDataBanner({ query }: { query: QueryState<unknown> }): ReactNode {
   const { isOnline } = useStore(useServices().network);
   if (query.data === undefined || (isOnline && !query.error)) return null;
   return (
-    <View style={{ paddingBottom: SPACING.sm }}>
+    <View style={{ paddingTop: SPACING.xs, paddingBottom: SPACING.sm }}>
       {isOnline ? (
         <Banner
           icon={CloudOff}

@@ -21,7 +21,6 @@ export function PlayerPlanScreen({ navigation, route }: ScreenProps<'PlayerPlan'
           <IconButton
             icon={Plus}
             label="New goal"
-            background="surfaceRaised"
             onPress={() => navigation.navigate('GoalForm', { playerIds: [player.id] })}
           />
         </StackHeader>

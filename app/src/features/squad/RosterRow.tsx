@@ -1,6 +1,5 @@
 import type { LocalDate } from '@cricket/core/calendar/localDate';
 import { ATTENTION_QUERY, type AttentionReason } from '@cricket/core/reports/attention';
-import { SQUAD_PERIOD_COUNT } from '@cricket/core/reports/buildSquadRow';
 import { STALLED_MISS_COUNT } from '@cricket/core/reports/goalHistory';
 import { PARAMETERS } from '@cricket/core/swing/parameters';
 import { formatValue, formatValueWithUnit } from '@cricket/core/swing/units';
@@ -31,7 +30,7 @@ function describeReason(reason: AttentionReason): string {
   switch (reason.kind) {
     case 'absent':
       return reason.dayCount === null
-        ? `No shots for ${SQUAD_PERIOD_COUNT - 1} weeks or more`
+        ? 'No recent shots'
         : `No session for ${reason.dayCount} days`;
     case 'speedFalling':
       return 'Bat speed is falling';
@@ -58,6 +57,7 @@ export function RosterRow({ item, today, hasLiveBadge }: RosterRowProps): ReactN
   const { average = null, change = null } = form?.entry ?? {};
   const labelParts = [
     player.displayName,
+    hasLiveBadge && 'Live now',
     warning,
     lastSession,
     average !== null && `average ${formatValueWithUnit(parameter, average, speedUnit)}`,

@@ -109,6 +109,14 @@ describe('the chart', () => {
     expect(screen.getByLabelText('Chart Ben')).toBeDisabled();
   });
 
+  test('can be cleared once it is full', () => {
+    togglePlayers('Eve', 'Finn');
+
+    fireEvent.press(screen.getByText('Untick all'));
+
+    expect(screen.getByText(/^Tick up to five players/)).toBeOnTheScreen();
+  });
+
   test('says so when its players have no shots', () => {
     togglePlayers('Asha', 'Cara', 'Dev', 'Ben');
 

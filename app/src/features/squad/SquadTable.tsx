@@ -2,8 +2,9 @@ import { SQUAD_PERIOD_COUNT } from '@cricket/core/reports/buildSquadRow';
 import { getUnitLabel } from '@cricket/core/swing/units';
 import type { ReactNode } from 'react';
 import { useStackNavigation } from '../../navigation/routes';
+import { Button } from '../../ui/Button';
 import { List } from '../../ui/List';
-import { Column } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
@@ -23,7 +24,7 @@ interface SquadTableProps {
 export function SquadTable({ table, report, regionControl }: SquadTableProps): ReactNode {
   const navigation = useStackNavigation();
   const { speedUnit } = useUser();
-  const { entries, sort, setSort, chartedPlayers, isFull, togglePlayer } = table;
+  const { entries, sort, setSort, chartedPlayers, isFull, togglePlayer, clearChart } = table;
   const { parameter, interval } = report.query;
   const unit = getUnitLabel(parameter, speedUnit);
   return (
@@ -36,9 +37,14 @@ export function SquadTable({ table, report, regionControl }: SquadTableProps): R
             {regionControl}
           </SquadChart>
           {isFull && entries.length > chartedPlayers.length && (
-            <Text variant="caption" color="textSecondary" aria-live="polite">
-              The chart holds five players. Untick one to add another.
-            </Text>
+            <Row gap={SPACING.sm}>
+              <Column flex={1}>
+                <Text variant="caption" color="textSecondary" aria-live="polite">
+                  The chart holds five players. Untick one to add another.
+                </Text>
+              </Column>
+              <Button isCompact variant="quiet" title="Untick all" onPress={clearChart} />
+            </Row>
           )}
           <SquadTableHeader sort={sort} onSort={setSort} />
         </Column>

@@ -13,6 +13,7 @@ export interface ChartedPlayers {
   chartedPlayers: ChartedPlayer[];
   isFull: boolean;
   togglePlayer: (playerId: string) => void;
+  clearChart: () => void;
 }
 
 function selectTopPlayers(entries: SquadEntry[]): Map<string, SeriesStyle> {
@@ -47,5 +48,10 @@ export function useChartedPlayers(entries: SquadEntry[]): ChartedPlayers {
     setStyles(styles);
   }
 
-  return { chartedPlayers, isFull: !unusedStyle, togglePlayer };
+  return {
+    chartedPlayers,
+    isFull: !unusedStyle,
+    togglePlayer,
+    clearChart: () => setStyles(new Map()),
+  };
 }

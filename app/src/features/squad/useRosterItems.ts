@@ -31,8 +31,14 @@ function createSection(title: string, items: RosterItem[], detail?: string): Ros
   return items.map((item, index) => (index === 0 ? { ...item, section } : item));
 }
 
+/** The squad report is not refetched during a live session, so it can call a player absent who is batting. */
+function getAttentionReason(entry: SquadEntry, livePlayerIds: Set<string>): AttentionReason | null {
+  const reason = findAttentionReason(entry);
+  return reason?.kind === 'absent' && livePlayerIds.has(entry.playerId) ? null : reason;
+}
+
 /** Returns `players` with their recent form, those who need attention first. */
-export function useRosterItems(players: Player[]): RosterItem[] {
+export function useRosterItems(players: Player[], livePlayerIds: Set<string>): RosterItem[] {
   const { speedUnit } = useUser();
   const result = useSquadReport(ATTENTION_QUERY);
   useRefetchOnFocus(result);
@@ -42,7 +48,7 @@ export function useRosterItems(players: Player[]): RosterItem[] {
   const formsByPlayerId = new Map(
     entries.map((entry) => [
       entry.playerId,
-      { entry, valueSpan, attentionReason: findAttentionReason(entry) },
+      { entry, valueSpan, attentionReason: getAttentionReason(entry, livePlayerIds) },
     ]),
   );
   const items = players.map((player) => ({ player, form: formsByPlayerId.get(player.id) }));

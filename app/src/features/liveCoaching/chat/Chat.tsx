@@ -84,7 +84,7 @@ export function Chat({ feed, playerId, recipientName, onOpenCue }: ChatProps): R
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: 2 * GUTTER, overflow: 'hidden' },
+  hint: { paddingHorizontal: GUTTER, overflow: 'hidden' },
   list: { flex: 1 },
   content: { paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
 });

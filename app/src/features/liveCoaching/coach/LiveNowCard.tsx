@@ -71,7 +71,13 @@ function LatestSwing({ session, shot }: { session: Session; shot: Shot }): React
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, padding: SPACING.lg, borderRadius: RADII.card, overflow: 'hidden' },
+  card: {
+    gap: SPACING.md,
+    marginBottom: SPACING.md,
+    padding: SPACING.lg,
+    borderRadius: RADII.card,
+    overflow: 'hidden',
+  },
   swing: { position: 'absolute', top: SPACING.lg, bottom: 0, right: 0, width: '54%' },
   text: { width: '52%' },
   button: { alignSelf: 'flex-start' },

@@ -2,7 +2,7 @@ import type { Message } from '@cricket/core/contracts/live';
 import type { Session } from '@cricket/core/contracts/session';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useStackNavigation } from '../../../navigation/routes';
@@ -20,8 +20,10 @@ import { Chat } from '../chat/Chat';
 import { WatchBanner } from './WatchBanner';
 import { WatchedShot } from './WatchedShot';
 
-/** One message, the quick replies and the input. */
-const MIN_CHAT_HEIGHT = 176;
+/** The quick replies and the input. */
+const CHAT_CONTROLS_HEIGHT = 116;
+/** One message, at the default text size. */
+const MIN_MESSAGE_LIST_HEIGHT = 60;
 
 interface WatchedSessionProps {
   feed: SessionFeed;
@@ -33,6 +35,7 @@ interface WatchedSessionProps {
 export function WatchedSession({ feed, session, name }: WatchedSessionProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const shots = useStore(feed.store, (state) => state.shots);
   const lastReceived = useStore(feed.store, (state) => state.lastReceived);
   const sensorStatus = useStore(feed.store, (state) => state.presence?.sensorStatus);
@@ -43,7 +46,7 @@ export function WatchedSession({ feed, session, name }: WatchedSessionProps): Re
   );
   const chatStyle = {
     backgroundColor: colors.surface,
-    minHeight: MIN_CHAT_HEIGHT + insets.bottom,
+    minHeight: CHAT_CONTROLS_HEIGHT + fontScale * MIN_MESSAGE_LIST_HEIGHT + insets.bottom,
     paddingBottom: insets.bottom,
   };
   return (
@@ -52,7 +55,11 @@ export function WatchedSession({ feed, session, name }: WatchedSessionProps): Re
         <WatchBanner feed={feed} name={name} />
         {session.state !== 'live' && <SummaryButton session={session} />}
       </View>
-      <ScrollView style={styles.figures} contentContainerStyle={styles.gutter}>
+      <ScrollView
+        keyboardDismissMode="on-drag"
+        style={styles.figures}
+        contentContainerStyle={styles.gutter}
+      >
         <ChaseStatus session={session} shots={shots} />
         {shots.length > 0 ? (
           <WatchedShot
