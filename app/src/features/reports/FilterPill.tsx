@@ -41,7 +41,7 @@ export function FilterPill<Value extends string | number>({
             { backgroundColor: isHighlighted ? colors.accentMuted : colors.surfaceRaised },
           ]}
         >
-          <Text variant="bodyStrong" color={color}>
+          <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={1.25}>
             {title}
           </Text>
           <Icon source={ChevronDown} size={16} color={color} />

@@ -67,13 +67,13 @@ function TrendSummary({
   return (
     <Column accessible flex={1} align="flex-end" style={{ paddingBottom: SPACING.sm }}>
       {change !== null && (
-        <Text variant="bodyStrong" color={color} align="right">
+        <Text variant="bodyStrong" color={color} align="right" maxFontSizeMultiplier={1.25}>
           {`${change === 0 ? 'Level' : amount} since ${formatPeriodStart(periods[progress.firstIndex], interval)}`}
         </Text>
       )}
       <Row gap={SPACING.xs}>
         {icon && <Icon source={icon} size={16} color={color} />}
-        <Text variant="caption" color="textSecondary" align="right">
+        <Text variant="caption" color="textSecondary" align="right" maxFontSizeMultiplier={1.25}>
           {TREND_LABELS[trend]}
         </Text>
       </Row>

@@ -14,6 +14,7 @@ import { UnlinkedPlayerScreen } from '../coaching/UnlinkedPlayerScreen';
 import { ExportButton } from '../export/ExportButton';
 import { useUser } from '../profile/useUser';
 import { ChoosePlayerButton } from './ChoosePlayerButton';
+import { LoadingOverlay } from './LoadingOverlay';
 import { RangeControls, type QueryControlProps } from './RangeControls';
 import { ReportBody } from './ReportBody';
 import { ReportControls } from './ReportControls';
@@ -71,7 +72,7 @@ function PlayerReport({ playerId, onChangePlayer, ...props }: PlayerReportProps)
 interface ReportViewProps extends QueryControlProps {
   title: string;
   playerName: string;
-  result: QueryState<LoadedReport>;
+  result: QueryState<LoadedReport> & { isPlaceholderData?: boolean };
   action?: ReactNode;
   banner?: ReactNode;
 }
@@ -103,7 +104,13 @@ function ReportView({
         {banner}
         <ReportControls {...controlProps} />
         <RangeControls {...controlProps} />
-        <QueryView query={result}>{(loaded) => <ReportBody report={loaded} />}</QueryView>
+        <QueryView query={result}>
+          {(loaded) => (
+            <LoadingOverlay isLoading={Boolean(result.isPlaceholderData)}>
+              <ReportBody report={loaded} />
+            </LoadingOverlay>
+          )}
+        </QueryView>
       </Column>
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { SpeedUnit } from '@cricket/core/contracts/user';
 import { PARAMETERS } from '@cricket/core/swing/parameters';
 import { toDisplayValue } from '@cricket/core/swing/units';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Numeral } from '../../ui/Numeral';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -16,6 +16,7 @@ import type { LoadedSquadReport } from '../reports/reportQueries';
 import { formatOptionalValue, formatPeriod, formatPeriodStart } from '../reports/reportText';
 import { usePeriodSelection } from '../reports/usePeriodSelection';
 import { SeriesSwatch } from './SeriesSwatch';
+import { MAX_COLUMN_FONT_SCALE } from './SquadTableHeader';
 import type { ChartedPlayer } from './useChartedPlayers';
 
 interface SquadChartProps {
@@ -93,10 +94,12 @@ function Legend({
 }: {
   readings: { name: string; value: string; style: SeriesStyle }[];
 }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  const width = fontScale > MAX_COLUMN_FONT_SCALE ? '100%' : '47%';
   return (
     <Row isWrapping aria-hidden justify="space-between">
       {readings.map(({ name, value, style }) => (
-        <Row key={style.color} gap={6} style={styles.legendItem}>
+        <Row key={style.color} gap={6} style={[styles.legendItem, { width }]}>
           <SeriesSwatch style={style} hasLine />
           <Text variant="caption" numberOfLines={1} style={styles.legendName}>
             {name}
@@ -120,7 +123,7 @@ function EmptyChart({ message }: { message: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  legendItem: { width: '47%', minHeight: 24 },
+  legendItem: { minHeight: 24 },
   legendName: { flex: 1 },
   empty: { minHeight: CHART_HEIGHT, padding: SPACING.xl, borderRadius: RADII.card },
 });

@@ -12,6 +12,7 @@ import { GUTTER, SPACING } from '../../ui/theme';
 import { usePlayers } from '../coaching/playerQueries';
 import { StaleDataBanner } from '../coaching/StaleDataBanner';
 import { RegionPill } from '../reports/FilterPill';
+import { LoadingOverlay } from '../reports/LoadingOverlay';
 import { ReportControls } from '../reports/ReportControls';
 import { useSquadReport } from '../reports/reportQueries';
 import { formatRange } from '../reports/reportText';
@@ -62,7 +63,9 @@ export function SquadScreen(): ReactNode {
 
   return (
     <Screen header={header} isScrollable={false}>
-      <SquadTable table={table} report={report} regionControl={regionControl} />
+      <LoadingOverlay isLoading={result.isPlaceholderData}>
+        <SquadTable table={table} report={report} regionControl={regionControl} />
+      </LoadingOverlay>
     </Screen>
   );
 }

@@ -58,10 +58,14 @@ export function SquadTableRow(props: SquadTableRowProps): ReactNode {
         style={styles.cells}
       >
         <View style={columnStyles.name}>
-          <Text variant="bodyStrong" numberOfLines={2}>
+          <Text
+            variant="bodyStrong"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
+          >
             {entry.name}
           </Text>
-          <Text variant="label" color="textSecondary">
+          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
             {formatCount(entry.shotCount, 'shot')}
           </Text>
         </View>

@@ -97,7 +97,7 @@ function ShotSpeed({ session, shot, shotNumber }: ShotSpeedProps): ReactNode {
         {`Shot ${shotNumber} · ${SPEED_UNIT_LABELS[speedUnit]}`}
       </Text>
       <Numeral size="lead" color="accent" value={speed} style={styles.speed} />
-      <Text variant="caption" color="textSecondary">
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.25}>
         {shot.hasContact ? `Session average ${average}` : 'No contact'}
       </Text>
     </Column>
