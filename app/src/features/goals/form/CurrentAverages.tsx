@@ -3,7 +3,7 @@ import { CURRENT_AVERAGE_WEEK_COUNT } from '@cricket/core/goals/currentAverage';
 import type { ParameterName } from '@cricket/core/swing/parameters';
 import { formatValue, formatValueWithUnit, getUnitLabel } from '@cricket/core/swing/units';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Numeral } from '../../../ui/Numeral';
 import type { QueryState } from '../../../ui/QueryView';
 import { Column } from '../../../ui/Stack';
@@ -73,16 +73,15 @@ export function AverageStrip({ parameter, playerIds, query: { data } }: Averages
     .map((id) => ({ id, average: data[id] ?? null }))
     .sort((a, b) => (b.average ?? -Number.MAX_VALUE) - (a.average ?? -Number.MAX_VALUE));
   return (
-    <ScrollView
+    <FlatList
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.stripContent}
-    >
-      {players.map(({ id, average }) => (
+      data={players}
+      renderItem={({ item: { id, average } }) => (
         <Column
-          key={id}
           accessible
           aria-label={`${playerNames.get(id)}: ${describeAverage(parameter, average, speedUnit)}`}
           style={[styles.tile, { backgroundColor: colors.surface }]}
@@ -92,8 +91,8 @@ export function AverageStrip({ parameter, playerIds, query: { data } }: Averages
             {playerNames.get(id)}
           </Text>
         </Column>
-      ))}
-    </ScrollView>
+      )}
+    />
   );
 }
 
