@@ -1,10 +1,10 @@
 import { openLinkedPhones, revokeLink } from '../support/coaching';
 import { expect, test } from '../support/fixtures';
-import { filmRecording, openPlayerPage, setWifi, shareRecording } from '../support/sharing';
+import { openPlayerPage, recordShortClip, setWifi, shareRecording } from '../support/sharing';
 
 test('a linked coach plays a shared clip that a revoked coach cannot', async ({ openPhone }) => {
   const { player, playerPhone, coachPhone } = await openLinkedPhones(openPhone);
-  await filmRecording(playerPhone, 'coverDrive');
+  await recordShortClip(playerPhone);
   await shareRecording(playerPhone);
   await expect(playerPhone.getByText('Meera Nair can watch it')).toBeVisible();
 
@@ -27,7 +27,7 @@ test('a linked coach plays a shared clip that a revoked coach cannot', async ({ 
 
 test('a share that waits for Wi-Fi reaches the coach after a restart', async ({ openPhone }) => {
   const { playerPhone, coachPhone } = await openLinkedPhones(openPhone);
-  await filmRecording(playerPhone, 'coverDrive');
+  await recordShortClip(playerPhone);
   await setWifi(playerPhone, false);
   await shareRecording(playerPhone);
   await expect(playerPhone.getByText('Waiting for Wi-Fi')).toBeVisible();

@@ -6,8 +6,13 @@ import {
 } from '../support/coaching';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
-import { filmRecording, openPlayerPage, setWifi, shareRecording } from '../support/sharing';
-import { selectClips } from '../support/video';
+import { openPlayerPage, recordShortClip, setWifi, shareRecording } from '../support/sharing';
+import {
+  playFilmedStrokes,
+  selectClips,
+  startFilmedSession,
+  stopAndOpenVideos,
+} from '../support/video';
 
 const VIDEO_LIST_URL = '**/players/*/videos';
 const VIDEO_FILE_URL = /\.mp4\?/;
@@ -33,7 +38,11 @@ test('sharing a recording with a coach', async ({ openPhone }) => {
   test.slow();
   const { playerPhone, coachPhone } = await openLinkedPhones(openPhone);
   await Promise.all([playerPhone, coachPhone].map(followSystemTheme));
-  await filmRecording(playerPhone, 'coverDrive', 'pull', 'loftedDrive');
+  await playerPhone.pairSensor();
+  await startFilmedSession(playerPhone);
+  await playFilmedStrokes(playerPhone, 'coverDrive', 'pull', 'loftedDrive');
+  await stopAndOpenVideos(playerPhone);
+  await playerPhone.selectOption('Full recordings');
   await openPlayerPage(coachPhone);
   await coachPhone.pressButton(/^Cover drive nets/);
   await coachPhone.pressButton(/^Videos,/);
@@ -95,7 +104,7 @@ test('a recording that another phone shared', async ({ openPhone }) => {
   const coach = await createAccount('Warnakulasuriya Patabendige Chaminda', 'coach');
   const player = await createLinkedPlayer(coach, 'Arjun Rao');
   const oldPhone = await openSignedInPhone(openPhone, player);
-  await filmRecording(oldPhone, 'coverDrive');
+  await recordShortClip(oldPhone);
   await shareRecording(oldPhone);
   await expect(oldPhone.getByRole('button', 'Unshare')).toBeVisible();
 

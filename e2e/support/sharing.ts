@@ -1,10 +1,14 @@
-import { playFilmedStrokes, startFilmedSession, stopAndOpenVideos } from './video';
+import { startFilmedSession, stopAndOpenVideos } from './video';
+
+/** Long enough for a test to see the clip play on from impact. */
+const SHORT_LEAD_OUT_MS = 1000;
 
 /** Goes from the Sessions tab of a new player to Full recordings. */
-export async function filmRecording(phone, ...strokes) {
+export async function recordShortClip(phone) {
   await phone.pairSensor();
   await startFilmedSession(phone);
-  await playFilmedStrokes(phone, ...strokes);
+  await phone.playStrokes('coverDrive');
+  await Promise.all([phone.waitForShot(1), phone.page.waitForTimeout(SHORT_LEAD_OUT_MS)]);
   await stopAndOpenVideos(phone);
   await phone.selectOption('Full recordings');
 }
