@@ -78,14 +78,15 @@ export function createVideoFixture() {
     return session;
   }
 
-  async function addShot(session, timestamp, params = {}) {
+  async function addShot(session, timestamp, fields = {}) {
     const [{ shot: templateShot, motion }] = TEMPLATE.shots;
     const shot = {
       ...templateShot,
       id: createUuid(),
       sessionId: session.id,
       timestamp,
-      params: createParams(params),
+      params: createParams(),
+      ...fields,
     };
     await awaitWithTimers(insertShot(database, { shot, motion }));
     return shot;
@@ -105,7 +106,7 @@ export function createVideoFixture() {
     return { ...video, ...fields };
   }
 
-  /** Adds a session with one video, and a shot at each of `impactOffsetsMs`. */
+  /** Adds a session with one video, and a shot at each of `impactOffsetsMs`, linked if the video is finished. */
   async function addFilmedSession(
     impactOffsetsMs,
     { session: sessionFields, video: videoFields, params = [] } = {},
@@ -114,7 +115,9 @@ export function createVideoFixture() {
     const video = await addVideo(session, videoFields);
     const shots = [];
     for (const [index, offsetMs] of impactOffsetsMs.entries()) {
-      shots.push(await addShot(session, video.startedAt + offsetMs, params[index]));
+      const link = video.isFinished && { videoId: video.id, videoOffsetMs: offsetMs };
+      const fields = { params: createParams(params[index]), ...link };
+      shots.push(await addShot(session, video.startedAt + offsetMs, fields));
     }
     return { session, video, shots };
   }

@@ -39,20 +39,18 @@ function rewindToStart() {
   }
 }
 
+function getTimesFromImpactMs() {
+  return IMPACTS_MS.map((impactMs, index) => fixture.players[index].getPositionMs() - impactMs);
+}
+
 function getDriftMs() {
-  const [first, second] = fixture.players.map(
-    (player, index) => player.getPositionMs() - IMPACTS_MS[index],
-  );
-  return Math.abs(first - second);
+  const [firstMs, secondMs] = getTimesFromImpactMs();
+  return Math.abs(firstMs - secondMs);
 }
 
 test('opens with both clips at impact', async () => {
   await openCompare();
-  fixture.players.forEach((player, index) =>
-    expect(Math.abs(player.getPositionMs() - IMPACTS_MS[index])).toBeLessThanOrEqual(
-      TWO_FRAMES_MS / 2,
-    ),
-  );
+  expect(Math.max(...getTimesFromImpactMs().map(Math.abs))).toBeLessThanOrEqual(TWO_FRAMES_MS / 2);
 });
 
 test.each([
