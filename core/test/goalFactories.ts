@@ -21,6 +21,7 @@ export function createGoal(overrides = {}) {
     playerId: random.createUuid(),
     coachId: null,
     assignmentId: null,
+    archivedAt: null,
     archivedDate: null,
     ...overrides,
   };

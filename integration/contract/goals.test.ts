@@ -102,6 +102,17 @@ describeBackends((backend) => {
       expect(await listGoals()).toMatchObject([{ state: 'active', periods: [] }]);
     });
 
+    test.each([
+      ['is kept for a session played just before the goal was archived', -1, 1],
+      ['is not given to a session played just after the goal was archived', 1, 0],
+    ])('%s', async (_, hourOffset, expectedPeriodCount) => {
+      await assignGoal();
+      await setArchived(true);
+      const startedAt = Date.UTC(2027, 0, 8, 12 + hourOffset);
+      await pushSession(85, { localDate: '2027-01-08', startedAt });
+      expect((await listGoals())[0].periods).toHaveLength(expectedPeriodCount);
+    });
+
     test('is not given to a session without shots', async () => {
       await assignGoal();
       await pushSession(0, { shotCount: 0 });

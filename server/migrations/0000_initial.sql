@@ -70,6 +70,7 @@ CREATE TABLE "goals" (
 	"period" "goal_period" NOT NULL,
 	"start_date" date NOT NULL,
 	"end_date" date NOT NULL,
+	"archived_at" timestamp with time zone,
 	"archived_date" date,
 	CONSTRAINT "goals_date_order" CHECK ("goals"."start_date" <= "goals"."end_date")
 );

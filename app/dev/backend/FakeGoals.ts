@@ -17,6 +17,8 @@ import { FakePlanTable } from './FakePlanTable';
 import type { FakeSessions } from './FakeSessions';
 import type { FakeSync } from './FakeSync';
 
+const UNARCHIVED_FIELDS = { archivedAt: null, archivedDate: null };
+
 export class FakeGoals {
   readonly table: FakePlanTable<Goal>;
   readonly timeZonesByPlayerId = new Map<string, string>();
@@ -39,7 +41,7 @@ export class FakeGoals {
       this.fakes.access.requireLinkedPlayers(coachId, playerIds);
       for (const playerId of playerIds) {
         const key = { playerId, coachId, assignmentId };
-        const goal = this.findGoal(key) ?? { ...key, id: createUuid(), archivedDate: null };
+        const goal = this.findGoal(key) ?? { ...key, id: createUuid(), ...UNARCHIVED_FIELDS };
         this.table.saveRow({ ...goal, ...fields });
       }
       return {};
@@ -50,8 +52,11 @@ export class FakeGoals {
       for (const playerId of body.playerIds) {
         const goal = this.findGoal({ playerId, coachId, assignmentId });
         if (!goal) continue;
-        const archivedDate = goal.archivedDate ?? this.getPlayerDate(playerId);
-        this.table.saveRow({ ...goal, archivedDate: body.isArchived ? archivedDate : null });
+        const archivedFields = {
+          archivedAt: goal.archivedAt ?? this.getTime(),
+          archivedDate: goal.archivedDate ?? this.getPlayerDate(playerId),
+        };
+        this.table.saveRow({ ...goal, ...(body.isArchived ? archivedFields : UNARCHIVED_FIELDS) });
       }
       return {};
     },

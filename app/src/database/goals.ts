@@ -19,6 +19,7 @@ export const goalsTable = new Table<Goal>('goals', {
   period: { type: 'string' },
   startDate: { type: 'string' },
   endDate: { type: 'string', isIndexed: true },
+  archivedAt: { type: 'number', isOptional: true },
   archivedDate: { type: 'string', isOptional: true },
 });
 

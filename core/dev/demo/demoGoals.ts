@@ -58,6 +58,7 @@ export function createDemoGoals(now: number): Goal[] {
         assignmentId,
         startDate,
         endDate,
+        archivedAt: null,
         archivedDate: null,
       }));
   });

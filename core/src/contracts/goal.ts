@@ -3,7 +3,7 @@ import { isValidTarget } from '../goals/targets';
 import { isTimeZone } from '../goals/timeZone';
 import { PARAMETER_NAMES } from '../swing/parameters';
 import { emptyResponseSchema, type EndpointMap } from './endpoint';
-import { idSchema, localDateSchema } from './fields';
+import { idSchema, localDateSchema, timeSchema } from './fields';
 import { planDateSchema, playerIdsSchema } from './planFields';
 
 export const GOAL_COMPARISONS = ['atLeast', 'atMost'] as const;
@@ -42,7 +42,9 @@ export const goalSchema = goalFieldsSchema.safeExtend({
   coachId: idSchema.nullable(),
   /** Shared by the goals that a coach set for several players at once. Null for a goal that the player set. */
   assignmentId: idSchema.nullable(),
-  /** The player's date on which the goal stopped collecting results. */
+  /** When the goal stopped collecting results. */
+  archivedAt: timeSchema.nullable(),
+  /** The date of `archivedAt` in the player's time zone. */
   archivedDate: planDateSchema.nullable(),
 });
 

@@ -70,12 +70,16 @@ export function coversDate({ startDate, endDate, archivedDate }: Goal, date: Loc
   return startDate <= date && date <= endDate && (archivedDate === null || date <= archivedDate);
 }
 
+function coversSession(goal: Goal, { localDate, startedAt }: SessionSum): boolean {
+  return coversDate(goal, localDate) && (goal.archivedAt === null || startedAt <= goal.archivedAt);
+}
+
 /**
  * `sessions` are the player's sums of `goal.parameter` in the order played, and `today` is the date
  * in the player's time zone. An archived goal keeps the periods that had ended by `archivedDate`.
  */
 export function judgeGoal(goal: Goal, sessions: SessionSum[], today: LocalDate): JudgedGoal {
-  const coveredSessions = sessions.filter(({ localDate }) => coversDate(goal, localDate));
+  const coveredSessions = sessions.filter((session) => coversSession(goal, session));
   const periods = groupItems(coveredSessions, (session) => getPeriodKey(goal, session))
     .map((group) => judgePeriod(goal, group, goal.archivedDate ?? today))
     .filter(({ verdict }) => verdict !== null || goal.archivedDate === null);

@@ -5,6 +5,7 @@ import type { ParameterName } from '../swing/parameters';
 /** The sum of one parameter over the shots of one session. */
 export interface SessionSum {
   sessionId: string;
+  startedAt: number;
   localDate: LocalDate;
   isLive: boolean;
   shotCount: number;
@@ -16,8 +17,9 @@ export function toSessionSums(sessions: Session[], parameter: ParameterName): Se
   return sessions
     .filter(({ summary }) => summary.shotCount > 0)
     .sort((a, b) => a.startedAt - b.startedAt)
-    .map(({ id, localDate, state, summary }) => ({
+    .map(({ id, startedAt, localDate, state, summary }) => ({
       sessionId: id,
+      startedAt,
       localDate,
       isLive: state === 'live',
       shotCount: summary.shotCount,

@@ -35,6 +35,7 @@ async function getSessionRows(
     SELECT spans."playerId", (
       SELECT coalesce(json_agg(json_build_object(
         'sessionId', ${id},
+        'startedAt', (extract(epoch FROM ${startedAt}) * 1000)::bigint,
         'localDate', ${localDate},
         'isLive', ${state} = 'live',
         'shotCount', ${sessionTotals.shotCount},
@@ -64,8 +65,9 @@ export async function getSessionSums(
   return ranges.map(({ playerId, parameter, startDate, endDate }) =>
     rowsByPlayerId[playerId]
       .filter(({ localDate }) => startDate <= localDate && localDate <= endDate)
-      .map(({ sessionId, localDate, isLive, shotCount, sums }) => ({
+      .map(({ sessionId, startedAt, localDate, isLive, shotCount, sums }) => ({
         sessionId,
+        startedAt,
         localDate,
         isLive,
         shotCount,

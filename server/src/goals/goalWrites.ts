@@ -1,5 +1,4 @@
-import type { LocalDate } from '@cricket/core/calendar/localDate';
-import type { GoalFields } from '@cricket/core/contracts/goal';
+import type { Goal, GoalFields } from '@cricket/core/contracts/goal';
 import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { recordChanges } from '../sync/changeLog';
 import type { PlayerWrite } from '../sync/writePlayerData';
@@ -26,15 +25,15 @@ export async function upsertAssignedGoal(
   await recordChanges(write, 'goals', rows);
 }
 
-/** Null restores the goal. A goal that is already archived keeps its `archivedDate`. */
-export async function setArchivedDate(
+/** Null values restore the goal. A goal that is already archived keeps its values. */
+export async function setArchiveFields(
   write: PlayerWrite,
   { assignmentId, coachId }: Assignment,
-  archivedDate: LocalDate | null,
+  { archivedAt, archivedDate }: Pick<Goal, 'archivedAt' | 'archivedDate'>,
 ): Promise<void> {
   const rows = await write.transaction
     .update(goals)
-    .set({ archivedDate })
+    .set({ archivedAt, archivedDate })
     .where(
       and(
         eq(goals.playerId, write.playerId),

@@ -5,7 +5,7 @@ import { requireAccess } from '../access/requireAccess';
 import type { Dependencies } from '../dependencies';
 import { registerEndpoints } from '../http/registerEndpoints';
 import { getAssignedGoals, getCurrentAverages, getGoals, judgeGoals } from './goalReads';
-import { setArchivedDate, upsertAssignedGoal } from './goalWrites';
+import { setArchiveFields, upsertAssignedGoal } from './goalWrites';
 import { writeLinkedPlayers } from './linkedPlayers';
 import { getPlayerDates, saveTimeZone } from './timeZoneQueries';
 
@@ -41,10 +41,12 @@ export function registerGoalRoutes(server: FastifyInstance, dependencies: Depend
 
     async setGoalsArchived({ userId: coachId, params: { assignmentId }, body }) {
       const { playerIds, isArchived } = body;
-      const playerDates = await getPlayerDates(database, playerIds, getTime());
+      const time = getTime();
+      const archivedAt = isArchived ? time : null;
+      const playerDates = await getPlayerDates(database, playerIds, time);
       await writeLinkedPlayers(database, { coachId, playerIds }, (write) => {
         const archivedDate = isArchived ? playerDates[write.playerId] : null;
-        return setArchivedDate(write, { assignmentId, coachId }, archivedDate);
+        return setArchiveFields(write, { assignmentId, coachId }, { archivedAt, archivedDate });
       });
       return {};
     },

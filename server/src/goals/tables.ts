@@ -13,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { users } from '../auth/tables';
+import { epochTime } from '../database/columns';
 
 export const parameterEnum = pgEnum('swing_parameter', PARAMETER_NAMES);
 export const goalComparisonEnum = pgEnum('goal_comparison', GOAL_COMPARISONS);
@@ -33,6 +34,7 @@ export const goals = pgTable(
     period: goalPeriodEnum().notNull(),
     startDate: date().notNull(),
     endDate: date().notNull(),
+    archivedAt: epochTime(),
     archivedDate: date(),
   },
   (table) => [

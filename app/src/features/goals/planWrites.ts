@@ -32,6 +32,7 @@ export function useSaveGoal(editedGoal?: Goal): (result: GoalFormResult) => Prom
         playerId: userId,
         coachId: null,
         assignmentId: null,
+        archivedAt: null,
         archivedDate: null,
       };
       return saveOwnGoal(database, { ...(editedGoal ?? newGoal), ...fields });
@@ -52,8 +53,9 @@ export function useSetGoalsArchived(goals: Goal[]): (isArchived: boolean) => Pro
     const [goal] = goals;
     const { assignmentId } = goal;
     if (goal.playerId === userId || assignmentId === null) {
-      const archivedDate = isArchived ? toLocalDate(Date.now()) : null;
-      return saveOwnGoal(database, { ...goal, archivedDate });
+      const archivedAt = isArchived ? Date.now() : null;
+      const archivedDate = archivedAt === null ? null : toLocalDate(archivedAt);
+      return saveOwnGoal(database, { ...goal, archivedAt, archivedDate });
     }
     const playerIds = goals.map(({ playerId }) => playerId);
     await api.setGoalsArchived({ params: { assignmentId }, body: { playerIds, isArchived } });
