@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { Column } from './Stack';
+import { Disc } from './Disc';
 import { Text } from './Text';
-import { RADII, useTheme } from './theme';
 
 function getInitials(name: string): string {
   const initials = name
@@ -12,19 +11,8 @@ function getInitials(name: string): string {
 }
 
 export function Avatar({ name, size = 40 }: { name: string; size?: number }): ReactNode {
-  const { colors } = useTheme();
   return (
-    <Column
-      aria-hidden
-      align="center"
-      justify="center"
-      style={{
-        width: size,
-        height: size,
-        borderRadius: RADII.full,
-        backgroundColor: colors.surfaceRaised,
-      }}
-    >
+    <Disc aria-hidden size={size}>
       <Text
         variant="button"
         color="secondary"
@@ -33,6 +21,6 @@ export function Avatar({ name, size = 40 }: { name: string; size?: number }): Re
       >
         {getInitials(name)}
       </Text>
-    </Column>
+    </Disc>
   );
 }

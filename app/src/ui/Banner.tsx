@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconSource } from './Icon';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { RADII, SPACING, useTheme } from './theme';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
@@ -23,11 +23,11 @@ export function Banner({ icon, title, message, action, children }: BannerProps):
     <Row gap={10} style={[styles.banner, { backgroundColor: colors.warning }]}>
       <Icon source={icon} color="onWarning" />
       <Column flex={1} role="alert" accessible aria-live="polite" style={styles.text}>
-        <Text variant="bodyStrong" color="onWarning">
+        <Text variant="bodyStrong" color="onWarning" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {title}
         </Text>
         {message ? (
-          <Text variant="caption" color="onWarning">
+          <Text variant="caption" color="onWarning" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {message}
           </Text>
         ) : null}
@@ -35,7 +35,12 @@ export function Banner({ icon, title, message, action, children }: BannerProps):
       {children}
       {action && (
         <Touchable label={action.title} onPress={() => action.onPress()}>
-          <Text variant="button" color="onWarning" align="center" maxFontSizeMultiplier={1.25}>
+          <Text
+            variant="button"
+            color="onWarning"
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {action.title}
           </Text>
         </Touchable>

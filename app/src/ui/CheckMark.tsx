@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
+import { Disc } from './Disc';
 import { Icon } from './Icon';
-import { Column } from './Stack';
-import { RADII, useTheme, type ColorName } from './theme';
+import type { ColorName } from './theme';
 
 /** A tick on a filled disc. */
 export function CheckMark({
@@ -12,19 +12,9 @@ export function CheckMark({
   size?: number;
   color?: ColorName;
 }): ReactNode {
-  const { colors } = useTheme();
   return (
-    <Column
-      align="center"
-      justify="center"
-      style={{
-        width: size,
-        height: size,
-        borderRadius: RADII.full,
-        backgroundColor: colors[color],
-      }}
-    >
+    <Disc size={size} color={color}>
       <Icon source={Check} size={0.68 * size} strokeWidth={3.5} color="onAccent" />
-    </Column>
+    </Disc>
   );
 }

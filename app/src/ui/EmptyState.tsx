@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, type ButtonProps } from './Button';
+import { Disc } from './Disc';
 import { Icon, type IconSource } from './Icon';
 import { Column } from './Stack';
-import { Text } from './Text';
-import { RADII, SPACING, useTheme } from './theme';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
+import { SPACING } from './theme';
 
 /** Wraps a long title into two lines of similar length. */
 const MAX_TITLE_WIDTH = 250;
+/** Below this window height per unit of font scale, a picture pushes the action out of view. */
+const MIN_ILLUSTRATED_HEIGHT = 480;
 
 interface EmptyStateProps {
   title: string;
@@ -29,29 +32,25 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactNode {
-  const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const isIllustrated = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
+  const maxTitleWidth = MAX_TITLE_WIDTH * Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
   return (
     <Column justify="center" gap={SPACING.lg} style={styles.container}>
-      {illustration}
-      {icon && (
-        <Column
-          align="center"
-          justify="center"
-          style={[
-            styles.iconDisc,
-            { backgroundColor: colors.surfaceRaised, borderColor: colors.surface },
-          ]}
-        >
-          <Icon source={icon} size={40} color="accent" />
-        </Column>
+      {isIllustrated && illustration}
+      {isIllustrated && icon && (
+        <Disc size={120} color="surface" style={styles.iconDisc}>
+          <Disc size={92}>
+            <Icon source={icon} size={40} color="accent" />
+          </Disc>
+        </Disc>
       )}
       <Column gap={SPACING.sm} style={styles.text}>
         <Text
           variant="headline"
           role="heading"
           align="center"
-          style={{ alignSelf: 'center', maxWidth: MAX_TITLE_WIDTH * fontScale }}
+          style={{ alignSelf: 'center', maxWidth: maxTitleWidth }}
         >
           {title}
         </Text>
@@ -67,12 +66,6 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingVertical: SPACING.lg },
-  iconDisc: {
-    alignSelf: 'center',
-    width: 120,
-    height: 120,
-    borderWidth: 14,
-    borderRadius: RADII.full,
-  },
+  iconDisc: { alignSelf: 'center' },
   text: { paddingHorizontal: SPACING.xl, paddingBottom: SPACING.sm },
 });

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 
 interface FieldButtonProps {
   label: string;
+  /** Leaves `label` to screen readers, for a field that its value explains. */
+  isLabelHidden?: boolean;
   value: string;
   icon: IconSource;
   errorMessage?: string;
@@ -18,6 +20,7 @@ interface FieldButtonProps {
 /** A form field whose value is chosen in a sheet. */
 export function FieldButton({
   label,
+  isLabelHidden,
   value,
   icon,
   errorMessage,
@@ -27,9 +30,11 @@ export function FieldButton({
   const borderColor = errorMessage ? colors.dangerText : colors.border;
   return (
     <Column gap={SPACING.xs}>
-      <Text variant="captionStrong" color="textSecondary" aria-hidden>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="captionStrong" color="textSecondary" aria-hidden>
+          {label}
+        </Text>
+      )}
       <Touchable
         label={`${label}: ${value}`}
         onPress={() => {

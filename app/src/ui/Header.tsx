@@ -5,10 +5,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { GUTTER, SPACING } from './theme';
-
-const MAX_TITLE_FONT_SCALE = 1.25;
 
 interface TabHeaderProps {
   title: string;
@@ -20,12 +18,7 @@ export function TabHeader({ title, children }: TabHeaderProps): ReactNode {
   return (
     <Row gap={SPACING.sm} style={styles.tabHeader}>
       <Column flex={1}>
-        <Text
-          variant="title"
-          role="heading"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-        >
+        <Text variant="title" role="heading" numberOfLines={1}>
           {title}
         </Text>
       </Column>
@@ -54,12 +47,17 @@ export function StackHeader({ title, subtitle, isModal, children }: StackHeaderP
           variant="heading"
           role="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {subtitle}
           </Text>
         ) : null}

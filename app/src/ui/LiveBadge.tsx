@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { RADII, SPACING, useTheme } from './theme';
 import { usePulse } from './usePulse';
 
@@ -11,7 +11,7 @@ export function LiveBadge({ text = 'Live' }: { text?: string }): ReactNode {
   return (
     <Row gap={5} style={[styles.badge, { backgroundColor: colors.danger }]}>
       <Animated.View style={[styles.dot, { backgroundColor: colors.onDanger, opacity }]} />
-      <Text variant="overline" color="onDanger" maxFontSizeMultiplier={1.25}>
+      <Text variant="overline" color="onDanger" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {text}
       </Text>
     </Row>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from './Stack';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { RADII, SPACING, useTheme } from './theme';
 import { Touchable } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -27,6 +28,7 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <Column gap={SPACING.xs}>
       {isLabelVisible && (
@@ -49,7 +51,7 @@ export function SegmentedControl<Value extends string | number>({
               label={option.title}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={styles.segment}
+              style={[styles.segment, { flexBasis: hasLargeText ? 'auto' : 0 }]}
             >
               <View
                 style={[
@@ -61,6 +63,7 @@ export function SegmentedControl<Value extends string | number>({
                   variant="bodyStrong"
                   color={isSelected ? 'background' : 'textSecondary'}
                   align="center"
+                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
                 >
                   {option.title}
                 </Text>
@@ -74,6 +77,6 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  segment: { flex: 1, padding: SPACING.xs },
+  segment: { flexGrow: 1, flexShrink: 1, padding: SPACING.xs },
   thumb: { flexGrow: 1, justifyContent: 'center', borderRadius: RADII.thumbnail },
 });

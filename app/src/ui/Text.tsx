@@ -16,6 +16,8 @@ export const FONTS = {
 };
 
 export const MAX_FONT_SCALE = 2;
+/** For text that is large already, or that is in a bar or control with no room to wrap. */
+export const MAX_COMPACT_FONT_SCALE = 1.25;
 
 const variants = StyleSheet.create({
   title: {
@@ -55,8 +57,18 @@ const variants = StyleSheet.create({
   labelStrong: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
 });
 
+type Variant = keyof typeof variants;
+
+/** Large styles scale less than body text, as in both platforms' own type scales. */
+const MAX_VARIANT_FONT_SCALES: Partial<Record<Variant, number>> = {
+  title: MAX_COMPACT_FONT_SCALE,
+  headline: MAX_COMPACT_FONT_SCALE,
+  heading: 1.5,
+  button: 1.5,
+};
+
 export interface TextProps extends NativeTextProps {
-  variant?: keyof typeof variants;
+  variant?: Variant;
   color?: ColorName;
   align?: TextStyle['textAlign'];
 }
@@ -71,7 +83,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_VARIANT_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[variants[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
       {...props}
     />

@@ -13,7 +13,7 @@ const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESS = { scale: 0.97, opacity: 0.75, durationMs: 100 };
 const DISABLED_OPACITY = 0.45;
 
-export interface TouchableProps extends Omit<
+interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'children' | 'onPressIn' | 'onPressOut'
 > {

@@ -2,15 +2,15 @@ import { signUpSchema, type SignUpInput } from '@cricket/core/contracts/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useDevice } from '../../lifecycle/Device';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
+import { FormSegmentedControl } from '../../ui/FormSegmentedControl';
 import { FormTextField } from '../../ui/FormTextField';
 import { getErrorMessage } from '../../ui/getErrorMessage';
 import { StackHeader } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
@@ -79,35 +79,21 @@ export function SignUpScreen(): ReactNode {
           enterKeyHint="done"
         />
         <Column gap={SPACING.xs}>
-          <Controller
+          <FormSegmentedControl
             control={control}
             name="role"
-            render={({ field }) => (
-              <SegmentedControl
-                label="I am a"
-                isLabelVisible
-                options={ROLE_OPTIONS}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
+            label="I am a"
+            options={ROLE_OPTIONS}
           />
           <Text variant="caption" color="textSecondary">
             A coach guides players, and can record their own batting too.
           </Text>
         </Column>
-        <Controller
+        <FormSegmentedControl
           control={control}
           name="battingHand"
-          render={({ field }) => (
-            <SegmentedControl
-              label="Batting hand"
-              isLabelVisible
-              options={BATTING_HAND_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
+          label="Batting hand"
+          options={BATTING_HAND_OPTIONS}
         />
       </Column>
     </Screen>

@@ -1,15 +1,14 @@
 import type { Calibration } from '@cricket/core/contracts/session';
 import { BAT_SIZES, findNearestBatSize, type BatSize } from '@cricket/core/swing/batSizes';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../ui/Button';
-import { CheckMark } from '../../ui/CheckMark';
 import { ErrorText } from '../../ui/ErrorText';
 import { getErrorMessage } from '../../ui/getErrorMessage';
+import { OptionTile } from '../../ui/OptionTile';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { RADII, SPACING, useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { SPACING } from '../../ui/theme';
 import { BatLineup } from './BatLineup';
 import { StepScreen } from './StepScreen';
 import { useCalibrationUpdate } from './useCalibrationUpdate';
@@ -61,43 +60,18 @@ interface BatSizeTileProps {
 }
 
 function BatSizeTile({ size, isSelected, onPress }: BatSizeTileProps): ReactNode {
-  const { colors } = useTheme();
   return (
-    <Touchable
-      role="radio"
-      label={size.label}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[
-        styles.tile,
-        {
-          backgroundColor: isSelected ? colors.accentMuted : colors.surface,
-          borderColor: isSelected ? colors.accent : colors.surface,
-        },
-      ]}
-    >
+    <OptionTile label={size.label} isSelected={isSelected} onPress={onPress} style={styles.tile}>
       <Text variant="bodyStrong" color={isSelected ? 'accent' : 'textPrimary'} align="center">
         {size.label}
       </Text>
       <Text variant="label" color="textSecondary" align="center">
         {size.lengthCm} cm
       </Text>
-      {isSelected && (
-        <View style={styles.checkMark}>
-          <CheckMark />
-        </View>
-      )}
-    </Touchable>
+    </OptionTile>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexBasis: '30%',
-    flexGrow: 1,
-    paddingVertical: SPACING.sm,
-    borderWidth: 2,
-    borderRadius: RADII.control,
-  },
-  checkMark: { position: 'absolute', top: -7, right: -5 },
+  tile: { flexBasis: '30%', flexGrow: 1, paddingVertical: SPACING.sm },
 });

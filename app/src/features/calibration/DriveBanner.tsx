@@ -37,12 +37,13 @@ export function DriveBanner({ problem }: { problem?: CalibrationProblem }): Reac
     return problem && <Banner icon={TriangleAlert} {...PROBLEM_TEXTS[problem]} />;
   }
   if (bluetoothState === 'off' || bluetoothState === 'unauthorized') {
-    const settingsPage = bluetoothState === 'off' ? 'bluetooth' : 'app';
+    const isOff = bluetoothState === 'off';
+    const settingsPage = isOff ? 'bluetooth' : 'app';
     return (
       <Banner
         icon={BluetoothOff}
         title="Calibrating needs Bluetooth"
-        message="Switch it on to carry on."
+        message={isOff ? 'Switch it on to carry on.' : 'Allow it for this app to carry on.'}
         action={{ title: 'Settings', onPress: () => bluetooth.openSettings(settingsPage) }}
       />
     );

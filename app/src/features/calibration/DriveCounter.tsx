@@ -3,11 +3,12 @@ import { formatValueWithUnit } from '@cricket/core/swing/units';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { CheckMark } from '../../ui/CheckMark';
+import { Disc } from '../../ui/Disc';
 import { Numeral } from '../../ui/Numeral';
 import { SpringIn } from '../../ui/SpringIn';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { RADII, SPACING, useTheme } from '../../ui/theme';
+import { SPACING, useTheme } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
 
 const DISC_SIZE = 84;
@@ -57,16 +58,13 @@ function PendingDrive({
   const { colors } = useTheme();
   return (
     <>
-      <Column
-        align="center"
-        justify="center"
-        style={[
-          styles.disc,
-          { backgroundColor: colors.surface, borderColor: isNext ? colors.accent : colors.divider },
-        ]}
+      <Disc
+        size={DISC_SIZE}
+        color="surface"
+        style={{ borderWidth: 3, borderColor: isNext ? colors.accent : colors.divider }}
       >
         <Numeral size="smallCard" color={isNext ? 'accent' : 'textSecondary'} value={driveNumber} />
-      </Column>
+      </Disc>
       {isNext && (
         <Text variant="bodyStrong" color="accent" align="center">
           Up next
@@ -78,5 +76,4 @@ function PendingDrive({
 
 const styles = StyleSheet.create({
   counter: { paddingVertical: SPACING.sm },
-  disc: { width: DISC_SIZE, height: DISC_SIZE, borderWidth: 3, borderRadius: RADII.full },
 });

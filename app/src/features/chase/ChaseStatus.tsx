@@ -1,26 +1,20 @@
 import { describeChase, getChaseState } from '@cricket/core/chase/chaseState';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { formatCount } from '../../ui/format';
+import { ProgressBar } from '../../ui/ProgressBar';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { RADII, SPACING, useTheme } from '../../ui/theme';
+import { SPACING } from '../../ui/theme';
 import type { SessionWithShots } from '../sessions/useSessionWithShots';
 
 /** "18 needed from 9" above a progress bar. Renders nothing for a session without a chase. */
 export function ChaseStatus({ session: { chase }, shots }: SessionWithShots): ReactNode {
-  const { colors } = useTheme();
   if (!chase) return null;
   const state = getChaseState(chase, shots);
-  const progressPercent = Math.min(100, (100 * state.runs) / chase.targetRuns);
   return (
-    <Column accessible gap={SPACING.xs} style={styles.status}>
+    <Column accessible gap={SPACING.xs} style={{ paddingBottom: SPACING.md }}>
       <Row isWrapping align="baseline" justify="space-between">
-        <Text
-          variant="headline"
-          color={state.outcome === 'won' ? 'accent' : 'textPrimary'}
-          maxFontSizeMultiplier={1.25}
-        >
+        <Text variant="headline" color={state.outcome === 'won' ? 'accent' : 'textPrimary'}>
           {describeChase(state)}
         </Text>
         <Text variant="captionStrong" color="textSecondary">
@@ -29,16 +23,7 @@ export function ChaseStatus({ session: { chase }, shots }: SessionWithShots): Re
             : `Target ${chase.targetRuns}`}
         </Text>
       </Row>
-      <View style={[styles.bar, { backgroundColor: colors.surfaceRaised }]}>
-        <View
-          style={[styles.bar, { width: `${progressPercent}%`, backgroundColor: colors.accent }]}
-        />
-      </View>
+      <ProgressBar fraction={state.runs / chase.targetRuns} />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { paddingBottom: SPACING.md },
-  bar: { height: 6, borderRadius: RADII.full },
-});

@@ -1,12 +1,11 @@
 import type { BattingHand } from '@cricket/core/contracts/user';
 import { FIELD_SETUPS, getFieldSetup, type FieldSetup } from '@cricket/core/scoring/fieldSetups';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { CheckMark } from '../../ui/CheckMark';
+import { ScrollView, StyleSheet } from 'react-native';
+import { CHECK_MARK_OVERHANG, OptionTile } from '../../ui/OptionTile';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { GUTTER, RADII, SPACING, useTheme } from '../../ui/theme';
-import { Touchable } from '../../ui/Touchable';
+import { GUTTER, SPACING } from '../../ui/theme';
 import { FieldMap } from './FieldMap';
 
 interface FieldPickerProps {
@@ -16,9 +15,8 @@ interface FieldPickerProps {
 }
 
 export function FieldPicker({ fieldSetupId, battingHand, onChange }: FieldPickerProps): ReactNode {
-  const { colors } = useTheme();
   return (
-    <Column gap={SPACING.md}>
+    <Column gap={SPACING.sm}>
       <FieldPreview setup={getFieldSetup(fieldSetupId)} battingHand={battingHand} />
       <ScrollView
         horizontal
@@ -32,19 +30,12 @@ export function FieldPicker({ fieldSetupId, battingHand, onChange }: FieldPicker
         {FIELD_SETUPS.map((setup) => {
           const isSelected = setup.id === fieldSetupId;
           return (
-            <Touchable
+            <OptionTile
               key={setup.id}
-              role="radio"
               label={setup.name}
-              aria-checked={isSelected}
+              isSelected={isSelected}
               onPress={() => onChange(setup.id)}
-              style={[
-                styles.tile,
-                {
-                  backgroundColor: isSelected ? colors.accentMuted : colors.surface,
-                  borderColor: isSelected ? colors.accent : colors.surface,
-                },
-              ]}
+              style={styles.tile}
             >
               <FieldMap setup={setup} battingHand={battingHand} size={62} />
               <Column justify="center" style={styles.tileName}>
@@ -57,12 +48,7 @@ export function FieldPicker({ fieldSetupId, battingHand, onChange }: FieldPicker
                   {setup.name}
                 </Text>
               </Column>
-              {isSelected && (
-                <View style={styles.checkMark}>
-                  <CheckMark />
-                </View>
-              )}
-            </Touchable>
+            </OptionTile>
           );
         })}
       </ScrollView>
@@ -108,15 +94,7 @@ function FieldPreview({
 
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -GUTTER },
-  tiles: { paddingHorizontal: GUTTER, gap: 6 },
-  tile: {
-    width: 76,
-    alignItems: 'center',
-    padding: SPACING.xs,
-    paddingTop: 6,
-    borderWidth: 2,
-    borderRadius: RADII.control,
-  },
+  tiles: { paddingHorizontal: GUTTER, paddingTop: CHECK_MARK_OVERHANG, gap: 6 },
+  tile: { width: 76, alignItems: 'center', padding: SPACING.xs, paddingTop: 6 },
   tileName: { flexGrow: 1, minHeight: 36 },
-  checkMark: { position: 'absolute', top: 2, right: 2 },
 });

@@ -21,7 +21,9 @@ export function SensorStatusPill(): ReactNode {
   if (sensor === null)
     return <StatusPill icon={BluetoothOff} color="textSecondary" text="No sensor" />;
   if (bluetoothState === 'off' || bluetoothState === 'unauthorized')
-    return <StatusPill icon={BluetoothOff} color="warningText" text="No Bluetooth" />;
+    return (
+      <StatusPill icon={BluetoothOff} color="warningText" text="No Bluetooth" shortText="Off" />
+    );
   return <SensorPill status={status} batteryPercent={sensor.lastBattery} />;
 }
 
@@ -32,12 +34,31 @@ interface SensorPillProps {
 
 export function SensorPill({ status, batteryPercent }: SensorPillProps): ReactNode {
   if (status === 'disconnected')
-    return <StatusPill icon={BluetoothOff} color="textSecondary" text="Not connected" />;
+    return (
+      <StatusPill
+        icon={BluetoothOff}
+        color="textSecondary"
+        text="Not connected"
+        shortText="No link"
+      />
+    );
   if (status === 'reconnecting')
-    return <StatusPill icon={BluetoothSearching} color="warningText" text="Connecting" />;
+    return (
+      <StatusPill
+        icon={BluetoothSearching}
+        color="warningText"
+        text="Connecting"
+        shortText="Linking"
+      />
+    );
   if (isBatteryLow(batteryPercent))
     return (
-      <StatusPill icon={BatteryLow} color="warningText" text={`Low battery · ${batteryPercent}%`} />
+      <StatusPill
+        icon={BatteryLow}
+        color="warningText"
+        text={`Low battery · ${batteryPercent}%`}
+        shortText={`${batteryPercent}%`}
+      />
     );
   return (
     <StatusPill
@@ -45,6 +66,7 @@ export function SensorPill({ status, batteryPercent }: SensorPillProps): ReactNo
       color="textPrimary"
       iconColor="accent"
       text={`Connected · ${batteryPercent}%`}
+      shortText={`${batteryPercent}%`}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { getWeekStart, type LocalDate } from '@cricket/core/calendar/localDate';
 import type { Session } from '@cricket/core/contracts/session';
+import { groupItems } from '@cricket/core/goals/groupItems';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import type { RefreshControlProps } from 'react-native';
 import type { SessionSyncState } from '../../sync/useSyncStatus';
@@ -19,16 +20,12 @@ interface WeekItem {
 type ListItem = WeekItem | { type: 'session'; id: string; session: Session };
 
 function toListItems(sessions: Session[], hasNextPage: boolean): ListItem[] {
-  const sessionsByWeek = new Map<LocalDate, Session[]>();
-  for (const session of sessions) {
-    const weekStart = getWeekStart(session.localDate);
-    sessionsByWeek.set(weekStart, [...(sessionsByWeek.get(weekStart) ?? []), session]);
-  }
-  return [...sessionsByWeek].flatMap(([weekStart, weekSessions], index): ListItem[] => [
+  const weeks = groupItems(sessions, ({ localDate }) => getWeekStart(localDate));
+  return weeks.flatMap((weekSessions, index): ListItem[] => [
     {
       type: 'week',
-      id: weekStart,
-      sessionCount: hasNextPage && index === sessionsByWeek.size - 1 ? null : weekSessions.length,
+      id: getWeekStart(weekSessions[0].localDate),
+      sessionCount: hasNextPage && index === weeks.length - 1 ? null : weekSessions.length,
     },
     ...weekSessions.map((session): ListItem => ({ type: 'session', id: session.id, session })),
   ]);

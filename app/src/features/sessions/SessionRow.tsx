@@ -3,16 +3,16 @@ import type { Session } from '@cricket/core/contracts/session';
 import { SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { SYNC_STATE_LABELS, SyncStateLabel } from '../../sync/SyncStateLabel';
 import type { SessionSyncState } from '../../sync/useSyncStatus';
+import { Disc } from '../../ui/Disc';
 import { formatCount, formatDay } from '../../ui/format';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Numeral } from '../../ui/Numeral';
 import { Column } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { RADII, useTheme } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { SmallWagonWheel } from '../field/SmallWagonWheel';
 import { useUser } from '../profile/useUser';
 import { describeTotal, formatAverage, formatScore, getSessionTitle } from './sessionText';
@@ -26,11 +26,13 @@ interface SessionRowProps {
 
 export function SessionRow({ session, today, syncState, onPress }: SessionRowProps): ReactNode {
   const { speedUnit } = useUser();
+  const hasLargeText = useHasLargeText();
   const { summary, scoringOn } = session;
   const title = getSessionTitle(session);
   const subtitle = `${formatDay(session.localDate, today)} · ${formatCount(summary.shotCount, 'shot')}`;
   const averageSpeed = formatAverage(summary, 'maxBatSpeed', speedUnit);
   const unit = SPEED_UNIT_LABELS[speedUnit];
+  const thumbnail = scoringOn ? <SmallWagonWheel session={session} /> : <SpeedDisc />;
   return (
     <ListRow
       title={title}
@@ -44,7 +46,7 @@ export function SessionRow({ session, today, syncState, onPress }: SessionRowPro
       ]
         .filter(Boolean)
         .join(', ')}
-      leading={scoringOn ? <SmallWagonWheel session={session} /> : <SpeedDisc />}
+      leading={!hasLargeText && thumbnail}
       trailing={
         <Column align="flex-end">
           <Numeral
@@ -65,16 +67,9 @@ export function SessionRow({ session, today, syncState, onPress }: SessionRowPro
 }
 
 function SpeedDisc(): ReactNode {
-  const { colors } = useTheme();
   return (
-    <Column
-      align="center"
-      justify="center"
-      style={[styles.disc, { backgroundColor: colors.surfaceRaised }]}
-    >
+    <Disc size={72}>
       <Icon source={Gauge} size={32} color="accent" />
-    </Column>
+    </Disc>
   );
 }
-
-const styles = StyleSheet.create({ disc: { width: 72, height: 72, borderRadius: RADII.full } });

@@ -5,11 +5,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-
-const MAX_FONT_SCALE = 1.3;
 
 interface ShotPagerProps {
   shots: Shot[];
@@ -29,7 +27,7 @@ export function ShotPager({ shots, shotIndex, onSelectShot }: ShotPagerProps): R
       >
         <Row gap={SPACING.xs}>
           <Icon source={ChevronLeft} size={20} />
-          <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             Previous
           </Text>
         </Row>
@@ -38,7 +36,7 @@ export function ShotPager({ shots, shotIndex, onSelectShot }: ShotPagerProps): R
         variant="overline"
         color="textSecondary"
         aria-live="polite"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {`${shotIndex + 1} of ${shots.length}`}
       </Text>
@@ -49,7 +47,7 @@ export function ShotPager({ shots, shotIndex, onSelectShot }: ShotPagerProps): R
         style={styles.button}
       >
         <Row gap={SPACING.xs} justify="flex-end">
-          <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="bodyStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             Next
           </Text>
           <Icon source={ChevronRight} size={20} />

@@ -16,8 +16,8 @@ import { SpeedGradient } from '../swing/SpeedGradient';
 import { SwingViewer } from '../swing/SwingViewer';
 import type { OrbitControl } from '../swing/useOrbit';
 import type { Comparison } from './useComparison';
+import { useSceneHeight } from './useSceneHeight';
 
-const WINDOW_HEIGHT_SHARE = 0.46;
 const COMPARISON_LEGEND_HEIGHT = 32;
 const SPEED_LEGEND_HEIGHT = 26;
 const COLOR_BAR = { width: 64, height: 4 };
@@ -33,7 +33,8 @@ interface ShotSceneProps {
 
 /** The 3D swing with its legends. */
 export function ShotScene({ comparison, ...viewerProps }: ShotSceneProps): ReactNode {
-  const { width, height } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const height = useSceneHeight(Boolean(comparison));
   const { maxBatSpeed } = viewerProps.params;
   return (
     <View>
@@ -41,7 +42,7 @@ export function ShotScene({ comparison, ...viewerProps }: ShotSceneProps): React
         {...viewerProps}
         comparison={comparison?.scene}
         width={width}
-        height={Math.round(WINDOW_HEIGHT_SHARE * height)}
+        height={height}
         topInset={comparison ? COMPARISON_LEGEND_HEIGHT : 0}
         bottomInset={SPEED_LEGEND_HEIGHT}
       />

@@ -1,14 +1,12 @@
 import type { ParameterName, ShotParameters } from '@cricket/core/swing/parameters';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { ParameterCell } from '../parameters/ParameterCell';
 import { ParameterSheet } from '../parameters/ParameterSheet';
-
-/** Above this system font scale, each phase takes a band of its own. */
-const MAX_TWO_PHASE_FONT_SCALE = 1.1;
 
 interface Phase {
   title: string;
@@ -50,7 +48,7 @@ interface ParameterGridProps {
 
 export function ParameterGrid(props: ParameterGridProps): ReactNode {
   const [explainedName, setExplainedName] = useState<ParameterName | null>(null);
-  const hasLargeText = useWindowDimensions().fontScale > MAX_TWO_PHASE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const bands = hasLargeText ? BANDS.flat().map((phase) => [phase]) : BANDS;
   return (
     <Column gap={SPACING.sm}>

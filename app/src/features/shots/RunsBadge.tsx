@@ -3,9 +3,9 @@ import type { ShotScore } from '@cricket/core/scoring/scoreShot';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { Column } from '../../ui/Stack';
+import { Disc } from '../../ui/Disc';
 import { Text } from '../../ui/Text';
-import { RADII, useTheme, type ColorName } from '../../ui/theme';
+import { useTheme, type ColorName } from '../../ui/theme';
 
 const MIN_STITCHED_SIZE = 56;
 
@@ -20,19 +20,7 @@ export function RunsBadge({ score, size = 32 }: { score: Outcome; size?: number 
   const { colors } = useTheme();
   const [background, foreground] = getBadgeColors(score);
   return (
-    <Column
-      role="img"
-      accessible
-      aria-label={getOutcomeLabel(score)}
-      align="center"
-      justify="center"
-      style={{
-        width: size,
-        height: size,
-        borderRadius: RADII.full,
-        backgroundColor: colors[background],
-      }}
-    >
+    <Disc role="img" accessible aria-label={getOutcomeLabel(score)} size={size} color={background}>
       {size >= MIN_STITCHED_SIZE && (
         <Svg viewBox="0 0 92 92" style={StyleSheet.absoluteFill}>
           <Circle
@@ -55,6 +43,6 @@ export function RunsBadge({ score, size = 32 }: { score: Outcome; size?: number 
       >
         {score.isOut ? 'W' : score.runs}
       </Text>
-    </Column>
+    </Disc>
   );
 }
