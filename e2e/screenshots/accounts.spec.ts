@@ -10,6 +10,9 @@ test('account screens', async ({ phone }) => {
   await captureScreen(phone, 'sign-in');
   await phone.signIn(email, 'wrong password');
   await captureScreen(phone, 'sign-in-refused');
+  await phone.setOnline(false);
+  await phone.signIn(email);
+  await captureScreen(phone, 'sign-in-offline');
   await phone.pressButton('Create an account');
   await captureScreen(phone, 'sign-up');
   await phone.pressButton('Create account');

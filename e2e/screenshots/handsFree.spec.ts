@@ -8,7 +8,7 @@ test('a chase with a personal best', async ({ phone }) => {
   await phone.pairSensor();
   await phone.toggleSwitch('Chase a target');
   await phone.pressButton('Raise the target');
-  await captureScreen(phone, 'chase-options');
+  await captureScreen(phone, 'chase-options', { scrollTarget: phone.getByLabel('Score game') });
   await phone.startSession();
   await phone.playStrokes('coverDrive', 'cut', 'straightDrive');
   await phone.waitForShot(3);

@@ -56,8 +56,7 @@ test('changing the sensor', async ({ phone }) => {
   await phone.pairSensor();
   await phone.pressButton('Close');
   await phone.openTab('Profile');
-  await phone.getByText('Change sensor').evaluate((row) => row.scrollIntoView({ block: 'center' }));
-  await captureScreen(phone, 'sensor-settings');
+  await captureScreen(phone, 'sensor-settings', { scrollTarget: phone.getByText('Bat sensor') });
   await phone.pressButton('Change sensor');
   await captureWhenShown(phone, 'Bat Sensor 91C7', 'sensor-change');
 });

@@ -24,6 +24,7 @@ test('a session with the score game', async ({ phone }) => {
   await phone.pressButton('Close');
   await phone.stopSession();
   await captureScreen(phone, 'summary');
+  await captureScreen(phone, 'summary-averages', { scrollTarget: phone.getByLabel('Details') });
   await phone.pressButton('Delete session');
   await captureScreen(phone, 'summary-delete');
   await phone.pressButton('Cancel');
@@ -42,4 +43,22 @@ test('a session without the score game', async ({ phone }) => {
   await captureScreen(phone, 'live-unscored');
   await phone.stopSession();
   await captureScreen(phone, 'summary-unscored');
+});
+
+test('a session without shots', async ({ phone }) => {
+  await phone.pairSensor();
+  await phone.operateServices(({ bluetooth }) => bluetooth.setState('unauthorized'));
+  await captureScreen(phone, 'new-session-not-allowed');
+  await phone.startSession();
+  await captureScreen(phone, 'live-not-allowed');
+  await phone.stopSession();
+  await captureScreen(phone, 'summary-empty');
+});
+
+test('an empty name', async ({ phone }) => {
+  await phone.openTab('Profile');
+  await phone.pressButton('Edit name');
+  await phone.fillField('Name', ' ');
+  await phone.pressButton('Save');
+  await captureScreen(phone, 'profile-name-invalid');
 });

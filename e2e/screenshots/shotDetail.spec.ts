@@ -19,12 +19,12 @@ test('a right-hander’s shots', async ({ phone }) => {
   await phone.pressButton('Compare with another shot');
   await captureScreen(phone, 'shot-compare-list');
   await phone.pressButton(/^Shot 2,/);
-  await phone.getByText('Timing').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'shot-differences');
+  await captureScreen(phone, 'shot-differences', {
+    scrollTarget: phone.getByText(/^Only the bat/),
+  });
   await phone.toggleSwitch('Compare with shot 2');
   await phone.pressButton('Previous shot');
-  await phone.getByLabel(/^Attacking:/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'shot-fields');
+  await captureScreen(phone, 'shot-fields', { scrollTarget: phone.getByText('Timing') });
   await phone.pressButton('Delete shot');
   await captureScreen(phone, 'shot-delete');
 });

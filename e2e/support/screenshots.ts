@@ -1,3 +1,6 @@
+import { expect } from '@playwright/test';
+import { findControlViolations } from './findControlViolations';
+
 const OUTPUT_DIRECTORY = 'screenshots';
 const LAYOUT_DELAY_MS = 350;
 const SMALL_DISPLAY = { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } };
@@ -19,8 +22,12 @@ export async function followSystemTheme(phone) {
   await phone.openTab('Sessions');
 }
 
-/** Writes `screenshots/NAME.VARIANT.png` for both themes and display sizes, and for large text. */
-export async function captureScreen({ page }, name) {
+/**
+ * Writes `screenshots/NAME.VARIANT.png` for both themes and display sizes, and for large text.
+ * Each variant is scrolled to the locator `scrollTarget`, if given.
+ * Fails the test if a control lacks a role, a label or a 48 pt target.
+ */
+export async function captureScreen({ page }, name, { scrollTarget } = {}) {
   const devTools = await page.context().newCDPSession(page);
   for (const [suffix, { viewport, insets, colorScheme, fontScale }] of Object.entries(VARIANTS)) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
@@ -28,6 +35,8 @@ export async function captureScreen({ page }, name) {
     await page.emulateMedia({ colorScheme });
     await page.evaluate((scale) => window.simulator.setFontScale(scale), fontScale);
     await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await scrollTarget?.evaluate((element) => element.scrollIntoView());
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${suffix}.png` });
+    expect.soft(await findControlViolations(page), `controls of ${name}.${suffix}`).toEqual([]);
   }
 }

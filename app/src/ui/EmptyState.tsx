@@ -6,11 +6,10 @@ import { Icon, type IconSource } from './Icon';
 import { Column } from './Stack';
 import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { SPACING } from './theme';
+import { useCanShowIllustration } from './useCanShowIllustration';
 
 /** Wraps a long title into two lines of similar length. */
 const MAX_TITLE_WIDTH = 250;
-/** Below this window height per unit of font scale, a picture pushes the action out of view. */
-const MIN_ILLUSTRATED_HEIGHT = 480;
 
 interface EmptyStateProps {
   title: string;
@@ -32,13 +31,13 @@ export function EmptyState({
   action,
   children,
 }: EmptyStateProps): ReactNode {
-  const { height, fontScale } = useWindowDimensions();
-  const isIllustrated = height / fontScale >= MIN_ILLUSTRATED_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const canShowIllustration = useCanShowIllustration();
   const maxTitleWidth = MAX_TITLE_WIDTH * Math.min(fontScale, MAX_COMPACT_FONT_SCALE);
   return (
     <Column justify="center" gap={SPACING.lg} style={styles.container}>
-      {isIllustrated && illustration}
-      {isIllustrated && icon && (
+      {canShowIllustration && illustration}
+      {canShowIllustration && icon && (
         <Disc size={120} color="surface" style={styles.iconDisc}>
           <Disc size={92}>
             <Icon source={icon} size={40} color="accent" />

@@ -72,6 +72,7 @@ export function Numeral({
       <Text
         variant={isLarge ? 'bodyStrong' : 'labelStrong'}
         color="textSecondary"
+        allowFontScaling={props.allowFontScaling}
         numberOfLines={1}
       >
         {unit}

@@ -64,7 +64,7 @@ const MAX_VARIANT_FONT_SCALES: Partial<Record<Variant, number>> = {
   title: MAX_COMPACT_FONT_SCALE,
   headline: MAX_COMPACT_FONT_SCALE,
   heading: 1.5,
-  button: 1.5,
+  button: MAX_COMPACT_FONT_SCALE,
 };
 
 export interface TextProps extends NativeTextProps {

@@ -111,7 +111,7 @@ test('continues to a new session when the drives are skipped after pairing', asy
 
   await pressControl('Skip');
 
-  expect(navigation.replace).toHaveBeenCalledWith('NewSession');
+  expect(navigation.replace).toHaveBeenCalledWith('NewSession', { scheduleItem: undefined });
 });
 
 test.each([

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/Services';
 import { Banner } from '../../ui/Banner';
+import { DisconnectedBanner } from '../pairing/DisconnectedBanner';
 import { useSensorLink } from '../recording/RecordingProvider';
 import type { CalibrationProblem } from './useShadowDrives';
 
@@ -57,12 +58,5 @@ export function DriveBanner({ problem }: { problem?: CalibrationProblem }): Reac
       />
     );
   }
-  return (
-    <Banner
-      icon={BluetoothOff}
-      title="Sensor disconnected"
-      message="Wake it with a tap of the bat."
-      action={{ title: 'Reconnect', onPress: () => link.reconnectSensor() }}
-    />
-  );
+  return <DisconnectedBanner />;
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { formatCount } from '../../ui/format';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import type { SessionWithShots } from '../sessions/useSessionWithShots';
 
@@ -14,10 +14,18 @@ export function ChaseStatus({ session: { chase }, shots }: SessionWithShots): Re
   return (
     <Column accessible gap={SPACING.xs} style={{ paddingBottom: SPACING.md }}>
       <Row isWrapping align="baseline" justify="space-between">
-        <Text variant="headline" color={state.outcome === 'won' ? 'accent' : 'textPrimary'}>
+        <Text
+          variant="headline"
+          allowFontScaling={false}
+          color={state.outcome === 'won' ? 'accent' : 'textPrimary'}
+        >
           {describeChase(state)}
         </Text>
-        <Text variant="captionStrong" color="textSecondary">
+        <Text
+          variant="captionStrong"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {state.outcome === 'inProgress'
             ? `${formatCount(state.wicketsLeft, 'wicket')} left`
             : `Target ${chase.targetRuns}`}

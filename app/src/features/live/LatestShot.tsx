@@ -1,6 +1,6 @@
 import type { Session } from '@cricket/core/contracts/session';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStackNavigation } from '../../navigation/routes';
 import { Column, Row } from '../../ui/Stack';
 import { GUTTER, SPACING } from '../../ui/theme';
@@ -14,9 +14,13 @@ import { RecentShots } from './RecentShots';
 import { RunningTotal } from './RunningTotal';
 import { ShotHeadline } from './ShotHeadline';
 
+/** In a shorter window the total is smaller, which leaves more room for the parameters. */
+const MIN_FULL_SIZE_HEIGHT = 700;
+
 /** `shots` must not be empty. */
 export function LatestShot({ session, shots }: SessionWithShots): ReactNode {
   const navigation = useStackNavigation();
+  const isShortWindow = useWindowDimensions().height < MIN_FULL_SIZE_HEIGHT;
   const shot = shots[shots.length - 1];
   const openShot = (shotId: string): void =>
     navigation.navigate('ShotDetail', { sessionId: session.id, shotId });
@@ -25,8 +29,8 @@ export function LatestShot({ session, shots }: SessionWithShots): ReactNode {
     <>
       <ShotHeadline session={session} shot={shot} shotNumber={shots.length} />
       <Row style={styles.middle}>
-        <Column gap={SPACING.xs}>
-          <RunningTotal session={session} />
+        <Column gap={SPACING.xs} style={styles.totals}>
+          <RunningTotal session={session} size={isShortWindow ? 'card' : 'lead'} />
           <RecentShots session={session} shots={shots} onSelectShot={openShot} />
         </Column>
         <Touchable
@@ -58,5 +62,7 @@ function StoredSwing({ session, shotId }: { session: Session; shotId: string }):
 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1 },
-  swing: { flex: 1, alignSelf: 'stretch', marginRight: -GUTTER },
+  // The scene's empty margin extends under the totals.
+  totals: { zIndex: 1 },
+  swing: { flex: 1, alignSelf: 'stretch', marginLeft: -SPACING.md, marginRight: -GUTTER },
 });

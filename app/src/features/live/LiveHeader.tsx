@@ -29,7 +29,13 @@ export function LiveHeader({ session }: { session: Session }): ReactNode {
 
 function ElapsedTime({ startedAt }: { startedAt: number }): ReactNode {
   return (
-    <Numeral size="parameter" role="timer" value={formatClock(useCurrentTime(1000) - startedAt)} />
+    <Numeral
+      size="parameter"
+      role="timer"
+      fitLength={5}
+      allowFontScaling={false}
+      value={formatClock(useCurrentTime(1000) - startedAt)}
+    />
   );
 }
 

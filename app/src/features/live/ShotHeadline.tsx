@@ -8,7 +8,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Numeral } from '../../ui/Numeral';
 import { SpringIn } from '../../ui/SpringIn';
 import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { GUTTER, SPACING } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
 import { RunsBadge } from '../shots/RunsBadge';
@@ -32,7 +32,12 @@ export function ShotHeadline({ session, shot, shotNumber }: ShotHeadlineProps): 
     .join(', ');
   return (
     <Column>
-      <Text variant="overline" color="textSecondary" role="heading">
+      <Text
+        variant="overline"
+        color="textSecondary"
+        role="heading"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {`Shot ${shotNumber} · ${parameterLabel}${shot.hasContact ? '' : ' · No contact'}`}
       </Text>
       <Row key={shot.id} justify="space-between">
@@ -42,7 +47,7 @@ export function ShotHeadline({ session, shot, shotNumber }: ShotHeadlineProps): 
             <SpringIn>
               <RunsBadge score={shot} size={BADGE_SIZE} />
             </SpringIn>
-            <Text variant="heading" aria-hidden maxFontSizeMultiplier={1.25}>
+            <Text variant="heading" aria-hidden maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
               {getOutcomeLabel(shot)}
             </Text>
           </Column>

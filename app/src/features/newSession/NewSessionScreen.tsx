@@ -6,7 +6,7 @@ import { useMutation } from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useEffect, type ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
@@ -39,6 +39,7 @@ export function NewSessionScreen({ navigation, route }: ScreenProps<'NewSession'
       ...(scheduleItem && toSessionOptions(scheduleItem)),
     },
   });
+  const hasName = useWatch({ control, name: 'name', compute: Boolean });
   const { field: scoringOn } = useController({ control, name: 'scoringOn' });
   const { field: fieldSetupId } = useController({ control, name: 'fieldSetupId' });
   const { field: chase } = useController({ control, name: 'chase' });
@@ -81,7 +82,7 @@ export function NewSessionScreen({ navigation, route }: ScreenProps<'NewSession'
           label="Session name"
           isLabelHidden
           placeholder={DEFAULT_SESSION_TITLE}
-          suffix="Name, optional"
+          suffix={hasName ? undefined : 'Name, optional'}
           enterKeyHint="done"
         />
         {scheduleItem && <DrillCard item={scheduleItem} />}

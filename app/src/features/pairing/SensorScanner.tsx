@@ -9,6 +9,7 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
+import { useCanShowIllustration } from '../../ui/useCanShowIllustration';
 import { findClosestSensor } from './nearbySensors';
 import { ScanIllustration } from './ScanIllustration';
 import { ScanProblemView } from './ScanProblemView';
@@ -41,13 +42,14 @@ function ScanResults({
   onRetry,
 }: SensorScannerProps & { isScanEnabled: boolean }): ReactNode {
   const { colors } = useTheme();
+  const canShowIllustration = useCanShowIllustration();
   const { sensors, problem } = useSensorScan(isScanEnabled);
   if (problem) return <ScanProblemView problem={problem} onRetry={onRetry} />;
 
   const closestSensor = findClosestSensor(sensors);
   return (
     <>
-      <ScanIllustration />
+      {canShowIllustration && <ScanIllustration />}
       <Instructions />
       <SectionHeader title={sensors.length > 0 ? `Nearby · ${sensors.length}` : 'Nearby'}>
         <Row gap={6}>

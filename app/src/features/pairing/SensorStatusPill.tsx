@@ -39,18 +39,11 @@ export function SensorPill({ status, batteryPercent }: SensorPillProps): ReactNo
         icon={BluetoothOff}
         color="textSecondary"
         text="Not connected"
-        shortText="No link"
+        shortText="No signal"
       />
     );
   if (status === 'reconnecting')
-    return (
-      <StatusPill
-        icon={BluetoothSearching}
-        color="warningText"
-        text="Connecting"
-        shortText="Linking"
-      />
-    );
+    return <StatusPill icon={BluetoothSearching} color="warningText" text="Connecting" />;
   if (isBatteryLow(batteryPercent))
     return (
       <StatusPill

@@ -17,6 +17,9 @@ import { EditNameSheet } from './EditNameSheet';
 import { Preferences } from './Preferences';
 import { useUser } from './useUser';
 
+/** A longer name is set in a smaller style, so that all of it shows. */
+const MAX_HEADLINE_NAME_LENGTH = 20;
+
 export function ProfileScreen(): ReactNode {
   return (
     <Screen
@@ -50,10 +53,10 @@ function Identity(): ReactNode {
         <Text variant="overline" color="secondary">
           {role}
         </Text>
-        <Text variant="headline" numberOfLines={2}>
+        <Text variant={displayName.length > MAX_HEADLINE_NAME_LENGTH ? 'rowTitle' : 'headline'}>
           {displayName}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary">
           {email}
         </Text>
       </Column>

@@ -6,6 +6,7 @@ import { observeRecording } from '../../database/recordings';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import { useServices } from '../../services/Services';
 import { Banner } from '../../ui/Banner';
+import { DisconnectedBanner } from '../pairing/DisconnectedBanner';
 import { CountdownRing } from './CountdownRing';
 import { RECONNECT_TIMEOUT_MS } from './link/Reconnector';
 import { useRecorder, useSensorLink } from './RecordingProvider';
@@ -54,14 +55,7 @@ function ConnectionBanner(): ReactNode {
       </Banner>
     );
   }
-  return (
-    <Banner
-      icon={BluetoothOff}
-      title="Sensor disconnected"
-      message="Wake it with a tap of the bat."
-      action={{ title: 'Reconnect', onPress: () => link.reconnectSensor() }}
-    />
-  );
+  return <DisconnectedBanner />;
 }
 
 function ShotProblemBanner({ sessionId }: { sessionId: string }): ReactNode {

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** The header, the swing controls, the parameter grid and the pager, at the default font scale. */
-const RESERVED_HEIGHT = 388;
+const RESERVED_HEIGHT = 380;
 /** The line that a comparison adds to each band of the parameter grid. */
 const COMPARISON_LINES_HEIGHT = 28;
 const MIN_SCENE_HEIGHT = 280;

@@ -1,0 +1,59 @@
+import { expect, test } from '../support/fixtures';
+import { captureScreen, followSystemTheme } from '../support/screenshots';
+
+const QUERY_FAILURE_TIMEOUT_MS = 45_000;
+
+/** Stores the next database adapter that the app creates in `window.databaseAdapter`. */
+function exposeDatabaseAdapter(phone) {
+  return phone.operateServices((services) => {
+    const { createDatabaseAdapter } = services;
+    services.createDatabaseAdapter = (options) => {
+      window.databaseAdapter = createDatabaseAdapter(options);
+      return window.databaseAdapter;
+    };
+  });
+}
+
+test.beforeEach(async ({ phone }) => {
+  await exposeDatabaseAdapter(phone);
+  await phone.signUp();
+  await followSystemTheme(phone);
+  await phone.pairSensor();
+});
+
+test('a render error', async ({ phone }) => {
+  await phone.operateServices(({ keepAwake }) => {
+    keepAwake.acquireLock = () => {
+      throw new Error('acquireLock failed');
+    };
+  });
+  await phone.pressButton('Start session');
+  await expect(phone.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(phone, 'recovery');
+});
+
+test('a database write that fails', async ({ phone }) => {
+  await phone.page.evaluate(() => {
+    window.databaseAdapter.batch = (_, callback) => callback({ error: new Error('Disk full') });
+  });
+  await phone.pressButton('Start session');
+  await expect(phone.getByText('The session couldn’t be started. Try again.')).toBeVisible();
+  await captureScreen(phone, 'new-session-failed');
+});
+
+test('a database read that times out', async ({ phone }) => {
+  await phone.startSession();
+  await phone.playStrokes('coverDrive');
+  await phone.waitForShot(1);
+  await phone.stopSession();
+  await phone.pressButton('Back');
+  await expect(phone.getByText('Synced')).toBeVisible();
+  await phone.page.evaluate(() => {
+    window.databaseAdapter.query = () => undefined;
+    window.databaseAdapter.unsafeQueryRaw = () => undefined;
+  });
+  await phone.pressButton(/^Cover drive nets/);
+  await captureScreen(phone, 'summary-loading');
+  await phone.getByText('Couldn’t load this').waitFor({ timeout: QUERY_FAILURE_TIMEOUT_MS });
+  await captureScreen(phone, 'summary-failed');
+});
