@@ -1,4 +1,5 @@
 import { RESET_CODE_LENGTH } from '@cricket/core/contracts/auth';
+import { toAsciiDigits } from '@cricket/core/text/parseNumber';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { ErrorText } from '../../ui/ErrorText';
@@ -32,7 +33,7 @@ export function ResetCodeField({
   const inactiveBorderColor = errorMessage ? colors.dangerText : colors.border;
 
   function handleTextChange(text: string): void {
-    const code = text.replace(/\D/g, '').slice(0, RESET_CODE_LENGTH);
+    const code = toAsciiDigits(text).replace(/\D/g, '').slice(0, RESET_CODE_LENGTH);
     onChange(code);
     if (code.length === RESET_CODE_LENGTH && code !== value) onComplete();
   }

@@ -56,6 +56,12 @@ describe('after a code was requested', () => {
     await waitFor(() => expect(auth.store.getState().credentials?.user).toEqual(DEMO_PLAYER));
   });
 
+  test('accepts digits from a Bengali keypad', () => {
+    fillField(CODE_LABEL, '০৪২');
+
+    expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('042');
+  });
+
   test('explains a refused code', async () => {
     fillField(CODE_LABEL, sentCodes[0] === '000000' ? '000001' : '000000');
     fillField('New password', 'new password');

@@ -102,5 +102,5 @@ test('skips Calibration for a sensor that was calibrated before', async () => {
 
   await pressPair();
 
-  expect(navigation.replace).toHaveBeenCalledWith('NewSession');
+  expect(navigation.replace).toHaveBeenCalledWith('NewSession', { scheduleItem: undefined });
 });

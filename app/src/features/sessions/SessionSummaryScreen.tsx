@@ -65,7 +65,7 @@ export function SessionSummaryScreen({
         <EmptyState
           icon={BatIcon}
           title="No shots recorded"
-          message="Slow practice movements don’t count. Next time, check that the sensor says Connected and play a full stroke."
+          message="Slow practice movements don’t count. Next time, check that the sensor is connected and play a full stroke."
         />
         {videosRow}
         {session.sharedLive && <ConversationRow session={session} shots={shots} />}

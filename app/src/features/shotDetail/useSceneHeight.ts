@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 /** The header, the swing controls, the parameter grid and the pager, at the default font scale. */
 const RESERVED_HEIGHT = 380;
 /** The line that a comparison adds to each band of the parameter grid. */
-const COMPARISON_LINES_HEIGHT = 28;
+const COMPARISON_LINES_HEIGHT = 22;
 const MIN_SCENE_HEIGHT = 280;
 
 /** Returns the height of the 3D scene that leaves all 11 parameters visible, where the display allows. */
