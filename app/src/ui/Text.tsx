@@ -70,13 +70,14 @@ const MAX_VARIANT_FONT_SCALES: Partial<Record<Variant, number>> = {
 export interface TextProps extends NativeTextProps {
   variant?: Variant;
   color?: ColorName;
+  /** Defaults to left, so that a right-to-left name lines up with the text around it. */
   align?: TextStyle['textAlign'];
 }
 
 export function Text({
   variant = 'body',
   color = 'textPrimary',
-  align,
+  align = 'left',
   style,
   ...props
 }: TextProps): ReactNode {

@@ -4,6 +4,9 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 
+/** Shown in place of a missing value. */
+export const NO_VALUE = '–';
+
 /** "1 shot", "24 shots". */
 export function formatCount(count: number, noun: string): string {
   return `${count} ${noun}${count === 1 ? '' : 's'}`;

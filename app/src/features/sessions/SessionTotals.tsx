@@ -17,6 +17,7 @@ export function SessionTotals({
   session: Session;
 }): ReactNode {
   const { speedUnit } = useUser();
+  const shotsLabel = summary.shotCount === 1 ? 'Shot' : 'Shots';
   if (!scoringOn) {
     return (
       <Row isWrapping justify="space-between" align="flex-end" gap={SPACING.md}>
@@ -31,7 +32,7 @@ export function SessionTotals({
           />
         </Column>
         <Row gap={SPACING.xl}>
-          <Statistic label="Shots" value={summary.shotCount} />
+          <Statistic label={shotsLabel} value={summary.shotCount} />
           <Statistic
             label="Fastest"
             color="accent"
@@ -51,9 +52,9 @@ export function SessionTotals({
         aria-label={describeTotal(summary)}
       />
       <Row isWrapping gap={SPACING.md}>
-        <Statistic label="Shots" value={summary.shotCount} />
-        <Statistic label="Fours" value={summary.fours} />
-        <Statistic label="Sixes" value={summary.sixes} />
+        <Statistic label={shotsLabel} value={summary.shotCount} />
+        <Statistic label={summary.fours === 1 ? 'Four' : 'Fours'} value={summary.fours} />
+        <Statistic label={summary.sixes === 1 ? 'Six' : 'Sixes'} value={summary.sixes} />
         <Statistic label="Strike rate" value={Math.round(getStrikeRate(summary))} />
       </Row>
     </Row>

@@ -4,9 +4,7 @@ import type { SpeedUnit } from '@cricket/core/contracts/user';
 import { getAverage, getBest } from '@cricket/core/sessions/statistics';
 import type { ParameterName } from '@cricket/core/swing/parameters';
 import { formatValue } from '@cricket/core/swing/units';
-import { formatCount } from '../../ui/format';
-
-const NO_VALUE = '–';
+import { formatCount, NO_VALUE } from '../../ui/format';
 
 export const DEFAULT_SESSION_TITLE = 'Net session';
 
