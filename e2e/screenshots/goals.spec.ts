@@ -34,8 +34,9 @@ test('a coach’s goals', async ({ openPhone }) => {
   await captureScreen(phone, 'goals-past');
   await phone.setOnline(false);
   await phone.pressButton('Back');
-  await phone.getByText('Coach view unavailable offline').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'goals-coach-offline');
+  await captureScreen(phone, 'goals-coach-offline', {
+    scrollTarget: phone.getByLabel('Showing Arjun Rao'),
+  });
 });
 
 test('the goal form', async ({ openPhone }) => {
@@ -58,8 +59,7 @@ test('the goal form', async ({ openPhone }) => {
 
 test('a coach’s schedule', async ({ openPhone }) => {
   const phone = await openGoalsTab(openPhone, DEMO_COACH);
-  await phone.getByRole('button', /^High-finish drill/).scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'schedule-squad');
+  await captureScreen(phone, 'schedule-squad', { scrollTarget: phone.getByText('Schedule') });
   await phone.pressButton(/^Cover drive nets/);
   await captureScreen(phone, 'schedule-item');
   await phone.pressButton('Delete');

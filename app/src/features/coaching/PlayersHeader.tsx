@@ -3,7 +3,6 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../ui/Button';
 import { TabHeader } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Column } from '../../ui/Stack';
@@ -11,6 +10,7 @@ import { TextField } from '../../ui/TextField';
 import { GUTTER, SPACING } from '../../ui/theme';
 import { usePlayers } from './playerQueries';
 import { StaleDataBanner } from './StaleDataBanner';
+import { TabHeaderButton } from './TabHeaderButton';
 
 interface PlayersHeaderProps {
   /** Null closes the search field. */
@@ -30,9 +30,7 @@ export function PlayersHeader({ searchText, onSearch, onInvite }: PlayersHeaderP
           label={isSearching ? 'Close search' : 'Search players'}
           onPress={() => onSearch(isSearching ? null : '')}
         />
-        <Button
-          isCompact
-          variant="secondary"
+        <TabHeaderButton
           title="Invite"
           label="Invite a player"
           icon={UserPlus}

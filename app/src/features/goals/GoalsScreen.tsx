@@ -2,12 +2,12 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useStackNavigation } from '../../navigation/routes';
-import { Button } from '../../ui/Button';
 import { TabHeader } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { usePlayers } from '../coaching/playerQueries';
+import { TabHeaderButton } from '../coaching/TabHeaderButton';
 import { useUser } from '../profile/useUser';
 import { PlayerPlan } from './PlayerPlan';
 import { PlayerSwitcher } from './players/PlayerSwitcher';
@@ -39,9 +39,7 @@ export function GoalsScreen(): ReactNode {
       header={
         <TabHeader title="Goals">
           <IconButton icon={ChartLine} label="Reports" onPress={openReport} />
-          <Button
-            isCompact
-            variant="secondary"
+          <TabHeaderButton
             title="New goal"
             icon={Plus}
             isDisabled={playerIds.length === 0}

@@ -8,8 +8,7 @@ import { getUnitLabel } from '@cricket/core/swing/units';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
-import { formatCount, formatDay } from '../../ui/format';
-import { NO_VALUE } from '../reports/reportText';
+import { formatCount, formatDay, NO_VALUE } from '../../ui/format';
 
 export const COMPARISON_LABELS = { atLeast: 'At least', atMost: 'At most' };
 

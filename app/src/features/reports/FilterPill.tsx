@@ -9,7 +9,7 @@ import { StyleSheet } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { OptionSheet, type OptionSheetProps } from '../../ui/OptionSheet';
 import { Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 
@@ -41,7 +41,7 @@ export function FilterPill<Value extends string | number>({
             { backgroundColor: isHighlighted ? colors.accentMuted : colors.surfaceRaised },
           ]}
         >
-          <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={1.25}>
+          <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {title}
           </Text>
           <Icon source={ChevronDown} size={16} color={color} />

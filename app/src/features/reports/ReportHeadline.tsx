@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { Icon } from '../../ui/Icon';
 import { Numeral } from '../../ui/Numeral';
 import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useToday } from '../../ui/useToday';
 import { useUser } from '../profile/useUser';
@@ -67,13 +67,23 @@ function TrendSummary({
   return (
     <Column accessible flex={1} align="flex-end" style={{ paddingBottom: SPACING.sm }}>
       {change !== null && (
-        <Text variant="bodyStrong" color={color} align="right" maxFontSizeMultiplier={1.25}>
+        <Text
+          variant="bodyStrong"
+          color={color}
+          align="right"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {`${change === 0 ? 'Level' : amount} since ${formatPeriodStart(periods[progress.firstIndex], interval)}`}
         </Text>
       )}
       <Row gap={SPACING.xs}>
         {icon && <Icon source={icon} size={16} color={color} />}
-        <Text variant="caption" color="textSecondary" align="right" maxFontSizeMultiplier={1.25}>
+        <Text
+          variant="caption"
+          color="textSecondary"
+          align="right"
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {TREND_LABELS[trend]}
         </Text>
       </Row>

@@ -8,9 +8,7 @@ import { formatValue, toDisplayValue, toStoredValue } from '@cricket/core/swing/
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
-import { formatWeek } from '../../ui/format';
-
-export const NO_VALUE = '–';
+import { formatWeek, NO_VALUE } from '../../ui/format';
 
 /** "16 Nov" for a week, "Nov" for a month. */
 export function formatPeriodStart({ firstDate }: DateRange, interval: ReportInterval): string {

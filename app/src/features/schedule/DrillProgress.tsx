@@ -9,7 +9,7 @@ import { formatCount } from '../../ui/format';
 import { getErrorMessage } from '../../ui/getErrorMessage';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 
 /** Counts a live session's shots towards the drill's target, and marks the schedule item done on reaching it. */
@@ -37,7 +37,7 @@ export function DrillProgress({
         <Text
           variant="heading"
           color={isComplete ? 'accent' : 'textPrimary'}
-          maxFontSizeMultiplier={1.25}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {isComplete ? 'Drill done' : `${shotCount} of ${formatCount(drill.targetShots, 'shot')}`}
         </Text>

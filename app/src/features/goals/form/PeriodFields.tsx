@@ -2,7 +2,7 @@ import type { GoalFormResult, GoalFormValues } from '@cricket/core/goals/goalFor
 import type { ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { DateField } from '../../../ui/DateField';
-import { SegmentedControl } from '../../../ui/SegmentedControl';
+import { FormSegmentedControl } from '../../../ui/FormSegmentedControl';
 import { FieldPair } from './FieldPair';
 
 const PERIOD_OPTIONS = [
@@ -16,17 +16,15 @@ export function PeriodFields({
 }: {
   control: Control<GoalFormValues, unknown, GoalFormResult>;
 }): ReactNode {
-  const { field: period } = useController({ control, name: 'period' });
   const startDate = useController({ control, name: 'startDate', rules: { deps: 'endDate' } });
   const endDate = useController({ control, name: 'endDate' });
   return (
     <>
-      <SegmentedControl
+      <FormSegmentedControl
+        control={control}
+        name="period"
         label="Judge the average of each"
-        isLabelVisible
         options={PERIOD_OPTIONS}
-        value={period.value}
-        onChange={period.onChange}
       />
       <FieldPair>
         <DateField

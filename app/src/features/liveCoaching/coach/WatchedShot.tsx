@@ -10,7 +10,7 @@ import { Button } from '../../../ui/Button';
 import { IconButton } from '../../../ui/IconButton';
 import { Numeral } from '../../../ui/Numeral';
 import { Column, Row } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { GUTTER, SPACING } from '../../../ui/theme';
 import { useGoalVerdicts } from '../../goals/useGoalVerdicts';
 import { RecentShots } from '../../live/RecentShots';
@@ -97,7 +97,7 @@ function ShotSpeed({ session, shot, shotNumber }: ShotSpeedProps): ReactNode {
         {`Shot ${shotNumber} · ${SPEED_UNIT_LABELS[speedUnit]}`}
       </Text>
       <Numeral size="lead" color="accent" value={speed} style={styles.speed} />
-      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.25}>
+      <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {shot.hasContact ? `Session average ${average}` : 'No contact'}
       </Text>
     </Column>

@@ -11,7 +11,7 @@ import { Avatar } from '../../../ui/Avatar';
 import { Icon } from '../../../ui/Icon';
 import { Column, Row } from '../../../ui/Stack';
 import type { StatusPillProps } from '../../../ui/StatusPill';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { RADII, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { getFirstName } from '../../coaching/coachingText';
@@ -52,7 +52,7 @@ export function CoachStrip({ coach, feed, onPress }: CoachStripProps): ReactNode
             variant="caption"
             color="textSecondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.25}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
           >
             {status.text}
           </Text>
