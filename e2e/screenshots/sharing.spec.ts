@@ -82,11 +82,11 @@ test('sharing a recording with a coach', async ({ openPhone }) => {
 
 test('a coach whose videos do not load', async ({ openPhone }) => {
   const coach = await createAccount('Meera Nair', 'coach');
-  await createLinkedPlayer(coach, 'வெங்கடராகவன் சுப்பிரமணியம்');
+  await createLinkedPlayer(coach, 'वेंकटराघवन सुब्रमण्यम अय्यंगार चक्रवर्ती');
   const phone = await openSignedInPhone(openPhone, coach);
   await followSystemTheme(phone);
   await phone.openTab('Players');
-  await phone.pressButton(/^வெங்கடராகவன்/);
+  await phone.pressButton(/^वेंकटराघवन/);
   await expect(phone.getByText('None shared yet')).toBeVisible();
 
   const pendingRoutes = [];

@@ -65,7 +65,9 @@ test('camera problems', async ({ phone }) => {
   await phone.pairSensor();
   await phone.operateServices(({ video }) => (video.camera.answers.hasCamera = false));
   await phone.toggleSwitch('Record video');
-  await captureScreen(phone, 'video-refused');
+  await captureScreen(phone, 'video-refused', {
+    scrollTarget: phone.getByRole('switch', 'Record video'),
+  });
   await phone.startSession();
   await captureScreen(phone, 'video-live-refused');
   await phone.operateServices(({ video }) => (video.files.isFull = true));

@@ -6,6 +6,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { RADII, SPACING, useTheme, type ColorName } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 
 export interface StatusCardProps {
   icon: IconSource;
@@ -21,6 +22,7 @@ export interface StatusCardProps {
 export function StatusCard(props: StatusCardProps): ReactNode {
   const { icon, color, title, detail, percent, action, children } = props;
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <Row style={[styles.card, { backgroundColor: colors.surface }]}>
       <Icon source={icon} size={22} color={color} />
@@ -36,8 +38,11 @@ export function StatusCard(props: StatusCardProps): ReactNode {
             <ProgressBar fraction={percent / 100} />
           </View>
         )}
+        {action && hasLargeText && (
+          <Button variant="link" {...action} style={styles.stackedAction} />
+        )}
       </Column>
-      {action && <Button variant="link" {...action} style={styles.action} />}
+      {action && !hasLargeText && <Button variant="link" {...action} style={styles.action} />}
       {children}
     </Row>
   );
@@ -47,5 +52,6 @@ const styles = StyleSheet.create({
   card: { paddingLeft: SPACING.md, paddingRight: SPACING.xs, borderRadius: RADII.control },
   text: { paddingLeft: SPACING.md, paddingVertical: 10 },
   action: { maxWidth: '40%', paddingHorizontal: SPACING.sm },
+  stackedAction: { alignSelf: 'flex-start', paddingHorizontal: 0 },
   progress: { paddingTop: 6 },
 });

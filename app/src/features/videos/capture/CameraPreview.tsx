@@ -8,7 +8,7 @@ import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { LiveBadge } from '../../../ui/LiveBadge';
 import { Column } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { RADII, SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { OVERLAY_COLORS, OverlayTheme } from '../OverlayTheme';
@@ -61,7 +61,12 @@ export function CameraPreview({
           style={styles.target}
         >
           {isExpanded && (
-            <Text variant="captionStrong" align="center" style={styles.hint}>
+            <Text
+              variant="captionStrong"
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.hint}
+            >
               Keep the batter and a raised bat in view
             </Text>
           )}

@@ -1,8 +1,10 @@
 import type { Session } from '@cricket/core/contracts/session';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 import { Column } from '../../../ui/Stack';
 import { SPACING } from '../../../ui/theme';
+import { useVideoRecorder } from '../VideoProvider';
 import { CameraPreview } from './CameraPreview';
 import { CameraRefusedBanner } from './CameraRefusedBanner';
 import { useCameraPermissions } from './useCameraPermissions';
@@ -18,7 +20,8 @@ interface LiveCameraProps {
 export function LiveCamera({ session, children }: LiveCameraProps): ReactNode {
   const { permissions, requestPermissions, openSettings } = useCameraPermissions();
   const [isExpandedByUser, setIsExpandedByUser] = useState<boolean | null>(null);
-  const isExpanded = isExpandedByUser ?? session.summary.shotCount === 0;
+  const hasBanner = useStore(useVideoRecorder().store, ({ problem }) => problem !== null);
+  const isExpanded = isExpandedByUser ?? (session.summary.shotCount === 0 && !hasBanner);
 
   useEffect(() => {
     if (session.videoOn) requestPermissions();

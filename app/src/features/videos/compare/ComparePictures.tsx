@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { formatCount, formatDay } from '../../../ui/format';
 import { Column, Row } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { SPACING, useTheme } from '../../../ui/theme';
 import { useToday } from '../../../ui/useToday';
 import { getSessionTitle } from '../../sessions/sessionText';
@@ -57,7 +57,12 @@ export function ComparePictures({ controller, shots }: ComparePicturesProps): Re
           >
             <PictureTag text={getTagText(compared)} color={COMPARE_COLORS[index]} />
             {!isOneSession && (
-              <Text variant="labelStrong" numberOfLines={1} style={styles.session}>
+              <Text
+                variant="labelStrong"
+                numberOfLines={1}
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                style={styles.session}
+              >
                 {formatDay(compared.session.localDate, today)} · {getSessionTitle(compared.session)}
               </Text>
             )}

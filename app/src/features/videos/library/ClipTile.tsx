@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatClock } from '../../../ui/format';
 import { Text } from '../../../ui/Text';
 import { RADII, SPACING } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { useUser } from '../../profile/useUser';
 import { RunsBadge } from '../../shots/RunsBadge';
 import { OverlayTheme } from '../OverlayTheme';
@@ -27,6 +28,7 @@ export function TileFrame({
 }: ClipTileProps<unknown> & { children: ReactNode }): ReactNode {
   const { session, clip, clipShot, selectionIndex } = props;
   const { speedUnit } = useUser();
+  const separator = useHasLargeText() ? '\n' : ' · ';
   const detail =
     clip.shots.length === 1
       ? formatValueWithUnit('maxBatSpeed', clipShot.shot.params.maxBatSpeed, speedUnit)
@@ -48,7 +50,9 @@ export function TileFrame({
       </View>
       <Text variant="labelStrong" style={styles.caption}>
         {getClipTitle(clip.shots)}
-        <Text variant="label" color="textSecondary">{` · ${detail}`}</Text>
+        <Text variant="label" color="textSecondary">
+          {separator + detail}
+        </Text>
       </Text>
     </ClipTarget>
   );

@@ -36,4 +36,4 @@ export function ClipsHeading(props: ClipsHeadingProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ playAll: { maxWidth: '45%', paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ playAll: { paddingHorizontal: 0 } });

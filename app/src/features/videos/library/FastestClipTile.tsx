@@ -6,7 +6,7 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Icon } from '../../../ui/Icon';
 import { Numeral } from '../../../ui/Numeral';
 import { Column } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '../../../ui/theme';
 import { useUser } from '../../profile/useUser';
 import { RunsBadge } from '../../shots/RunsBadge';
@@ -25,7 +25,11 @@ export function FastestClipTile(props: ClipTileProps): ReactNode {
             <PictureFade />
           </Thumbnail>
           <View>
-            <Text variant="overline" color="secondary" maxFontSizeMultiplier={1.25}>
+            <Text
+              variant="overline"
+              color="secondary"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               Fastest · Shot {clipShot.shotNumber}
             </Text>
             <Numeral
@@ -34,7 +38,11 @@ export function FastestClipTile(props: ClipTileProps): ReactNode {
               unit={SPEED_UNIT_LABELS[speedUnit]}
             />
             {clip.shots.length > 1 && (
-              <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={1.25}>
+              <Text
+                variant="caption"
+                color="textSecondary"
+                maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              >
                 {clip.shots.length} shots in this clip
               </Text>
             )}

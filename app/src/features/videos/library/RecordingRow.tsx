@@ -8,9 +8,10 @@ import { ConfirmSheet } from '../../../ui/ConfirmSheet';
 import { formatClock, formatCount } from '../../../ui/format';
 import { IconButton } from '../../../ui/IconButton';
 import { Column, Row } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { RADII, SPACING, useTheme } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { ShareStatus } from '../../sharing/ShareStatus';
 import { ShareVideoButton } from '../../sharing/ShareVideoButton';
 import type { ClipShot } from '../clips';
@@ -22,6 +23,7 @@ import { Thumbnail } from './Thumbnail';
 export function RecordingRow({ video, shots }: { video: Video; shots: ClipShot[] }): ReactNode {
   const { colors } = useTheme();
   const navigation = useStackNavigation();
+  const buttonDirection = useHasLargeText() ? 'column' : 'row';
   const startTime = format(video.startedAt, 'HH:mm');
   const title = `Recorded at ${startTime}`;
   const contents = shots.length > 0 ? formatCount(shots.length, 'shot') : NO_SHOTS_MESSAGE;
@@ -39,7 +41,7 @@ export function RecordingRow({ video, shots }: { video: Video; shots: ClipShot[]
         >
           <Thumbnail video={video} timeMs={shots.at(0)?.offsetMs ?? 0} style={styles.picture}>
             <View style={styles.duration}>
-              <Text variant="labelStrong" maxFontSizeMultiplier={1.25}>
+              <Text variant="labelStrong" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
                 {duration}
               </Text>
             </View>
@@ -54,13 +56,15 @@ export function RecordingRow({ video, shots }: { video: Video; shots: ClipShot[]
             </Text>
           </Column>
         </Touchable>
-        <ShareVideoButton videoId={video.id} label={`Share recording of ${startTime}`} />
-        {/* The key keeps an open confirmation from passing to another video when the list recycles the row. */}
-        <DeleteRecordingButton
-          key={video.id}
-          video={video}
-          label={`Delete recording of ${startTime}`}
-        />
+        <View style={{ flexDirection: buttonDirection }}>
+          <ShareVideoButton videoId={video.id} label={`Share recording of ${startTime}`} />
+          {/* The key keeps an open confirmation from passing to another video when the list recycles the row. */}
+          <DeleteRecordingButton
+            key={video.id}
+            video={video}
+            label={`Delete recording of ${startTime}`}
+          />
+        </View>
       </Row>
       <ShareStatus videoId={video.id} />
     </Column>

@@ -5,6 +5,7 @@ import { formatDay } from '../../../ui/format';
 import { Column, Row } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { useToday } from '../../../ui/useToday';
 import { getSessionTitle } from '../../sessions/sessionText';
 
@@ -12,22 +13,25 @@ interface SessionHeadingProps {
   session: Session;
   /** Follows the date. */
   detail: string;
+  /** Shown beside the text, or under large text. */
   children?: ReactNode;
 }
 
 export function SessionHeading({ session, detail, children }: SessionHeadingProps): ReactNode {
   const today = useToday();
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap={SPACING.sm} style={styles.heading}>
-      <Column flex={1}>
+      <Column flex={1} align="flex-start">
         <Text variant="rowTitle" role="heading" numberOfLines={2}>
           {getSessionTitle(session)}
         </Text>
         <Text variant="caption" color="textSecondary">
           {formatDay(session.localDate, today)} · {detail}
         </Text>
+        {hasLargeText && children}
       </Column>
-      {children}
+      {!hasLargeText && children}
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { RADII, SPACING } from '../../../ui/theme';
 import { OVERLAY_COLORS } from '../OverlayTheme';
 
@@ -16,7 +16,7 @@ export function PictureTag({ text, color = 'scrim' }: PictureTagProps): ReactNod
       <Text
         variant="captionStrong"
         color={color === 'scrim' ? 'textPrimary' : 'onAccent'}
-        maxFontSizeMultiplier={1.25}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.text}
       >
         {text}

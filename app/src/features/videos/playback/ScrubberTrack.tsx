@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
 import { Row } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { useTheme } from '../../../ui/theme';
 import { ClipSpeedCurve, type CurveSource } from './ClipSpeedCurve';
 
@@ -13,7 +13,6 @@ export const TRACK_BASELINE = 44;
 const TRACK_HEIGHT = 52;
 const MARK_HALF_HEIGHT = 5;
 const LABEL_WIDTH = 52;
-const MAX_LABEL_FONT_SCALE = 1.25;
 
 export interface ScrubberTrackProps {
   range: TimeRange;
@@ -73,7 +72,7 @@ export function ScrubberTrack({
           <Text
             variant="labelStrong"
             align="center"
-            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
             style={[styles.impactLabel, { left: impactLabelLeft }]}
           >
             Impact
@@ -89,7 +88,7 @@ function EdgeLabel({ text, isHidden }: { text: string; isHidden: boolean }): Rea
     <Text
       variant="label"
       color={isHidden ? 'transparent' : 'textSecondary'}
-      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
     >
       {text}
     </Text>

@@ -3,12 +3,12 @@ import Play from 'lucide-react-native/icons/play';
 import StepBack from 'lucide-react-native/icons/step-back';
 import StepForward from 'lucide-react-native/icons/step-forward';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 import { IconButton } from '../../../ui/IconButton';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { Column, Row } from '../../../ui/Stack';
 import { SPACING } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import type { PlaybackController } from './PlaybackController';
 
 const RATE_OPTIONS = [1, 0.5, 0.25].map((value) => ({ value, title: `${value}×` }));
@@ -17,9 +17,9 @@ const RATE_CONTROL_WIDTH = 168;
 export function TransportControls({ controller }: { controller: PlaybackController }): ReactNode {
   const isPlaying = useStore(controller.store, (state) => state.isPlaying);
   const rate = useStore(controller.store, (state) => state.rate);
-  const { fontScale } = useWindowDimensions();
+  const hasLargeText = useHasLargeText();
   return (
-    <Row isWrapping gap={SPACING.sm} justify="space-between">
+    <Row isWrapping gap={SPACING.sm} justify={hasLargeText ? 'center' : 'space-between'}>
       <Row gap={SPACING.xs}>
         <IconButton
           icon={StepBack}
@@ -40,7 +40,7 @@ export function TransportControls({ controller }: { controller: PlaybackControll
           onPress={() => controller.stepFrames(1)}
         />
       </Row>
-      <Column style={{ width: RATE_CONTROL_WIDTH * Math.max(1, fontScale), maxWidth: '100%' }}>
+      <Column style={{ width: hasLargeText ? '100%' : RATE_CONTROL_WIDTH }}>
         <SegmentedControl
           label="Playback speed"
           options={RATE_OPTIONS}
