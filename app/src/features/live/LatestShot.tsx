@@ -16,6 +16,7 @@ import { ShotHeadline } from './ShotHeadline';
 
 /** In a shorter window the total is smaller, which leaves more room for the parameters. */
 const MIN_FULL_SIZE_HEIGHT = 700;
+const COMPACT_TOTAL_PROPS = { size: 'card', fitLength: 5.5 } as const;
 
 /** `shots` must not be empty. */
 export function LatestShot({ session, shots }: SessionWithShots): ReactNode {
@@ -30,7 +31,7 @@ export function LatestShot({ session, shots }: SessionWithShots): ReactNode {
       <ShotHeadline session={session} shot={shot} shotNumber={shots.length} />
       <Row style={styles.middle}>
         <Column gap={SPACING.xs} style={styles.totals}>
-          <RunningTotal session={session} size={isShortWindow ? 'card' : 'lead'} />
+          <RunningTotal session={session} {...(isShortWindow && COMPACT_TOTAL_PROPS)} />
           <RecentShots session={session} shots={shots} onSelectShot={openShot} />
         </Column>
         <Touchable

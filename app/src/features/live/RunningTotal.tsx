@@ -10,10 +10,16 @@ import { describeTotal, formatAverage, formatScore } from '../sessions/sessionTe
 interface RunningTotalProps {
   session: Session;
   size?: 'lead' | 'card';
+  /** A longer score shrinks to the width of this many characters. */
+  fitLength?: number;
 }
 
 /** The score so far, or the average bat speed when the score game is off. */
-export function RunningTotal({ session, size = 'lead' }: RunningTotalProps): ReactNode {
+export function RunningTotal({
+  session,
+  size = 'lead',
+  fitLength = 3.8,
+}: RunningTotalProps): ReactNode {
   const { summary, scoringOn } = session;
   const { speedUnit } = useUser();
   return (
@@ -24,7 +30,7 @@ export function RunningTotal({ session, size = 'lead' }: RunningTotalProps): Rea
       {scoringOn ? (
         <Numeral
           size={size}
-          fitLength={3.8}
+          fitLength={fitLength}
           value={formatScore(summary)}
           aria-label={describeTotal(summary)}
         />

@@ -8,6 +8,7 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import { AccountSettings } from '../auth/AccountSettings';
 import { CalibrationSettingsRow } from '../calibration/CalibrationSettingsRow';
 import { SpeechSettings } from '../handsFree/SpeechSettings';
@@ -45,10 +46,11 @@ export function ProfileScreen(): ReactNode {
 
 function Identity(): ReactNode {
   const { displayName, role, email } = useUser();
+  const hasLargeText = useHasLargeText();
   const [isEditing, setIsEditing] = useState(false);
   return (
     <Row gap={SPACING.lg} style={{ paddingTop: SPACING.sm }}>
-      <Avatar name={displayName} size={72} />
+      {!hasLargeText && <Avatar name={displayName} size={72} />}
       <Column flex={1}>
         <Text variant="overline" color="secondary">
           {role}

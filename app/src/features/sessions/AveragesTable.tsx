@@ -6,12 +6,15 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Numeral } from '../../ui/Numeral';
 import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { ParameterSheet } from '../parameters/ParameterSheet';
 import { useUser } from '../profile/useUser';
 import { formatAverage, formatBest } from './sessionText';
+
+/** Keeps every cell within its column, so that the columns stay aligned with large text. */
+const CELL_PROPS = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
 export function AveragesTable({ summary }: { summary: SessionSummary }): ReactNode {
   const [explainedName, setExplainedName] = useState<ParameterName | null>(null);
@@ -78,11 +81,11 @@ function ParameterRow({
           {unit}
         </Text>
       </Text>
-      <Numeral size="parameter" value={average} />
+      <Numeral size="parameter" value={average} {...CELL_PROPS} />
       <Column align="flex-end" style={styles.bestColumn}>
-        <Numeral size="parameter" color="accent" value={best} />
+        <Numeral size="parameter" color="accent" value={best} {...CELL_PROPS} />
         {bestKind !== 'highest' && (
-          <Text variant="label" color="textSecondary">
+          <Text variant="label" color="textSecondary" {...CELL_PROPS}>
             {bestKind}
           </Text>
         )}

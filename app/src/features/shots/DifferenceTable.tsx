@@ -71,9 +71,9 @@ export function DifferenceTable({ shots }: { shots: Shots }): ReactNode {
         aria-label={`${label}: ${first} against ${second}, difference ${differenceText} ${unit}`.trim()}
         style={[styles.row, { borderTopColor: colors.divider }]}
       >
-        <Text style={styles.label}>
+        <Text maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE} style={styles.label}>
           {label}{' '}
-          <Text variant="label" color="textSecondary">
+          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}>
             {unit}
           </Text>
         </Text>
