@@ -9,7 +9,7 @@ import { formatDay } from './format';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
 import { FONTS } from './Text';
-import { MIN_TARGET_SIZE, RADII, useTheme, type Colors } from './theme';
+import { MIN_TARGET_SIZE, RADII, SPACING, useTheme, type Colors } from './theme';
 import { useToday } from './useToday';
 
 const MONDAY_INDEX = 1;
@@ -81,6 +81,8 @@ export function DateField({ label, value, errorMessage, onChange }: DateFieldPro
             weekdaysHeight={WEEKDAYS_HEIGHT}
             containerHeight={WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * MIN_TARGET_SIZE}
             components={ARROWS}
+            // Extends into the gutter, so that seven 48 pt days fit a 360 pt display.
+            style={{ marginHorizontal: -SPACING.sm }}
             styles={createCalendarStyles(colors)}
             onChange={({ date }) => {
               setIsOpen(false);
