@@ -1,3 +1,8 @@
+const { availableParallelism } = require('node:os');
+
+/** More workers could exceed PostgreSQL's default of 100 connections. */
+const MAX_WORKER_COUNT = 4;
+
 const ESM_ONLY_PACKAGES = ['d3-[^/]+', 'jstat', '@tus', 'srvx'];
 
 function createNodeProject(name) {
@@ -29,5 +34,6 @@ module.exports = {
     createNodeProject('integration'),
     '<rootDir>/app',
   ],
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   testTimeout: 60_000,
 };
