@@ -54,7 +54,7 @@ export class FakeMedia {
       const videos = this.getVideos(playerId).flatMap((video) => {
         const session = this.findSession(video);
         if (!session || !canViewSession(access, session)) return [];
-        return { ...video, id: video.videoId, isUploaded: Boolean(video.objectUrl), session };
+        return { ...video, id: video.videoId, isUploaded: Boolean(video.objectUrl) };
       });
       return { videos: videos.sort((a, b) => b.startedAt - a.startedAt) };
     },

@@ -16,7 +16,7 @@ import { useRecorder } from '../features/recording/RecordingProvider';
 import { ReportScreen } from '../features/reports/ReportScreen';
 import { ScheduleFormScreen } from '../features/schedule/ScheduleFormScreen';
 import { SessionSummaryScreen } from '../features/sessions/SessionSummaryScreen';
-import { SharedVideosScreen } from '../features/sharing/coach/SharedVideosScreen';
+import { SharedVideosScreen } from '../features/sharing/viewing/SharedVideosScreen';
 import { ShotDetailScreen } from '../features/shotDetail/ShotDetailScreen';
 import { SquadScreen } from '../features/squad/SquadScreen';
 import { CompareClipsScreen } from '../features/videos/compare/CompareClipsScreen';

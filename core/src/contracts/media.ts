@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emptyResponseSchema, type EndpointMap } from './endpoint';
-import { idSchema, localDateSchema, timeSchema } from './fields';
+import { idSchema, timeSchema } from './fields';
 
 export const videoReferenceSchema = z.object({ playerId: idSchema, videoId: idSchema });
 
@@ -21,7 +21,6 @@ const uploadSchema = z.object({ uploadId: idSchema, offset: z.int() });
 const sharedVideoSchema = videoDetailsSchema.extend({
   id: idSchema,
   isUploaded: z.boolean(),
-  session: z.object({ name: z.string(), localDate: localDateSchema }),
 });
 
 export type VideoReference = z.infer<typeof videoReferenceSchema>;

@@ -42,9 +42,9 @@ export async function getSharedVideos(
   playerId: string,
   access: Access,
 ): Promise<SharedVideo[]> {
-  const { id, name, localDate, state, sharedLive } = sessions;
+  const { id, state, sharedLive } = sessions;
   const rows = await database
-    .select({ video: videos, session: { id, name, localDate, state, sharedLive } })
+    .select({ video: videos, session: { id, state, sharedLive } })
     .from(videos)
     .innerJoin(sessions, eq(sessions.id, videos.sessionId))
     .where(and(eq(videos.playerId, playerId), IS_SHARED))
@@ -56,7 +56,6 @@ export async function getSharedVideos(
       id: video.videoId,
       sessionId: session.id,
       isUploaded: video.uploadExpiresAt === null,
-      session,
     }));
 }
 

@@ -12,7 +12,7 @@ import { LiveNowList } from '../liveCoaching/coach/LiveNowList';
 import { useLivePlayers } from '../liveCoaching/liveQueries';
 import { PlayerReportRow } from '../reports/ReportLinks';
 import { SessionList } from '../sessions/SessionList';
-import { SharedVideosRow } from '../sharing/coach/SharedVideosRow';
+import { SharedVideosRow } from '../sharing/viewing/SharedVideosRow';
 import { describeLastSession, getFirstName } from './coachingText';
 import { usePlayers, usePlayerSessions } from './playerQueries';
 import { RecentForm } from './RecentForm';

@@ -19,7 +19,7 @@ import { WagonWheel } from '../field/WagonWheel';
 import { InsightCard } from '../insights/InsightCard';
 import { ConversationRow } from '../liveCoaching/chat/ConversationRow';
 import { RecordingNotices } from '../recording/RecordingNotices';
-import { SharedVideosRow } from '../sharing/coach/SharedVideosRow';
+import { SharedVideosRow } from '../sharing/viewing/SharedVideosRow';
 import { ShotRow } from '../shots/ShotRow';
 import { AveragesTable } from './AveragesTable';
 import { DeleteSessionButton } from './DeleteSessionButton';

@@ -12,7 +12,7 @@ import { useCoach } from '../coaching/coachQueries';
 import { getPlayerQueryKey } from '../coaching/playerQueries';
 import { useUser } from '../profile/useUser';
 import { formatByteCount } from '../videos/videoText';
-import { fetchSharedVideos } from './coach/sharedVideoQueries';
+import { fetchSharedVideos } from './viewing/sharedVideoQueries';
 import { useMediaApi } from './useMediaApi';
 
 /** Opens the user's own shared videos. Renders nothing unless another phone has shared one. */

@@ -7,7 +7,7 @@ import { observeSessionVideos } from '../../database/videoReads';
 import { useServices } from '../../services/Services';
 import type { QueryState } from '../../ui/QueryView';
 import { useSessionWithShots } from '../sessions/useSessionWithShots';
-import { useSharedPlayableVideos } from '../sharing/coach/sharedVideoQueries';
+import { useSharedPlayableVideos } from '../sharing/viewing/sharedVideoQueries';
 import { getAutoCutClips, getFullClip, type Clip } from './clips';
 import type { VideoSource } from './playback/useRenewedUri';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ScreenProps } from '../../../navigation/routes';
 import { SessionFallbackScreen } from '../../sessions/SessionFallbackScreen';
-import { NotUploadedScreen } from '../../sharing/coach/NotUploadedScreen';
+import { NotUploadedScreen } from '../../sharing/viewing/NotUploadedScreen';
 import { useSessionFootage } from '../useSessionFootage';
 import { ClipPlayer } from './ClipPlayer';
 import { createPlaylist } from './playlist';
