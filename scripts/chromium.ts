@@ -3,6 +3,14 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Chromium renders these parts of its own window for every browser context, even when headless. */
+const TOOLBAR_FEATURES = [
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+];
+
 export function getChromiumLaunchOptions(): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -11,5 +19,5 @@ export function getChromiumLaunchOptions(): LaunchOptions {
     throw new Error(
       `None of ${EXECUTABLE_NAMES.join(', ')} is on PATH. Install Chromium or set CHROMIUM_PATH.`,
     );
-  return { executablePath };
+  return { executablePath, args: [`--disable-features=${TOOLBAR_FEATURES.join(',')}`] };
 }
