@@ -75,3 +75,17 @@ test('a coach’s players', async ({ openPhone }) => {
   await coach.pressButton('Close search');
   await captureScreen(coach, 'players-offline');
 });
+
+for (const [role, tab] of [
+  ['Coach', 'Players'],
+  ['Player', 'Coach'],
+]) {
+  test(`the first load of the ${tab} tab`, async ({ phone }) => {
+    const name = tab.toLowerCase();
+    await captureRequestStates(phone, name, `**/api/${name}`, async () => {
+      await phone.signUp({ role });
+      await followSystemTheme(phone);
+      await phone.openTab(tab);
+    });
+  });
+}

@@ -52,8 +52,14 @@ test('a database read that times out', async ({ phone }) => {
     window.databaseAdapter.query = () => undefined;
     window.databaseAdapter.unsafeQueryRaw = () => undefined;
   });
+  await phone.openTab('Videos');
+  await captureScreen(phone, 'videos-loading');
+  await phone.openTab('Sessions');
   await phone.pressButton(/^Cover drive nets/);
   await captureScreen(phone, 'summary-loading');
   await phone.getByText('Couldn’t load this').waitFor({ timeout: QUERY_FAILURE_TIMEOUT_MS });
   await captureScreen(phone, 'summary-failed');
+  await phone.pressButton('Back');
+  await phone.openTab('Videos');
+  await captureScreen(phone, 'videos-failed');
 });
