@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { ErrorText } from './ErrorText';
+import { FieldLabel } from './FieldLabel';
 import { Icon, type IconSource } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
@@ -30,11 +31,7 @@ export function FieldButton({
   const borderColor = errorMessage ? colors.dangerText : colors.border;
   return (
     <Column gap={SPACING.xs}>
-      {!isLabelHidden && (
-        <Text variant="captionStrong" color="textSecondary" aria-hidden>
-          {label}
-        </Text>
-      )}
+      {!isLabelHidden && <FieldLabel aria-hidden>{label}</FieldLabel>}
       <Touchable
         label={`${label}: ${value}`}
         onPress={() => {

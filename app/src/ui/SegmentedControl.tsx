@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FieldLabel } from './FieldLabel';
 import { Column, Row } from './Stack';
 import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { RADII, SPACING, useTheme } from './theme';
@@ -31,11 +32,7 @@ export function SegmentedControl<Value extends string | number>({
   const hasLargeText = useHasLargeText();
   return (
     <Column gap={SPACING.xs}>
-      {isLabelVisible && (
-        <Text variant="captionStrong" color="textSecondary">
-          {label}
-        </Text>
-      )}
+      {isLabelVisible && <FieldLabel>{label}</FieldLabel>}
       <Row
         role="radiogroup"
         aria-label={label}

@@ -3,6 +3,7 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { ErrorText } from './ErrorText';
+import { FieldLabel } from './FieldLabel';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { FONTS, MAX_FONT_SCALE, Text } from './Text';
@@ -38,11 +39,7 @@ export function TextField({
 
   return (
     <Column gap={SPACING.xs}>
-      {!isLabelHidden && (
-        <Text variant="captionStrong" color="textSecondary" aria-hidden>
-          {label}
-        </Text>
-      )}
+      {!isLabelHidden && <FieldLabel aria-hidden>{label}</FieldLabel>}
       <Row
         style={[
           styles.frame,

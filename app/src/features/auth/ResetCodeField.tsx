@@ -3,9 +3,9 @@ import { toAsciiDigits } from '@cricket/core/text/parseNumber';
 import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { ErrorText } from '../../ui/ErrorText';
+import { FieldLabel } from '../../ui/FieldLabel';
 import { Numeral } from '../../ui/Numeral';
 import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
 import { RADII, SPACING, useTheme } from '../../ui/theme';
 
 const LABEL = `${RESET_CODE_LENGTH}-digit code`;
@@ -40,9 +40,7 @@ export function ResetCodeField({
 
   return (
     <Column gap={SPACING.xs}>
-      <Text variant="captionStrong" color="textSecondary" aria-hidden>
-        {LABEL}
-      </Text>
+      <FieldLabel aria-hidden>{LABEL}</FieldLabel>
       <View>
         <Row gap={SPACING.sm} aria-hidden>
           {Array.from({ length: RESET_CODE_LENGTH }, (_, index) => (

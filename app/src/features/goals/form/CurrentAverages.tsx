@@ -4,6 +4,7 @@ import type { ParameterName } from '@cricket/core/swing/parameters';
 import { formatValue, formatValueWithUnit, getUnitLabel } from '@cricket/core/swing/units';
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { FieldLabel } from '../../../ui/FieldLabel';
 import { Numeral } from '../../../ui/Numeral';
 import type { QueryState } from '../../../ui/QueryView';
 import { Column } from '../../../ui/Stack';
@@ -43,9 +44,7 @@ export function AverageRange({ parameter, playerIds, query }: AveragesProps): Re
   const pendingText = query.error ? 'Couldn’t be loaded' : 'Loading…';
   return (
     <Column accessible gap={SPACING.xs}>
-      <Text variant="captionStrong" color="textSecondary">
-        {AVERAGE_LABEL}
-      </Text>
+      <FieldLabel>{AVERAGE_LABEL}</FieldLabel>
       <Column justify="center" style={styles.range}>
         {range ? (
           <Numeral
