@@ -11,7 +11,7 @@ test('a code has 6 characters without look-alikes', () => {
   fc.assert(fc.property(codeArbitrary, (code) => /^[^0O1IL258]{6}$/.test(code)));
 });
 
-test('a code is recognised in lower case and with separators', () => {
+test('a code is normalised as people type it', () => {
   fc.assert(
     fc.property(codeArbitrary, fc.constantFrom('', ' ', '-', '\u00a0'), (code, separator) => {
       const typed = ` ${code.slice(0, 3)}${separator}${code.slice(3).toLowerCase()}\n`;
