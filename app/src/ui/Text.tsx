@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import {
   Text as NativeText,
   StyleSheet,
+  useWindowDimensions,
   type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
@@ -74,18 +75,33 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
+/**
+ * Applies the system font scale itself, because Android limits `fontSize` to
+ * `maxFontSizeMultiplier` but not `lineHeight`.
+ */
 export function Text({
   variant = 'body',
   color = 'textPrimary',
   align = 'left',
+  allowFontScaling = true,
+  maxFontSizeMultiplier,
   style,
   ...props
 }: TextProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const maxScale = maxFontSizeMultiplier ?? MAX_VARIANT_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
+  const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
+  const { fontSize, lineHeight } = { ...variants[variant], ...StyleSheet.flatten(style) };
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_VARIANT_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
-      style={[variants[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      allowFontScaling={false}
+      style={[
+        variants[variant],
+        { color: colors[color], textAlign: align, flexShrink: 1 },
+        style,
+        { fontSize: scale * fontSize, lineHeight: scale * lineHeight },
+      ]}
       {...props}
     />
   );
