@@ -8,10 +8,11 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUser } from '../features/profile/useUser';
+import { TAB_ROLE } from '../ui/accessibilityProps';
 import { Icon, type IconSource } from '../ui/Icon';
 import { BatIcon } from '../ui/illustrations/BatIcon';
 import { Row } from '../ui/Stack';
-import { Text } from '../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 import type { TabRoutes } from './routes';
@@ -51,7 +52,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
         return (
           <Touchable
             key={route.key}
-            role="tab"
+            role={TAB_ROLE}
             label={title}
             aria-selected={isSelected}
             onPress={() => navigation.navigate(route.name)}
@@ -59,7 +60,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           >
             {isSelected && <View style={[styles.indicator, { backgroundColor: colors.accent }]} />}
             <Icon source={icon} color={color} />
-            <Text variant="labelStrong" color={color} maxFontSizeMultiplier={1.25}>
+            <Text
+              variant="labelStrong"
+              color={color}
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {title}
             </Text>
           </Touchable>

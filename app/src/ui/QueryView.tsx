@@ -2,10 +2,11 @@ import { hasErrorCode } from '@cricket/core/contracts/ApiError';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { EmptyState } from './EmptyState';
 import { getErrorMessage } from './getErrorMessage';
-import { SPACING, useTheme } from './theme';
+import { Spinner } from './Spinner';
+import { SPACING } from './theme';
 
 /** What `useDatabaseQuery` and react-query's `useQuery` both return. `data` is undefined until loaded. */
 export interface QueryState<Data> {
@@ -25,16 +26,7 @@ export function QueryView<Data>({ query, children }: QueryViewProps<Data>): Reac
 
 /** The loading and error states of a query that has no data yet. */
 export function QueryFallback({ query }: { query: QueryState<unknown> }): ReactNode {
-  const { colors } = useTheme();
-  if (!query.error)
-    return (
-      <ActivityIndicator
-        aria-label="Loading"
-        size="large"
-        color={colors.accent}
-        style={styles.spinner}
-      />
-    );
+  if (!query.error) return <Spinner label="Loading" style={styles.spinner} />;
 
   const isOffline = hasErrorCode(query.error, 'unavailable');
   return (
