@@ -54,6 +54,14 @@ describeBackends((backend) => {
     expect((await player.getSession(session.id)).session).toEqual(session);
   });
 
+  test('the client that pushed a late copy pulls the ended session', async () => {
+    const { changes } = await player.pushSession();
+
+    await player.pushChanges([editChange(changes[0], { state: 'live', endedAt: null })]);
+
+    expect((await player.pullChanges({ clientId: player.clientId })).changes).toEqual([changes[0]]);
+  });
+
   test('an ended session accepts a later endedAt', async () => {
     const { session, changes } = await player.pushSession();
 

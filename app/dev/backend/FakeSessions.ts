@@ -14,20 +14,15 @@ import { MAX_SHOTS_PER_SESSION } from '@cricket/core/limits';
 import { createSessionPage, parseSessionCursor } from '@cricket/core/sessions/createSessionPage';
 import { sortShots } from '@cricket/core/sessions/sortShots';
 import { summarizeSession } from '@cricket/core/sessions/summarizeSession';
+import { mergePushedSession } from '@cricket/core/sync/mergePushedSession';
 import { getSessionPriority, getShotPriority } from '@cricket/core/sync/priority';
 import type { FakeAccess } from './FakeAccess';
-import type { FakeSync, FakeSyncedTable } from './FakeSync';
+import { isSameRow, type FakeSync, type FakeSyncedTable } from './FakeSync';
 
 type SessionKey = Pick<Session, 'startedAt' | 'id'>;
 
 function compareNewestFirst(a: SessionKey, b: SessionKey): number {
   return b.startedAt - a.startedAt || b.id.localeCompare(a.id, 'en');
-}
-
-function mergeSession(stored: SyncedSession, pushed: SyncedSession): SyncedSession {
-  const { name, videoOn, sharedLive } = pushed;
-  const { state, endedAt } = (pushed.endedAt ?? 0) > (stored.endedAt ?? 0) ? pushed : stored;
-  return { ...stored, name, videoOn, sharedLive, state, endedAt };
 }
 
 export class FakeSessions {
@@ -39,10 +34,17 @@ export class FakeSessions {
     rowSchema: syncedSessionSchema,
     findRow: (id) => this.sessionsById.get(id),
     upsertRow: (write, row) => {
-      const stored = this.sessionsById.get(row.id) ?? row;
+      const stored = this.sessionsById.get(row.id);
       if (!isOwnRow(write.playerId, row, stored)) return SYNC_MESSAGES.notOwner;
-      this.sessionsById.set(row.id, mergeSession(stored, row));
-      this.sync.recordChange(write, 'sessions', row.id, getSessionPriority(stored));
+      const merged = mergePushedSession(row, stored);
+      this.sessionsById.set(row.id, merged);
+      const clientId = isSameRow(merged, row) ? write.clientId : undefined;
+      this.sync.recordChange(
+        { ...write, clientId },
+        'sessions',
+        row.id,
+        getSessionPriority(merged),
+      );
       return null;
     },
     deleteRow: (write, id) => {

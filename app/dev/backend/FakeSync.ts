@@ -45,6 +45,11 @@ function comparePositions(a: ScanPosition, b: ScanPosition): number {
   return b.priority - a.priority || b.rowId.localeCompare(a.rowId, 'en');
 }
 
+/** Ignores the order of keys. */
+export function isSameRow(a: unknown, b: unknown): boolean {
+  return hashKey([a]) === hashKey([b]);
+}
+
 export class FakeSync {
   /** A parent table comes before its children. */
   readonly tables: FakeSyncedTable[] = [];
@@ -114,7 +119,7 @@ export class FakeSync {
   ): boolean {
     const entry = this.getChangeLog(playerId).get(id);
     if (row === null || !entry || entry.isDeleted || entry.version <= baseVersion) return false;
-    return hashKey([row]) !== hashKey([this.findRow(tableName, id)]);
+    return !isSameRow(row, this.findRow(tableName, id));
   }
 
   private upsertEntry(entry: Omit<ChangeLogEntry, 'version'>): void {

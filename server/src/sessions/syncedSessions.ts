@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+import { isOwnRow } from '@cricket/core/access/access';
 import {
   SYNC_MESSAGES,
   syncedSessionSchema,
@@ -5,21 +7,40 @@ import {
   type SyncedSession,
 } from '@cricket/core/contracts/sync';
 import { EMPTY_SUMMARY } from '@cricket/core/sessions/summarizeSession';
+import { mergePushedSession } from '@cricket/core/sync/mergePushedSession';
 import { rejectRows } from '@cricket/core/sync/parseChanges';
 import { getSessionPriority } from '@cricket/core/sync/priority';
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { selectExcluded } from '../database/selectExcluded';
+import { and, eq, inArray } from 'drizzle-orm';
 import { recordChanges, recordDeletions } from '../sync/changeLog';
 import type { SyncedTable } from '../sync/SyncedTable';
 import { changeLog } from '../sync/tables';
+import type { PlayerWrite } from '../sync/writePlayerData';
+import { findSession } from './queries';
 import { sessions, shots } from './tables';
 
-/** The other columns are fixed when the session starts. A late copy never reopens an ended session. */
-const SESSION_UPDATE = {
-  ...selectExcluded(['name', 'videoOn', 'sharedLive']),
-  state: sql`greatest(${sessions.state}, excluded.state)`,
-  endedAt: sql`greatest(${sessions.endedAt}, excluded.ended_at)`,
-};
+/** Returns false when `pushed`, or the stored session that has its id, belongs to another player. */
+async function upsertSession(write: PlayerWrite, pushed: SyncedSession): Promise<boolean> {
+  const { transaction, playerId } = write;
+  const stored = await findSession(transaction, pushed.id);
+  if (!isOwnRow(playerId, pushed, stored)) return false;
+  const merged = mergePushedSession(pushed, stored && toSyncedSession(stored));
+  const { rowCount } = await transaction
+    .insert(sessions)
+    .values({ ...merged, summary: EMPTY_SUMMARY })
+    .onConflictDoUpdate({
+      target: sessions.id,
+      set: merged,
+      setWhere: eq(sessions.playerId, playerId),
+    });
+  // A concurrent push has given the id to another player.
+  if (rowCount === 0) return false;
+  // The pushing phone pulls a merged row that differs from its own.
+  const clientId = isDeepStrictEqual(merged, pushed) ? write.clientId : null;
+  await recordChanges({ ...write, clientId }, 'sessions', [
+    { id: merged.id, priority: getSessionPriority(merged) },
+  ]);
+  return true;
+}
 
 export const syncedSessions: SyncedTable<SyncedSession> = {
   name: 'sessions',
@@ -31,27 +52,11 @@ export const syncedSessions: SyncedTable<SyncedSession> = {
   },
 
   async upsertRows(write, rows) {
-    const ownRows = rows.filter(({ playerId }) => playerId === write.playerId);
-    if (ownRows.length === 0) return rejectRows(rows, SYNC_MESSAGES.notOwner);
-    const storedRows = await write.transaction
-      .insert(sessions)
-      .values(ownRows.map((row) => ({ ...row, summary: EMPTY_SUMMARY })))
-      .onConflictDoUpdate({
-        target: sessions.id,
-        set: SESSION_UPDATE,
-        setWhere: eq(sessions.playerId, write.playerId),
-      })
-      .returning({ id: sessions.id, startedAt: sessions.startedAt });
-    await recordChanges(
-      write,
-      'sessions',
-      storedRows.map((row) => ({ id: row.id, priority: getSessionPriority(row) })),
-    );
-    const storedIds = new Set(storedRows.map(({ id }) => id));
-    return rejectRows(
-      rows.filter(({ id }) => !storedIds.has(id)),
-      SYNC_MESSAGES.notOwner,
-    );
+    const rejectedRows: SyncedSession[] = [];
+    for (const row of rows) {
+      if (!(await upsertSession(write, row))) rejectedRows.push(row);
+    }
+    return rejectRows(rejectedRows, SYNC_MESSAGES.notOwner);
   },
 
   async deleteRows(write, ids) {

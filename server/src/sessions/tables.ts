@@ -20,7 +20,7 @@ import {
 import { battingHandEnum, users } from '../auth/tables';
 import { epochTime } from '../database/columns';
 
-/** A session only advances in this order. `synced` is a state of the phone's copy only. */
+/** `synced` is a state of the phone's copy only. */
 export const sessionStateEnum = pgEnum('session_state', ['live', 'interrupted', 'ended']);
 
 export const sessions = pgTable(
