@@ -13,14 +13,14 @@ interface DemoAssignment extends Omit<GoalFields, 'startDate' | 'endDate'> {
 const SPEED_GOAL = { parameter: 'maxBatSpeed', comparison: 'atLeast', period: 'session' } as const;
 
 const ASSIGNMENTS: DemoAssignment[] = [
-  { ...SPEED_GOAL, target: 100, dayOffsets: [-28, 56], firstNames: ['Arjun', 'Priya', 'Kagiso'] },
-  { ...SPEED_GOAL, target: 88, dayOffsets: [-56, 56], firstNames: ['Tom', 'Zara'] },
-  { ...SPEED_GOAL, target: 79, dayOffsets: [-56, 56], firstNames: ['Ellie'] },
-  { ...SPEED_GOAL, target: 88, dayOffsets: [-84, -29], firstNames: ['Arjun', 'Priya'] },
+  { ...SPEED_GOAL, target: 75, dayOffsets: [-28, 56], firstNames: ['Arjun', 'Priya', 'Kagiso'] },
+  { ...SPEED_GOAL, target: 66, dayOffsets: [-56, 56], firstNames: ['Tom', 'Zara'] },
+  { ...SPEED_GOAL, target: 61, dayOffsets: [-56, 56], firstNames: ['Ellie'] },
+  { ...SPEED_GOAL, target: 66, dayOffsets: [-84, -29], firstNames: ['Arjun', 'Priya'] },
   {
     parameter: 'backliftAngle',
     comparison: 'atLeast',
-    target: 145,
+    target: 133,
     period: 'session',
     dayOffsets: [-42, 42],
   },
@@ -34,7 +34,7 @@ const ASSIGNMENTS: DemoAssignment[] = [
   {
     parameter: 'followThroughAngle',
     comparison: 'atLeast',
-    target: 162,
+    target: 125,
     period: 'month',
     dayOffsets: [-84, 56],
     firstNames: ['Arjun', 'Priya', 'Kagiso'],

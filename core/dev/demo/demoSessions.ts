@@ -2,56 +2,21 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import type { ShotWithMotion } from '../../src/contracts/shot';
 import type { User } from '../../src/contracts/user';
 import { interpolateNumber } from '../../src/math/scalar';
+import { getFieldSetup } from '../../src/scoring/fieldSetups';
+import { scoreShot } from '../../src/scoring/scoreShot';
 import { summarizeSession } from '../../src/sessions/summarizeSession';
 import { createRandom, type Random } from '../random';
 import { simulateSession, type SimulatedSession } from '../simulateSession';
-import { STROKES, type StrokeName } from '../simulator/strokes';
+import { DRILLS, getShotPlan, type Drill } from './demoDrills';
 import { DEMO_PLAYERS } from './demoUsers';
 import { SwingPool } from './SwingPool';
 
 const SHOT_INTERVAL_MS = 40_000;
 const HISTORY_DAY_COUNT = 91;
 const SHOT_COUNTS = [24, 18, 12, 18, 12, 12, 18];
-const MIN_SPEED_KMH = 26;
-/** Standard deviations, as shares of the speed. */
-const SPEED_DEVIATION = { betweenDays: 0.008, betweenShots: 0.045 };
-
-interface Drill {
-  name: string;
-  strokes: StrokeName[];
-}
-
-/** Each drill averages about 85 km/h at a speed factor of 1. */
-const DRILLS: Drill[] = [
-  {
-    name: 'Cover drive nets',
-    strokes: ['coverDrive', 'straightDrive', 'coverDrive', 'cut', 'loftedDrive', 'onDrive'],
-  },
-  { name: 'Pull and cut', strokes: ['pull', 'cut', 'pull', 'onDrive', 'cut', 'pull'] },
-  {
-    name: 'Death overs',
-    strokes: ['loftedDrive', 'sweep', 'pull', 'cut', 'coverDrive', 'onDrive'],
-  },
-  {
-    name: 'Straight bat',
-    strokes: ['straightDrive', 'onDrive', 'straightDrive', 'coverDrive', 'onDrive', 'loftedDrive'],
-  },
-  {
-    name: 'Match practice',
-    strokes: [
-      'pull',
-      'coverDrive',
-      'loftedDrive',
-      'pull',
-      'straightDrive',
-      'loftedDrive',
-      'coverDrive',
-      'pull',
-      'loftedDrive',
-      'defence',
-    ],
-  },
-];
+const MIN_SPEED_KMH = 23;
+const SPEED_FACTOR_DEVIATION = 0.008;
+const SHOT_SPEED_DEVIATION_KMH = 3.5;
 
 interface TrainingHistory {
   player: User;
@@ -131,12 +96,10 @@ function drawSwings(plan: DrillPlan, pool: SwingPool, random: Random): ShotWithM
   const { player, drill, shotCount, speedFactor } = plan;
   const swings = new Set<ShotWithMotion>();
   while (swings.size < shotCount) {
-    const stroke = drill.strokes[swings.size % drill.strokes.length];
-    const speedKmh =
-      STROKES[stroke].speedKmh * speedFactor * random.getNormal(1, SPEED_DEVIATION.betweenShots);
-    swings.add(
-      pool.getSwing(player.battingHand, stroke, Math.max(MIN_SPEED_KMH, Math.round(speedKmh))),
-    );
+    const shotPlan = getShotPlan(drill, swings.size);
+    const drawnKmh = random.getNormal(speedFactor * shotPlan.speedKmh, SHOT_SPEED_DEVIATION_KMH);
+    const speedKmh = Math.max(MIN_SPEED_KMH, Math.round(drawnKmh));
+    swings.add(pool.getSwing(player.battingHand, { ...shotPlan, speedKmh }));
   }
   return [...swings];
 }
@@ -147,6 +110,7 @@ function playDrill(plan: DrillPlan, pool: SwingPool, random: Random): SimulatedS
     seed: 0,
     id: random.createUuid(),
     name: drill.name,
+    fieldSetupId: drill.fieldSetupId,
     playerId: player.id,
     battingHand: player.battingHand,
     startedAt,
@@ -155,8 +119,9 @@ function playDrill(plan: DrillPlan, pool: SwingPool, random: Random): SimulatedS
   });
   const shots = drawSwings(plan, pool, random).map(({ shot, motion }, seq) => {
     const timestamp = startedAt + (seq + 1) * SHOT_INTERVAL_MS;
+    const score = scoreShot(shot.params, getFieldSetup(drill.fieldSetupId));
     return {
-      shot: { ...shot, id: random.createUuid(), sessionId: session.id, seq, timestamp },
+      shot: { ...shot, ...score, id: random.createUuid(), sessionId: session.id, seq, timestamp },
       motion,
     };
   });
@@ -169,15 +134,14 @@ function playDrill(plan: DrillPlan, pool: SwingPool, random: Random): SimulatedS
 /** Returns three months of sessions for each demo player, ending an hour before `now`. */
 export function createDemoSessions(now: number): SimulatedSession[] {
   const pool = new SwingPool();
-  const random = createRandom(2);
+  const random = createRandom(6);
   return HISTORIES.flatMap((history) =>
     getSessionAges(history).map((daysAgo, index) => {
       const plan = {
         player: history.player,
         drill: DRILLS[index % DRILLS.length],
         shotCount: SHOT_COUNTS[index % SHOT_COUNTS.length],
-        speedFactor:
-          getSpeedFactor(history, daysAgo) * random.getNormal(1, SPEED_DEVIATION.betweenDays),
+        speedFactor: getSpeedFactor(history, daysAgo) * random.getNormal(1, SPEED_FACTOR_DEVIATION),
         startedAt: now - millisecondsInHour - daysAgo * millisecondsInDay,
       };
       return playDrill(plan, pool, random);
