@@ -42,7 +42,7 @@ export function LatestShot({ session, shots }: SessionWithShots): ReactNode {
           <StoredSwing session={session} shotId={shot.id} />
         </Touchable>
       </Row>
-      <ParameterGrid params={shot.params} verdicts={verdicts} />
+      <ParameterGrid params={shot.params} battingHand={session.battingHand} verdicts={verdicts} />
     </>
   );
 }

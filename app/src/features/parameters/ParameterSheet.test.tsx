@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderComponent } from '../../../test/renderComponent';
 import { AveragesTable } from '../sessions/AveragesTable';
 import { ParameterGrid } from '../shots/ParameterGrid';
+import { DIAGRAM_SIZE } from './diagrams/geometry';
 import { EXPLANATIONS } from './explanations';
 
 function pressParameter(name) {
@@ -11,7 +12,7 @@ function pressParameter(name) {
 }
 
 test.each(PARAMETER_NAMES)('opens from the %s cell of the grid', (name) => {
-  renderComponent(<ParameterGrid params={createParams()} />);
+  renderComponent(<ParameterGrid params={createParams()} battingHand="right" />);
 
   pressParameter(name);
 
@@ -19,15 +20,26 @@ test.each(PARAMETER_NAMES)('opens from the %s cell of the grid', (name) => {
 });
 
 test('opens from a row of the averages table', () => {
-  renderComponent(<AveragesTable summary={createSessionWithShots().session.summary} />);
+  renderComponent(<AveragesTable {...createSessionWithShots().session} />);
 
   pressParameter('backliftAngle');
 
   expect(screen.getByText('How high you lifted the toe of the bat.')).toBeOnTheScreen();
 });
 
+test('a left-hander’s off side is on the left for a right-handed viewer', () => {
+  renderComponent(<ParameterGrid params={createParams()} battingHand="left" />, {
+    user: { battingHand: 'right' },
+  });
+
+  pressParameter('impactFaceAngle');
+
+  const offSideLabel = screen.UNSAFE_getByProps({ text: '+ Off side' });
+  expect(offSideLabel.props.x).toBeLessThan(DIAGRAM_SIZE.width / 2);
+});
+
 test('closes with its Close button', () => {
-  renderComponent(<ParameterGrid params={createParams()} />);
+  renderComponent(<ParameterGrid params={createParams()} battingHand="right" />);
   pressParameter('powerIndex');
 
   fireEvent.press(screen.getByLabelText('Close'));

@@ -1,3 +1,4 @@
+import type { BattingHand } from '@cricket/core/contracts/user';
 import { PARAMETERS, type ParameterName } from '@cricket/core/swing/parameters';
 import { formatValue, getUnitLabel } from '@cricket/core/swing/units';
 import type { ReactNode } from 'react';
@@ -14,6 +15,7 @@ interface ParameterSheetProps {
   value: number;
   /** Says what `value` is: "This shot". */
   valueLabel: string;
+  battingHand: BattingHand;
   onClose: () => void;
 }
 
@@ -21,9 +23,10 @@ export function ParameterSheet({
   name,
   value,
   valueLabel,
+  battingHand,
   onClose,
 }: ParameterSheetProps): ReactNode {
-  const { speedUnit, battingHand } = useUser();
+  const { speedUnit } = useUser();
   const { definition, interpretation, Diagram } = EXPLANATIONS[name];
   return (
     <Sheet title={PARAMETERS[name].label} onClose={onClose}>

@@ -1,3 +1,4 @@
+import type { Session } from '@cricket/core/contracts/session';
 import type { SessionSummary } from '@cricket/core/contracts/summary';
 import { getAverage } from '@cricket/core/sessions/statistics';
 import { PARAMETER_NAMES, PARAMETERS, type ParameterName } from '@cricket/core/swing/parameters';
@@ -16,7 +17,10 @@ import { formatAverage, formatBest } from './sessionText';
 /** Keeps every cell within its column, so that the columns stay aligned with large text. */
 const CELL_PROPS = { maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE };
 
-export function AveragesTable({ summary }: { summary: SessionSummary }): ReactNode {
+export function AveragesTable({
+  summary,
+  battingHand,
+}: Pick<Session, 'summary' | 'battingHand'>): ReactNode {
   const [explainedName, setExplainedName] = useState<ParameterName | null>(null);
   const explainedAverage = explainedName && getAverage(summary, explainedName);
   return (
@@ -45,6 +49,7 @@ export function AveragesTable({ summary }: { summary: SessionSummary }): ReactNo
           name={explainedName}
           value={explainedAverage}
           valueLabel="Average"
+          battingHand={battingHand}
           onClose={() => setExplainedName(null)}
         />
       )}

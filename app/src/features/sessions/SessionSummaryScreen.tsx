@@ -98,9 +98,7 @@ export function SessionSummaryScreen({
             />
           </Column>
         }
-        ListFooterComponent={
-          section === 'averages' ? <AveragesTable summary={session.summary} /> : null
-        }
+        ListFooterComponent={section === 'averages' ? <AveragesTable {...session} /> : null}
         renderItem={({ item, index }) => (
           <ShotRow
             session={session}

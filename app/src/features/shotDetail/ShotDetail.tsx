@@ -73,7 +73,12 @@ export function ShotDetail(props: ShotDetailProps): ReactNode {
             orbitControl={orbitControl}
             playback={playback}
           />
-          <ParameterGrid params={shot.params} comparison={comparison} verdicts={verdicts} />
+          <ParameterGrid
+            params={shot.params}
+            battingHand={session.battingHand}
+            comparison={comparison}
+            verdicts={verdicts}
+          />
           <Text variant="caption" color="textSecondary" style={styles.note}>
             Only the bat is measured. The batter and ball illustrate it.
           </Text>

@@ -1,3 +1,4 @@
+import type { BattingHand } from '@cricket/core/contracts/user';
 import type { ParameterName, ShotParameters } from '@cricket/core/swing/parameters';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -40,6 +41,8 @@ const BANDS: Phase[][] = [
 
 interface ParameterGridProps {
   params: ShotParameters;
+  /** The hand that the shot was played with. */
+  battingHand: BattingHand;
   /** A second shot, shown under each value after `prefix`: "PB 146°". */
   comparison?: { prefix: string; params: ShotParameters };
   /** Whether the shot is on target, for each parameter that has a target. */
@@ -70,6 +73,7 @@ export function ParameterGrid(props: ParameterGridProps): ReactNode {
           name={explainedName}
           value={props.params[explainedName]}
           valueLabel="This shot"
+          battingHand={props.battingHand}
           onClose={() => setExplainedName(null)}
         />
       )}

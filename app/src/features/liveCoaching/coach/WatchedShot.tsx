@@ -76,7 +76,7 @@ export function WatchedShot(props: WatchedShotProps): ReactNode {
           </Column>
         </Column>
       </Row>
-      <ParameterGrid params={shot.params} verdicts={verdicts} />
+      <ParameterGrid params={shot.params} battingHand={session.battingHand} verdicts={verdicts} />
     </>
   );
 }

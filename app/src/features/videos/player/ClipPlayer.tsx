@@ -77,7 +77,7 @@ export function ClipPlayer({ playlist }: { playlist: Playlist }): ReactNode {
               onPrevious={getShotOpener(-1)}
               onNext={getShotOpener(1)}
             />
-            <ParameterGrid params={clipShot.shot.params} />
+            <ParameterGrid params={clipShot.shot.params} battingHand={session.battingHand} />
           </>
         ) : (
           <EmptyState
