@@ -1,10 +1,8 @@
 import Layers from 'lucide-react-native/icons/layers-2';
 import { useState, type ReactNode } from 'react';
-import { List } from '../../ui/List';
 import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
 import type { SessionWithShots } from '../sessions/useSessionWithShots';
-import { ShotRow } from '../shots/ShotRow';
+import { ShotListSheet } from '../shots/ShotListSheet';
 
 interface CompareShotRowProps extends SessionWithShots {
   currentShotId: string;
@@ -19,16 +17,7 @@ export function CompareShotRow({
   onSelectShot,
 }: CompareShotRowProps): ReactNode {
   const [isListOpen, setIsListOpen] = useState(false);
-  const otherShots = shots
-    .map((shot, index) => ({ shot, shotNumber: index + 1 }))
-    .filter(({ shot }) => shot.id !== currentShotId);
-  if (otherShots.length === 0) return null;
-
-  function selectShot(shotId: string): void {
-    setIsListOpen(false);
-    onSelectShot(shotId);
-  }
-
+  if (shots.length < 2) return null;
   return (
     <>
       <ListRow
@@ -39,15 +28,14 @@ export function CompareShotRow({
         onPress={() => setIsListOpen(true)}
       />
       {isListOpen && (
-        <Sheet title="Compare with" onClose={() => setIsListOpen(false)} isScrollable={false}>
-          <List
-            data={otherShots}
-            keyExtractor={({ shot }) => shot.id}
-            renderItem={({ item }) => (
-              <ShotRow session={session} {...item} onPress={() => selectShot(item.shot.id)} />
-            )}
-          />
-        </Sheet>
+        <ShotListSheet
+          title="Compare with"
+          session={session}
+          shots={shots}
+          hiddenShotId={currentShotId}
+          onSelectShot={onSelectShot}
+          onClose={() => setIsListOpen(false)}
+        />
       )}
     </>
   );

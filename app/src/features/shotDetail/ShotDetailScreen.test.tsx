@@ -112,6 +112,15 @@ test('comparing with another shot lists the differences', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the list of shots to compare omits this shot', async () => {
+  await openShot(0);
+
+  await pressControl('Compare with another shot');
+
+  await screen.findByLabelText(/^Shot 2,/);
+  expect(screen.queryByLabelText(/^Shot 1,/)).toBeNull();
+});
+
 test('a shot is not compared with itself', async () => {
   await openShot(0);
   await pressControl('Compare with another shot');

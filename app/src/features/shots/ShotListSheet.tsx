@@ -6,6 +6,7 @@ import { ShotRow } from './ShotRow';
 
 interface ShotListSheetProps extends SessionWithShots {
   title: string;
+  hiddenShotId?: string;
   onSelectShot: (shotId: string) => void;
   onClose: () => void;
 }
@@ -15,9 +16,15 @@ export function ShotListSheet({
   title,
   session,
   shots,
+  hiddenShotId,
   onSelectShot,
   onClose,
 }: ShotListSheetProps): ReactNode {
+  const rows = shots
+    .map((shot, index) => ({ shot, shotNumber: index + 1 }))
+    .filter(({ shot }) => shot.id !== hiddenShotId)
+    .reverse();
+
   function selectShot(shotId: string): void {
     onClose();
     onSelectShot(shotId);
@@ -26,15 +33,10 @@ export function ShotListSheet({
   return (
     <Sheet title={title} onClose={onClose} isScrollable={false}>
       <List
-        data={[...shots].reverse()}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item, index }) => (
-          <ShotRow
-            session={session}
-            shot={item}
-            shotNumber={shots.length - index}
-            onPress={() => selectShot(item.id)}
-          />
+        data={rows}
+        keyExtractor={({ shot }) => shot.id}
+        renderItem={({ item }) => (
+          <ShotRow session={session} {...item} onPress={() => selectShot(item.shot.id)} />
         )}
       />
     </Sheet>
