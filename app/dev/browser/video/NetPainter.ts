@@ -5,9 +5,9 @@ import {
   type SkImage,
   type SkSurface,
 } from '@shopify/react-native-skia';
-import { drawBatter } from '../../../src/features/swing/drawing/drawBatter';
 import { paintShapes } from '../../../src/features/swing/drawing/paintShapes';
 import type { CameraPosition } from '../../../src/services/Camera';
+import { drawBatter } from './drawBatter';
 import { composeNet, createNetCamera, FRAME_SIZE } from './netScene';
 import { isSameState, type BatterState } from './SwingHistory';
 
