@@ -46,15 +46,23 @@ test('joining refetches what may have changed meanwhile', async () => {
   expect(arjun.getData()).toBe('refetched');
 });
 
-test('a burst of changes is refetched at its start and after the interval', async () => {
-  const { queryFn } = observePlayer('arjun');
+describe('a burst of changes', () => {
+  let queryFn;
+  beforeEach(async () => {
+    ({ queryFn } = observePlayer('arjun'));
+    for (let index = 0; index < 10; index++) {
+      reportChange('arjun', 'shots');
+      await jest.advanceTimersByTimeAsync(10);
+    }
+  });
 
-  for (let index = 0; index < 10; index++) {
-    reportChange('arjun', 'shots');
-    await jest.advanceTimersByTimeAsync(10);
-  }
-  expect(queryFn).toHaveBeenCalledTimes(1);
+  test('is refetched once within the interval', () => {
+    expect(queryFn).toHaveBeenCalledTimes(1);
+  });
 
-  await jest.advanceTimersByTimeAsync(3 * MIN_REFETCH_INTERVAL_MS);
-  expect(queryFn).toHaveBeenCalledTimes(2);
+  test('is refetched once more after the interval', async () => {
+    await jest.advanceTimersByTimeAsync(3 * MIN_REFETCH_INTERVAL_MS);
+
+    expect(queryFn).toHaveBeenCalledTimes(2);
+  });
 });
