@@ -49,6 +49,13 @@ describeBackends((backend) => {
       expect(motion.rawMessage).toBe(uploads[0].motion.rawMessage);
     });
 
+    test('one is stored by the time its sender has the confirmation', async () => {
+      const playerFeed = await joinSession(player);
+      sendShot(playerFeed, uploads[0]);
+      await playerFeed.waitUntil(({ unconfirmedShotId }) => unconfirmedShotId === null);
+      expect((await player.getSession(session.id)).shots).toEqual([shots[0]]);
+    });
+
     test('one that arrives by both routes counts once', async () => {
       const coachFeed = await joinSession(coach);
       sendShot(await joinSession(player), uploads[0]);
@@ -94,12 +101,20 @@ describeBackends((backend) => {
       return feed;
     }
 
-    test('a dropped coach receives the missed ones once and in order', async () => {
-      const coachFeed = await sendMessages(coach, 'Head still');
+    test('a dropped coach receives the missed ones in the order sent', async () => {
+      const coachFeed = await joinSession(coach);
       coachFeed.setOnline(false);
       await sendMessages(player, 'Got it', 'Better?');
       coachFeed.setOnline(true);
-      expect(await coachFeed.waitForTexts(3)).toEqual(['Head still', 'Got it', 'Better?']);
+      expect(await coachFeed.waitForTexts(2)).toEqual(['Got it', 'Better?']);
+    });
+
+    test('a rejoin repeats none', async () => {
+      const coachFeed = await sendMessages(coach, 'Head still');
+      coachFeed.setOnline(false);
+      coachFeed.setOnline(true);
+      await coachFeed.waitUntil(({ presence }) => presence);
+      expect(coachFeed.store.getState().messages).toMatchObject([{ text: 'Head still' }]);
     });
 
     test('one that is sent again is stored once', async () => {

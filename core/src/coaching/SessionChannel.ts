@@ -55,11 +55,12 @@ export class SessionChannel {
     if (this.hasPresence) await this.store.deletePresence(this.scope, this.member.connectionId);
   }
 
-  /** Throws, and sends nothing, once the member has lost access. */
+  /** Throws, and sends nothing, if the changes have ended the member's access. */
   async sendChanges(topics: string[]): Promise<void> {
     const haveShotsChanged = topics.includes('shots') || topics.includes('sessions');
+    const canAccessHaveEnded = topics.includes('links') || topics.includes('sessions');
     if (haveShotsChanged && !this.isPlayer) await this.sendShots();
-    else await this.requireSessionState();
+    else if (canAccessHaveEnded) await this.requireSessionState();
     if (topics.includes('messages')) await this.sendMessages();
     if (topics.includes('presence')) {
       const presence = await this.store.getPresence(this.scope);
@@ -71,7 +72,7 @@ export class SessionChannel {
     if (event.type === 'message') return this.storeMessage(event);
     if (event.type === 'status' && this.isPlayer) return this.savePresence(event.sensorStatus);
     if (event.type === 'shot' && this.isPlayer && event.shot.sessionId === this.scope.sessionId)
-      return this.store.insertShot(this.scope, event, event.clientId);
+      return this.storeShot(event);
     throw new ApiError('forbidden', LIVE_MESSAGES.notPlayer);
   }
 
@@ -101,6 +102,11 @@ export class SessionChannel {
     if (messages.length === 0 && this.sentSequence !== null) return;
     this.sentSequence = messages.at(-1)?.sequence ?? 0;
     await this.member.sendEvent({ type: 'messages', messages });
+  }
+
+  private async storeShot(event: ClientEvent & { type: 'shot' }): Promise<void> {
+    await this.store.insertShot(this.scope, event, event.clientId);
+    await this.member.sendEvent({ type: 'shotReceived', id: event.shot.id });
   }
 
   private async storeMessage({ id, text }: { id: string; text: string }): Promise<void> {

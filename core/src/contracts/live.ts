@@ -75,6 +75,7 @@ export const serverEventSchema = z.discriminatedUnion('type', [
     /** True when `shots` replaces every shot that the client holds. */
     isSnapshot: z.boolean(),
   }),
+  z.object({ type: z.literal('shotReceived'), id: idSchema }),
   z.object({ type: z.literal('messages'), messages: z.array(messageSchema) }),
   z.object({ type: z.literal('messageRejected'), id: idSchema, reason: z.string() }),
   z.object({ type: z.literal('presence'), presence: presenceSchema }),

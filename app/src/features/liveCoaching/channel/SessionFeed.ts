@@ -40,6 +40,8 @@ export interface FeedState {
   shots: Shot[];
   /** The one shot whose motion came through the channel. */
   lastReceived: ShotWithMotion | null;
+  /** The player's latest shot, until the server confirms it and thereby every earlier one. */
+  unconfirmedShotId: string | null;
 }
 
 const NO_DATA = { presence: null, messages: null, session: null, shots: [], lastReceived: null };
@@ -70,6 +72,7 @@ export class SessionFeed {
     refusal: null,
     outgoingMessages: [],
     draft: '',
+    unconfirmedShotId: null,
   }));
   private readonly client: ChannelClient;
   private readonly sendTimersByMessageId = new Map<string, ReturnType<typeof setTimeout>>();
@@ -95,6 +98,7 @@ export class SessionFeed {
   }
 
   sendEvent(event: ClientEvent & { type: 'shot' | 'status' }): void {
+    if (event.type === 'shot') this.store.setState({ unconfirmedShotId: event.shot.id });
     this.client.sendEvent(event);
   }
 
@@ -129,6 +133,8 @@ export class SessionFeed {
         return this.resendMessages();
       case 'shots':
         return this.store.setState((state) => applyShotChanges(state, event));
+      case 'shotReceived':
+        return this.confirmShot(event.id);
       case 'messages':
         return this.addMessages(event.messages);
       case 'messageRejected':
@@ -144,6 +150,11 @@ export class SessionFeed {
       connection: 'rejoining',
       ...(isRefusal ? { ...NO_DATA, refusal: error } : { presence: null }),
     });
+  }
+
+  private confirmShot(id: string): void {
+    if (this.store.getState().unconfirmedShotId === id)
+      this.store.setState({ unconfirmedShotId: null });
   }
 
   /** A rejoin sends the whole history again. */

@@ -8,6 +8,7 @@ import { useSensorLink } from '../../recording/RecordingProvider';
 import { SessionFeed } from '../channel/SessionFeed';
 import { useChannelDependencies } from '../channel/useChannelDependencies';
 import { createShotRelay } from './createShotRelay';
+import { isSyncRequired } from './isSyncRequired';
 
 /** Keeps the session live for the coach while the calling component is mounted. */
 export function useBroadcast(sessionId: string): SessionFeed {
@@ -19,7 +20,8 @@ export function useBroadcast(sessionId: string): SessionFeed {
   }, [feed]);
   useStatusEvents(feed);
   useShotEvents(feed);
-  useRecovery(feed);
+  useSyncRequests(feed);
+  useCoachRefreshOnRefusal(feed);
   return feed;
 }
 
@@ -42,15 +44,23 @@ function useShotEvents(feed: SessionFeed): void {
   }, [feed, database, syncEngine]);
 }
 
-/** The server refuses a join until it has the session, and after the coach's link has ended. */
-function useRecovery(feed: SessionFeed): void {
+function useSyncRequests(feed: SessionFeed): void {
   const syncEngine = useSyncEngine();
+  useEffect(
+    () =>
+      feed.store.subscribe((state, previous) => {
+        const hasSyncFailed = syncEngine.store.getState().error !== null;
+        if (isSyncRequired(state, previous, hasSyncFailed)) void syncEngine.requestSync();
+      }),
+    [feed, syncEngine],
+  );
+}
+
+/** The server refuses a join once the coach's link has ended. */
+function useCoachRefreshOnRefusal(feed: SessionFeed): void {
   const { refetch: refreshCoach } = useCoachRefresh();
-  const isJoined = useStore(feed.store, (state) => state.connection === 'joined');
   const refusal = useStore(feed.store, (state) => state.refusal);
   useEffect(() => {
-    // The server is reachable, so sync ends its backoff and pushes the shots that a dead socket lost.
-    if (isJoined || refusal) void syncEngine.requestSync();
     if (refusal) void refreshCoach();
-  }, [isJoined, refusal, syncEngine, refreshCoach]);
+  }, [refusal, refreshCoach]);
 }
