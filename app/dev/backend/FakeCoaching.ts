@@ -1,4 +1,4 @@
-import { canViewSession, createNotFoundError, type CoachLink } from '@cricket/core/access/access';
+import { createNotFoundError, isVisibleToCoach, type CoachLink } from '@cricket/core/access/access';
 import {
   checkCanInvite,
   createInviteCode,
@@ -109,7 +109,7 @@ export class FakeCoaching {
   private toPlayer(linkId: string, playerId: string): Player {
     const dates = this.fakes.sessions
       .getSessions(playerId)
-      .filter((session) => canViewSession({ role: 'coach', linkId }, session))
+      .filter(isVisibleToCoach)
       .map(({ localDate }) => localDate);
     const lastSessionDate = dates.sort().pop() ?? null;
     return { ...this.fakes.accounts.getUser(playerId), linkId, lastSessionDate };

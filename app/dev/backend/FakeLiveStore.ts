@@ -66,9 +66,9 @@ export class FakeLiveStore implements LiveStore {
     private readonly fakes: FakeLiveDependencies,
     private readonly getTime = (): number => Date.now(),
   ) {
-    fakes.sync.changeListeners.push((change) => {
+    fakes.sync.changeListeners.push(({ shouldNotifyCoach = true, ...change }) => {
       this.changeLog.push(change);
-      fakes.access.announceChange(change.playerId, change.tableName);
+      if (shouldNotifyCoach) fakes.access.announceChange(change.playerId, change.tableName);
     });
   }
 

@@ -1,4 +1,9 @@
-import { canViewSession, createNotFoundError, isOwnRow } from '@cricket/core/access/access';
+import {
+  canViewSession,
+  createNotFoundError,
+  isOwnRow,
+  isVisibleToCoach,
+} from '@cricket/core/access/access';
 import type { HandlersOf } from '@cricket/core/contracts/endpoint';
 import type { Session, sessionEndpoints } from '@cricket/core/contracts/session';
 import type { Shot } from '@cricket/core/contracts/shot';
@@ -39,8 +44,9 @@ export class FakeSessions {
       const merged = mergePushedSession(row, stored);
       this.sessionsById.set(row.id, merged);
       const clientId = isSameRow(merged, row) ? write.clientId : undefined;
+      const shouldNotifyCoach = isVisibleToCoach(merged) || isVisibleToCoach(stored ?? merged);
       this.sync.recordChange(
-        { ...write, clientId },
+        { ...write, clientId, shouldNotifyCoach },
         'sessions',
         row.id,
         getSessionPriority(merged),
@@ -48,8 +54,10 @@ export class FakeSessions {
       return null;
     },
     deleteRow: (write, id) => {
-      if (this.sessionsById.get(id)?.playerId === write.playerId) this.deleteSession(id);
-      this.sync.recordDeletion(write, 'sessions', id);
+      const session = this.sessionsById.get(id);
+      if (session?.playerId === write.playerId) this.deleteSession(id);
+      const shouldNotifyCoach = session !== undefined && isVisibleToCoach(session);
+      this.sync.recordDeletion({ ...write, shouldNotifyCoach }, 'sessions', id);
       return null;
     },
   };
@@ -68,14 +76,21 @@ export class FakeSessions {
         return SYNC_MESSAGES.sessionFull;
       const { videoId, videoOffsetMs } = row;
       this.shotsById.set(row.id, { ...(stored ?? row), videoId, videoOffsetMs });
-      this.sync.recordChange(write, 'shots', row.id, getShotPriority(session));
+      const shouldNotifyCoach = isVisibleToCoach(session);
+      this.sync.recordChange(
+        { ...write, shouldNotifyCoach },
+        'shots',
+        row.id,
+        getShotPriority(session),
+      );
       return null;
     },
     deleteRow: (write, id) => {
       const shot = this.shotsById.get(id);
       const session = shot && this.sessionsById.get(shot.sessionId);
       if (session?.playerId === write.playerId) this.shotsById.delete(id);
-      this.sync.recordDeletion(write, 'shots', id);
+      const shouldNotifyCoach = session !== undefined && isVisibleToCoach(session);
+      this.sync.recordDeletion({ ...write, shouldNotifyCoach }, 'shots', id);
       return null;
     },
   };

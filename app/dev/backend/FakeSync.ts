@@ -19,6 +19,8 @@ export interface FakeWrite {
   playerId: string;
   /** The client that will not pull these changes. */
   clientId?: string;
+  /** False for rows that are hidden from the coach. */
+  shouldNotifyCoach?: boolean;
 }
 
 /** Mirrors the server's `SyncedTable`, one row at a time. A write method returns the message of its rejection, or null. */

@@ -32,12 +32,15 @@ export function decideAccess(userId: string, playerId: string, links: CoachLink[
   throw createNotFoundError();
 }
 
+type SessionSharing = Pick<Session, 'state' | 'sharedLive'>;
+
 /** A session that is not shared live stays hidden from the coach until it ends. */
-export function canViewSession(
-  access: Access,
-  { state, sharedLive }: Pick<Session, 'state' | 'sharedLive'>,
-): boolean {
-  return access.role === 'owner' || state !== 'live' || sharedLive;
+export function isVisibleToCoach({ state, sharedLive }: SessionSharing): boolean {
+  return state !== 'live' || sharedLive;
+}
+
+export function canViewSession(access: Access, session: SessionSharing): boolean {
+  return access.role === 'owner' || isVisibleToCoach(session);
 }
 
 /** True unless `pushed`, or the `stored` row that has its id, belongs to another player. */

@@ -21,7 +21,7 @@ export async function findCoach(
 }
 
 const selectPlayers = defineQuery('select_players', (database) => {
-  // The SQL form of `canViewSession`.
+  // The SQL form of core's `isVisibleToCoach`.
   const isVisibleToCoach = or(ne(sessions.state, 'live'), eq(sessions.sharedLive, true));
   const lastSessionDate = database
     .select({ localDate: max(sessions.localDate) })

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isOwnRow } from '@cricket/core/access/access';
+import { isOwnRow, isVisibleToCoach } from '@cricket/core/access/access';
 import {
   SYNC_MESSAGES,
   syncedSessionSchema,
@@ -36,7 +36,8 @@ async function upsertSession(write: PlayerWrite, pushed: SyncedSession): Promise
   if (rowCount === 0) return false;
   // The pushing phone pulls a merged row that differs from its own.
   const clientId = isDeepStrictEqual(merged, pushed) ? write.clientId : null;
-  await recordChanges({ ...write, clientId }, 'sessions', [
+  const shouldNotifyCoach = isVisibleToCoach(merged) || isVisibleToCoach(stored ?? merged);
+  await recordChanges({ ...write, clientId, shouldNotifyCoach }, 'sessions', [
     { id: merged.id, priority: getSessionPriority(merged) },
   ]);
   return true;
@@ -71,8 +72,9 @@ export const syncedSessions: SyncedTable<SyncedSession> = {
     await transaction
       .delete(changeLog)
       .where(and(eq(changeLog.playerId, playerId), inArray(changeLog.rowId, shotIds)));
-    await transaction.delete(sessions).where(isDeletedSession);
-    await recordDeletions(write, 'sessions', ids);
+    const deletedSessions = await transaction.delete(sessions).where(isDeletedSession).returning();
+    const shouldNotifyCoach = deletedSessions.some(isVisibleToCoach);
+    await recordDeletions({ ...write, shouldNotifyCoach }, 'sessions', ids);
     return [];
   },
 };

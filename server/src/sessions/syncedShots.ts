@@ -1,3 +1,4 @@
+import { isVisibleToCoach } from '@cricket/core/access/access';
 import {
   fromSyncedShot,
   syncedShotSchema,
@@ -30,11 +31,16 @@ export const syncedShots: SyncedTable<SyncedShot> = {
       .delete(shots)
       .where(and(inArray(shots.id, ids), inArray(shots.sessionId, ownSessionIds)))
       .returning({ sessionId: shots.sessionId });
-    for (const sessionId of new Set(deletedShots.map((shot) => shot.sessionId))) {
-      const remainingShots = await getShots(transaction, sessionId);
-      await updateSummary(transaction, sessionId, summarizeSession(remainingShots));
+    const sessionIds = deletedShots.map(({ sessionId }) => sessionId);
+    const changedSessions = await transaction
+      .select()
+      .from(sessions)
+      .where(inArray(sessions.id, sessionIds));
+    for (const { id } of changedSessions) {
+      await updateSummary(transaction, id, summarizeSession(await getShots(transaction, id)));
     }
-    await recordDeletions(write, 'shots', ids);
+    const shouldNotifyCoach = changedSessions.some(isVisibleToCoach);
+    await recordDeletions({ ...write, shouldNotifyCoach }, 'shots', ids);
     return [];
   },
 };

@@ -1,3 +1,4 @@
+import { isVisibleToCoach } from '@cricket/core/access/access';
 import type { Session } from '@cricket/core/contracts/session';
 import type { Shot, ShotWithMotion } from '@cricket/core/contracts/shot';
 import { SYNC_MESSAGES, type Rejection } from '@cricket/core/contracts/sync';
@@ -95,7 +96,8 @@ async function upsertSessionShots(
 
   const priority = getShotPriority(session);
   const changedRows = [...updatedIds, ...insertedIds].map((id) => ({ id, priority }));
-  await recordChanges(write, 'shots', changedRows);
+  const shouldNotifyCoach = isVisibleToCoach(session);
+  await recordChanges({ ...write, shouldNotifyCoach }, 'shots', changedRows);
 
   const conflicts = inserts.filter(({ shot }) => !insertedIds.has(shot.id));
   return [

@@ -47,7 +47,7 @@ const selectTombstones = defineQuery('select_tombstones', (database) =>
 );
 
 async function upsertEntries(
-  { transaction, playerId, version, clientId }: PlayerWrite,
+  { transaction, playerId, version, clientId, shouldNotifyCoach = true }: PlayerWrite,
   { tableName, isDeleted }: { tableName: string; isDeleted: boolean },
   rows: ChangedRow[],
 ): Promise<void> {
@@ -59,7 +59,7 @@ async function upsertEntries(
     priority,
   }));
   await upsertEntryRows(transaction, toColumnArrays(changeLog, entries));
-  await notifyPlayerChange(transaction, playerId, tableName);
+  if (shouldNotifyCoach) await notifyPlayerChange(transaction, playerId, tableName);
 }
 
 /** Makes the player's phones pull the inserted or updated `rows`. */

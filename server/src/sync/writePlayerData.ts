@@ -10,6 +10,8 @@ export interface PlayerWrite {
   version: number;
   /** The client that will not pull these changes. Null sends them to every client. */
   clientId: string | null;
+  /** False for rows that are hidden from the coach, because a notification tells when they changed. */
+  shouldNotifyCoach?: boolean;
 }
 
 /** Versions follow the clock, so they still exceed the clients' cursors after a backup is restored. */
