@@ -1,45 +1,32 @@
 // Runs the whole app on React Native's own components, which the browser tests replace.
-import { DEMO_PASSWORD } from '@cricket/core/dev/demo/demoUsers';
-import { act, fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { createMemoryServices } from '../test/createMemoryServices';
+import { launchApp, pressButton, signUp } from '../test/operateApp';
 import { removeApisMissingOnHermes } from '../test/removeApisMissingOnHermes';
-import { App } from './App';
 
 removeApisMissingOnHermes();
 
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
-async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
+let services;
 
-async function signUp() {
-  const services = createMemoryServices();
-  // A string outside Text is an error on a phone only.
-  render(<App services={services} />, { unstable_validateStringsRenderedWithinText: true });
-  await pressButton('Create an account');
-  fireEvent.changeText(await screen.findByLabelText('Name'), 'Arjun Rao');
-  fireEvent.changeText(screen.getByLabelText('E-mail'), 'arjun@example.com');
-  fireEvent.changeText(screen.getByLabelText('Password'), DEMO_PASSWORD);
-  await pressButton('Create account');
-  return services;
-}
-
-async function startFirstSession() {
-  const services = await signUp();
+beforeEach(async () => {
+  services = launchApp();
+  await signUp();
   await pressButton('Pair your bat');
   await pressButton('Pair Bat Sensor 4F2A');
   await pressButton('Skip');
+});
+
+async function startSession() {
   await pressButton('Start session');
   await screen.findByText('Play your first shot');
-  return services;
 }
 
 test('takes a new player from sign-up to the summary of a first session', async () => {
-  const { bluetooth } = await startFirstSession();
+  await startSession();
 
-  act(() => void bluetooth.activeSensor.playStroke('coverDrive'));
+  act(() => void services.bluetooth.activeSensor.playStroke('coverDrive'));
   await screen.findByRole('heading', { name: /^Shot 1 ·/ });
   await pressButton('Stop session');
 
@@ -47,7 +34,7 @@ test('takes a new player from sign-up to the summary of a first session', async 
 });
 
 test('asks before Android’s back button stops a live session', async () => {
-  await startFirstSession();
+  await startSession();
   const [, handleBackPress] = addBackListener.mock.lastCall;
 
   act(() => void handleBackPress());
@@ -56,9 +43,22 @@ test('asks before Android’s back button stops a live session', async () => {
 });
 
 test('keeps no tab mounted behind a live session', async () => {
-  await startFirstSession();
+  await startSession();
 
   expect(
     screen.queryByRole('heading', { name: 'Sessions', includeHiddenElements: true }),
   ).toBeNull();
+});
+
+test('stops a session whose live screen cannot render', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
+  jest.spyOn(services.keepAwake, 'acquireLock').mockImplementation(() => {
+    throw new Error('acquireLock failed');
+  });
+  await pressButton('Start session');
+  await screen.findByText('Something went wrong');
+
+  await pressButton('Stop session');
+
+  expect(await screen.findByRole('heading', { name: 'Sessions' })).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AccountProvider } from './lifecycle/AccountProvider';
 import { DeviceContext, openDevice, type Device } from './lifecycle/Device';
+import { StopLiveSessionButton } from './lifecycle/StopLiveSessionButton';
 import { useOwnQueryClient } from './lifecycle/useOwnQueryClient';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
@@ -69,7 +70,7 @@ function LaunchedApp({ device }: { device: Device }): ReactNode {
         {user ? (
           <AccountProvider key={user.id} signedInUser={user}>
             {/* Inside the account, so that recording and sync outlive an error in a screen. */}
-            <RecoveryBoundary>
+            <RecoveryBoundary extraAction={<StopLiveSessionButton />}>
               <SignedInNavigator />
             </RecoveryBoundary>
           </AccountProvider>

@@ -5,7 +5,7 @@ import { Disc } from './Disc';
 import { Icon, type IconSource } from './Icon';
 import { Column } from './Stack';
 import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
-import { SPACING } from './theme';
+import { SPACING, type ColorName } from './theme';
 import { useCanShowIllustration } from './useCanShowIllustration';
 
 /** Wraps a long title into two lines of similar length. */
@@ -16,6 +16,7 @@ interface EmptyStateProps {
   /** Says what to do next. */
   message: string;
   icon?: IconSource;
+  iconColor?: ColorName;
   /** Shown in place of `icon`. */
   illustration?: ReactNode;
   action?: ButtonProps;
@@ -27,6 +28,7 @@ export function EmptyState({
   title,
   message,
   icon,
+  iconColor = 'accent',
   illustration,
   action,
   children,
@@ -40,7 +42,7 @@ export function EmptyState({
       {canShowIllustration && icon && (
         <Disc size={120} color="surface" style={styles.iconDisc}>
           <Disc size={92}>
-            <Icon source={icon} size={40} color="accent" />
+            <Icon source={icon} size={40} color={iconColor} />
           </Disc>
         </Disc>
       )}

@@ -32,8 +32,9 @@ export function QueryFallback({ query }: { query: QueryState<unknown> }): ReactN
   return (
     <EmptyState
       icon={isOffline ? WifiOff : TriangleAlert}
+      iconColor="warningText"
       title={isOffline ? 'No connection' : 'Couldn’t load this'}
-      message={getErrorMessage(query.error, 'Nothing has been lost. Try again.') ?? ''}
+      message={getErrorMessage(query.error, 'Nothing has been lost.') ?? ''}
       action={{
         title: 'Try again',
         variant: 'secondary',

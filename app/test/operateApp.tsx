@@ -1,0 +1,28 @@
+import { DEMO_PASSWORD } from '@cricket/core/dev/demo/demoUsers';
+import { fireEventAsync, render, screen } from '@testing-library/react-native';
+import { App } from '../src/App';
+import { createMemoryServices } from './createMemoryServices';
+
+/** Renders a fresh install, and returns its services. */
+export function launchApp() {
+  const services = createMemoryServices();
+  // A string outside Text is an error on a phone only.
+  render(<App services={services} />, { unstable_validateStringsRenderedWithinText: true });
+  return services;
+}
+
+export async function pressButton(name) {
+  await fireEventAsync.press(await screen.findByRole('button', { name }));
+}
+
+export async function fillField(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+export async function signUp(email = 'arjun@example.com') {
+  await pressButton('Create an account');
+  await fillField('Name', 'Arjun Rao');
+  await fillField('E-mail', email);
+  await fillField('Password', DEMO_PASSWORD);
+  await pressButton('Create account');
+}
