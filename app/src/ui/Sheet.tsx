@@ -1,12 +1,33 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, Easing, Modal, Pressable, ScrollView, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { GUTTER, RADII, SPACING, useTheme } from './theme';
+
+const SLIDE_DISTANCE = 240;
+const SLIDE_DURATION_MS = 300;
+
+/** Returns a `translateY` that runs to 0 after mounting. Modal's own slide would move the scrim too. */
+function useSlideIn(): Animated.Value {
+  const isMotionReduced = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(isMotionReduced ? 0 : SLIDE_DISTANCE));
+
+  useEffect(() => {
+    Animated.timing(translateY, {
+      toValue: 0,
+      duration: SLIDE_DURATION_MS,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: true,
+    }).start();
+  }, [translateY]);
+
+  return translateY;
+}
 
 interface SheetProps {
   title: string;
@@ -18,11 +39,13 @@ interface SheetProps {
 
 /**
  * A bottom sheet that is open while mounted. iOS drops a modal transition that starts during
- * another, so one update must not mount or unmount two sheets.
+ * another, so one update must not mount or unmount two sheets. Android opens no keyboard for
+ * `autoFocus` in a modal.
  */
 export function Sheet({ title, onClose, isScrollable = true, children }: SheetProps): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const translateY = useSlideIn();
   return (
     <Modal
       transparent
@@ -44,7 +67,7 @@ export function Sheet({ title, onClose, isScrollable = true, children }: SheetPr
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <View
+        <Animated.View
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,
@@ -53,6 +76,7 @@ export function Sheet({ title, onClose, isScrollable = true, children }: SheetPr
               backgroundColor: colors.background,
               borderColor: colors.divider,
               paddingBottom: insets.bottom,
+              transform: [{ translateY }],
             },
           ]}
         >
@@ -69,7 +93,7 @@ export function Sheet({ title, onClose, isScrollable = true, children }: SheetPr
           ) : (
             children
           )}
-        </View>
+        </Animated.View>
       </KeyboardAvoidingView>
     </Modal>
   );
