@@ -3,12 +3,13 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import DateTimePicker, { type DatePickerBaseProps } from 'react-native-ui-datepicker';
 import { FieldButton } from './FieldButton';
 import { formatDay } from './format';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
-import { FONTS } from './Text';
+import { FONTS, MAX_COMPACT_FONT_SCALE } from './Text';
 import { MIN_TARGET_SIZE, RADII, SPACING, useTheme, type Colors } from './theme';
 import { useToday } from './useToday';
 
@@ -20,8 +21,14 @@ const ARROWS = {
   IconNext: <Icon source={ChevronRight} />,
 };
 
-function createCalendarStyles(colors: Colors): DatePickerBaseProps['styles'] {
-  const label = { fontFamily: FONTS.semiBold, fontSize: 17, color: colors.textPrimary };
+function createCalendarStyles(colors: Colors, fontScale: number): DatePickerBaseProps['styles'] {
+  // The picker applies `fontScale` without a limit, and its cells have no room to wrap.
+  const sizeFactor = Math.min(1, MAX_COMPACT_FONT_SCALE / fontScale);
+  const label = {
+    fontFamily: FONTS.semiBold,
+    fontSize: 17 * sizeFactor,
+    color: colors.textPrimary,
+  };
   const selected = { borderRadius: RADII.control, backgroundColor: colors.accent };
   const selectedLabel = { color: colors.onAccent };
   const control = {
@@ -37,7 +44,11 @@ function createCalendarStyles(colors: Colors): DatePickerBaseProps['styles'] {
     year_selector: control,
     month_selector_label: label,
     year_selector_label: label,
-    weekday_label: { fontFamily: FONTS.medium, fontSize: 13, color: colors.textSecondary },
+    weekday_label: {
+      fontFamily: FONTS.medium,
+      fontSize: 13 * sizeFactor,
+      color: colors.textSecondary,
+    },
     day_label: label,
     month_label: label,
     year_label: label,
@@ -60,6 +71,7 @@ interface DateFieldProps {
 
 export function DateField({ label, value, errorMessage, onChange }: DateFieldProps): ReactNode {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -83,7 +95,7 @@ export function DateField({ label, value, errorMessage, onChange }: DateFieldPro
             components={ARROWS}
             // Extends into the gutter, so that seven 48 pt days fit a 360 pt display.
             style={{ marginHorizontal: -SPACING.sm }}
-            styles={createCalendarStyles(colors)}
+            styles={createCalendarStyles(colors, fontScale)}
             onChange={({ date }) => {
               setIsOpen(false);
               // In single mode the picker always reports a Date, at local midnight.
