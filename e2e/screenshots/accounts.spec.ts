@@ -1,3 +1,4 @@
+import { AUTH_MESSAGES } from '@cricket/core/contracts/auth';
 import { DEMO_PASSWORD } from '@cricket/core/dev/demo/demoUsers';
 import { expect, test } from '../support/fixtures';
 import { waitForResetCode } from '../support/mailbox';
@@ -16,7 +17,33 @@ test('account screens', async ({ phone }) => {
   await phone.pressButton('Create an account');
   await captureScreen(phone, 'sign-up');
   await phone.pressButton('Create account');
-  await captureScreen(phone, 'sign-up-invalid');
+  await captureScreen(phone, 'sign-up-invalid', { scrollTarget: phone.getByText('Name') });
+  await phone.fillField('Name', 'Arjun Rao');
+  await phone.fillField('E-mail', email);
+  await phone.fillField('Password', DEMO_PASSWORD);
+  await phone.pressButton('Create account');
+  await captureScreen(phone, 'sign-up-offline');
+  await phone.setOnline(true);
+  await phone.pressButton('Create account');
+  await expect(phone.getByText(AUTH_MESSAGES.emailTaken)).toBeVisible();
+  await captureScreen(phone, 'sign-up-refused', { scrollTarget: phone.getByText('Name') });
+  await phone.pressButton('Back');
+  await captureScreen(phone, 'sign-up-discard');
+});
+
+test('profile screens', async ({ phone }) => {
+  await phone.signUp();
+  await followSystemTheme(phone);
+  await phone.pairSensor();
+  await phone.pressButton('Close');
+  await phone.openTab('Profile');
+  await captureScreen(phone, 'profile');
+  await captureScreen(phone, 'profile-account', { scrollTarget: phone.getByText('Account') });
+  await phone.pressButton('Edit name');
+  await captureScreen(phone, 'profile-name');
+  await phone.fillField('Name', ' ');
+  await phone.pressButton('Save');
+  await captureScreen(phone, 'profile-name-invalid');
 });
 
 test('password reset screens', async ({ phone, request }) => {

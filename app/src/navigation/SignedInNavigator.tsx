@@ -12,6 +12,7 @@ import { LiveSessionScreen } from '../features/live/LiveSessionScreen';
 import { WatchLiveScreen } from '../features/liveCoaching/coach/WatchLiveScreen';
 import { NewSessionScreen } from '../features/newSession/NewSessionScreen';
 import { PairSensorScreen } from '../features/pairing/PairSensorScreen';
+import { EditNameScreen } from '../features/profile/EditNameScreen';
 import { useRecorder } from '../features/recording/RecordingProvider';
 import { ReportScreen } from '../features/reports/ReportScreen';
 import { ScheduleFormScreen } from '../features/schedule/ScheduleFormScreen';
@@ -36,11 +37,6 @@ export function SignedInNavigator(): ReactNode {
       <Stack.Screen name="PairSensor" component={PairSensorScreen} />
       <Stack.Screen name="Calibration" component={CalibrationScreen} />
       <Stack.Screen
-        name="NewSession"
-        component={NewSessionScreen}
-        options={{ animation: 'slide_from_bottom' }}
-      />
-      <Stack.Screen
         name="LiveSession"
         component={LiveSessionScreen}
         options={{ gestureEnabled: false }}
@@ -56,6 +52,8 @@ export function SignedInNavigator(): ReactNode {
       <Stack.Screen name="SquadGoal" component={SquadGoalScreen} />
       <Stack.Screen name="PastGoals" component={PastGoalsScreen} />
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="NewSession" component={NewSessionScreen} />
+        <Stack.Screen name="EditName" component={EditNameScreen} />
         <Stack.Screen name="GoalForm" component={GoalFormScreen} />
         <Stack.Screen name="ScheduleForm" component={ScheduleFormScreen} />
       </Stack.Group>

@@ -37,6 +37,7 @@ export type StackRoutes = PlanRoutes &
     WatchLive: { playerId: string; sessionId: string };
     Invites: undefined;
     OwnCoach: undefined;
+    EditName: undefined;
   };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

@@ -10,7 +10,7 @@ export interface ApiTransport {
 export function createUnavailableError(retryAfterMs?: number): ApiError {
   return new ApiError(
     'unavailable',
-    'Can’t reach the server. Check your connection and try again.',
+    'Can’t reach the server. Check your connection.',
     retryAfterMs,
   );
 }

@@ -5,8 +5,8 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, SPACING, useTheme } from './theme';
 
-/** Keeps a field's error line and the control under it above the keyboard. */
-const KEYBOARD_CLEARANCE = 96;
+/** Measured from the caret. Keeps a field's error line and the next control above the keyboard. */
+const KEYBOARD_CLEARANCE = 128;
 /** Keeps a field's error line above the footer. */
 const FOOTER_CLEARANCE = 44;
 

@@ -1,7 +1,7 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { ErrorText } from './ErrorText';
 import { FieldLabel } from './FieldLabel';
 import { IconButton } from './IconButton';
@@ -55,6 +55,9 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accent}
+          selectionHandleColor={colors.accent}
+          // iOS takes its caret colour from this prop; Android would paint it opaque behind the text.
+          selectionColor={Platform.select({ ios: colors.accent })}
           {...(isPassword && {
             secureTextEntry: !isRevealed,
             autoCapitalize: 'none',

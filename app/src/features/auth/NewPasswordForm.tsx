@@ -9,6 +9,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useDevice } from '../../lifecycle/Device';
+import { DiscardGuard } from '../../navigation/DiscardGuard';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
 import { FormTextField } from '../../ui/FormTextField';
@@ -79,6 +80,11 @@ export function NewPasswordForm({ email, onChangeEmail }: NewPasswordFormProps):
         <ResendCodeButton email={email} onRequested={() => resetField('code')} />
         <Button variant="quiet" title="Use another e-mail" onPress={onChangeEmail} />
       </Column>
+      <DiscardGuard
+        isEnabled={formState.isDirty}
+        title="Discard this reset?"
+        message="Your password hasn’t been changed, and you’ll need a new code."
+      />
     </Column>
   );
 }

@@ -12,6 +12,7 @@ import { getErrorMessage } from '../../ui/getErrorMessage';
 import { StumpsIllustration } from '../../ui/illustrations/StumpsIllustration';
 import { Column } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
+import { useCanShowIllustration } from '../../ui/useCanShowIllustration';
 import { EMAIL_FIELD_PROPS } from './fieldOptions';
 import { FormIntro } from './FormIntro';
 
@@ -22,6 +23,7 @@ interface RequestCodeFormProps {
 
 export function RequestCodeForm({ initialEmail, onRequested }: RequestCodeFormProps): ReactNode {
   const { auth } = useDevice();
+  const canShowIllustration = useCanShowIllustration();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(requestResetCodeSchema),
     defaultValues: { email: initialEmail },
@@ -33,8 +35,8 @@ export function RequestCodeForm({ initialEmail, onRequested }: RequestCodeFormPr
   const submitForm = handleSubmit(({ email }) => codeRequest.mutate(email));
 
   return (
-    <Column gap={SPACING.lg}>
-      <StumpsIllustration />
+    <Column gap={SPACING.lg} style={{ flexGrow: 1 }}>
+      {canShowIllustration && <StumpsIllustration />}
       <FormIntro title="Not out yet">
         Enter your account’s e-mail and we’ll send you a code to set a new password.
       </FormIntro>

@@ -33,7 +33,10 @@ export function ResetCodeField({
   const inactiveBorderColor = errorMessage ? colors.dangerText : colors.border;
 
   function handleTextChange(text: string): void {
-    const code = toAsciiDigits(text).replace(/\D/g, '').slice(0, RESET_CODE_LENGTH);
+    const digits = toAsciiDigits(text).replace(/\D/g, '');
+    const addedDigits = digits.slice(value.length);
+    const isWholeCodePasted = addedDigits.length >= RESET_CODE_LENGTH;
+    const code = (isWholeCodePasted ? addedDigits : digits).slice(0, RESET_CODE_LENGTH);
     onChange(code);
     if (code.length === RESET_CODE_LENGTH && code !== value) onComplete();
   }

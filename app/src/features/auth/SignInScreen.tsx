@@ -34,7 +34,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
   return (
     <Screen>
-      <SignInHero />
+      {/* A notice takes the slogan's space, so that the form still fits a small display. */}
+      <SignInHero hasSlogan={signOutCause === null} />
       <Column gap={SPACING.md}>
         {wasTokenRefused && (
           <Notice

@@ -3,10 +3,19 @@ import type { BattingHand, Role } from '@cricket/core/contracts/user';
 import type { SegmentOption } from '../../ui/SegmentedControl';
 import type { TextFieldProps } from '../../ui/TextField';
 
+export const NAME_FIELD_PROPS = {
+  label: 'Name',
+  autoComplete: 'name',
+  autoCapitalize: 'words',
+  autoCorrect: false,
+} satisfies TextFieldProps;
+
 export const EMAIL_FIELD_PROPS = {
   label: 'E-mail',
   inputMode: 'email',
   autoComplete: 'email',
+  // iOS saves and fills a password together with the field of this type.
+  textContentType: 'username',
   autoCapitalize: 'none',
   autoCorrect: false,
 } satisfies TextFieldProps;

@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useStackNavigation } from '../../navigation/routes';
 import { Avatar } from '../../ui/Avatar';
 import { TabHeader } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
@@ -14,7 +15,6 @@ import { CalibrationSettingsRow } from '../calibration/CalibrationSettingsRow';
 import { SpeechSettings } from '../handsFree/SpeechSettings';
 import { SensorSettings } from '../pairing/SensorSettings';
 import { SensorStatusPill } from '../pairing/SensorStatusPill';
-import { EditNameSheet } from './EditNameSheet';
 import { Preferences } from './Preferences';
 import { useUser } from './useUser';
 
@@ -31,13 +31,13 @@ export function ProfileScreen(): ReactNode {
       }
     >
       <Identity />
+      <SectionHeader title="Bat sensor" />
+      <SensorSettings />
+      <CalibrationSettingsRow />
       <SectionHeader title="Preferences" />
       <Preferences />
       <SectionHeader title="Hands-free" />
       <SpeechSettings />
-      <SectionHeader title="Bat sensor" />
-      <SensorSettings />
-      <CalibrationSettingsRow />
       <SectionHeader title="Account" />
       <AccountSettings />
     </Screen>
@@ -47,7 +47,7 @@ export function ProfileScreen(): ReactNode {
 function Identity(): ReactNode {
   const { displayName, role, email } = useUser();
   const hasLargeText = useHasLargeText();
-  const [isEditing, setIsEditing] = useState(false);
+  const navigation = useStackNavigation();
   return (
     <Row gap={SPACING.lg} style={{ paddingTop: SPACING.sm }}>
       {!hasLargeText && <Avatar name={displayName} size={72} />}
@@ -62,8 +62,7 @@ function Identity(): ReactNode {
           {email}
         </Text>
       </Column>
-      <IconButton icon={Pencil} label="Edit name" onPress={() => setIsEditing(true)} />
-      {isEditing && <EditNameSheet onClose={() => setIsEditing(false)} />}
+      <IconButton icon={Pencil} label="Edit name" onPress={() => navigation.navigate('EditName')} />
     </Row>
   );
 }
