@@ -3,62 +3,52 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import DateTimePicker, { type DatePickerBaseProps } from 'react-native-ui-datepicker';
 import { FieldButton } from './FieldButton';
 import { formatDay } from './format';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
-import { FONTS, MAX_COMPACT_FONT_SCALE } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text, type TextProps } from './Text';
 import { MIN_TARGET_SIZE, RADII, SPACING, useTheme, type Colors } from './theme';
 import { useToday } from './useToday';
 
 const MONDAY_INDEX = 1;
 const WEEKDAYS_HEIGHT = 28;
 const MAX_WEEK_COUNT = 6;
-const ARROWS = {
+
+function CalendarText(props: TextProps): ReactNode {
+  return <Text variant="rowTitle" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE} {...props} />;
+}
+
+/** The month and the year are plain text: the arrows are the only way to another month. */
+const CALENDAR_COMPONENTS: DatePickerBaseProps['components'] = {
   IconPrev: <Icon source={ChevronLeft} />,
   IconNext: <Icon source={ChevronRight} />,
+  MonthSelector: ({ text }) => <CalendarText>{text}</CalendarText>,
+  YearSelector: ({ year }) => <CalendarText>{year}</CalendarText>,
+  Weekday: ({ name }) => (
+    <CalendarText variant="caption" color="textSecondary">
+      {name.short}
+    </CalendarText>
+  ),
+  Day: ({ text, isSelected }) => (
+    <CalendarText color={isSelected ? 'onAccent' : 'textPrimary'}>{text}</CalendarText>
+  ),
 };
 
-function createCalendarStyles(colors: Colors, fontScale: number): DatePickerBaseProps['styles'] {
-  // The picker applies `fontScale` without a limit, and its cells have no room to wrap.
-  const sizeFactor = Math.min(1, MAX_COMPACT_FONT_SCALE / fontScale);
-  const label = {
-    fontFamily: FONTS.semiBold,
-    fontSize: 17 * sizeFactor,
-    color: colors.textPrimary,
-  };
-  const selected = { borderRadius: RADII.control, backgroundColor: colors.accent };
-  const selectedLabel = { color: colors.onAccent };
-  const control = {
-    minWidth: MIN_TARGET_SIZE,
-    minHeight: MIN_TARGET_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-  } as const;
+const ARROW_STYLE = {
+  minWidth: MIN_TARGET_SIZE,
+  minHeight: MIN_TARGET_SIZE,
+  alignItems: 'center',
+  justifyContent: 'center',
+} as const;
+
+function createCalendarStyles(colors: Colors): DatePickerBaseProps['styles'] {
   return {
-    button_prev: control,
-    button_next: control,
-    month_selector: control,
-    year_selector: control,
-    month_selector_label: label,
-    year_selector_label: label,
-    weekday_label: {
-      fontFamily: FONTS.medium,
-      fontSize: 13 * sizeFactor,
-      color: colors.textSecondary,
-    },
-    day_label: label,
-    month_label: label,
-    year_label: label,
+    button_prev: ARROW_STYLE,
+    button_next: ARROW_STYLE,
     today: { borderRadius: RADII.control, backgroundColor: colors.surfaceRaised },
-    selected,
-    selected_month: selected,
-    selected_year: selected,
-    selected_label: selectedLabel,
-    selected_month_label: selectedLabel,
-    selected_year_label: selectedLabel,
+    selected: { borderRadius: RADII.control, backgroundColor: colors.accent },
   };
 }
 
@@ -71,7 +61,6 @@ interface DateFieldProps {
 
 export function DateField({ label, value, errorMessage, onChange }: DateFieldProps): ReactNode {
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -89,13 +78,12 @@ export function DateField({ label, value, errorMessage, onChange }: DateFieldPro
             mode="single"
             date={value}
             firstDayOfWeek={MONDAY_INDEX}
-            weekdaysFormat="short"
             weekdaysHeight={WEEKDAYS_HEIGHT}
             containerHeight={WEEKDAYS_HEIGHT + MAX_WEEK_COUNT * MIN_TARGET_SIZE}
-            components={ARROWS}
+            components={CALENDAR_COMPONENTS}
             // Extends into the gutter, so that seven 48 pt days fit a 360 pt display.
             style={{ marginHorizontal: -SPACING.sm }}
-            styles={createCalendarStyles(colors, fontScale)}
+            styles={createCalendarStyles(colors)}
             onChange={({ date }) => {
               setIsOpen(false);
               // In single mode the picker always reports a Date, at local midnight.
