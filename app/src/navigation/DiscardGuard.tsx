@@ -7,10 +7,17 @@ interface DiscardGuardProps {
   isEnabled: boolean;
   title: string;
   message: string;
+  /** Called when the user confirms, before the screen closes. */
+  onDiscard?: () => void;
 }
 
 /** While `isEnabled`, asks for confirmation before the enclosing screen closes. */
-export function DiscardGuard({ isEnabled, title, message }: DiscardGuardProps): ReactNode {
+export function DiscardGuard({
+  isEnabled,
+  title,
+  message,
+  onDiscard,
+}: DiscardGuardProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(isEnabled, ({ data }) => {
@@ -26,7 +33,10 @@ export function DiscardGuard({ isEnabled, title, message }: DiscardGuardProps): 
       title={title}
       message={message}
       confirmTitle="Discard"
-      onConfirm={async () => navigation.dispatch(blockedAction)}
+      onConfirm={async () => {
+        onDiscard?.();
+        navigation.dispatch(blockedAction);
+      }}
       onClose={() => setBlockedAction(null)}
     />
   );
