@@ -69,5 +69,10 @@ export function StackHeader({ title, subtitle, isModal, children }: StackHeaderP
 
 const styles = StyleSheet.create({
   tabHeader: { minHeight: 56, paddingHorizontal: GUTTER },
-  stackHeader: { minHeight: 56, paddingLeft: SPACING.xs, paddingRight: SPACING.md },
+  stackHeader: {
+    minHeight: 56,
+    paddingVertical: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.md,
+  },
 });

@@ -13,8 +13,8 @@ export function SectionHeader({ title, detail, children }: SectionHeaderProps): 
   return (
     <Row
       justify="space-between"
-      gap={SPACING.sm}
-      style={{ paddingTop: 20, paddingBottom: SPACING.sm }}
+      isWrapping
+      style={{ columnGap: SPACING.sm, paddingTop: 20, paddingBottom: SPACING.sm }}
     >
       <Text variant="overline" color="textSecondary" role="heading">
         {title}

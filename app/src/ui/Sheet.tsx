@@ -6,7 +6,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 import { GUTTER, RADII, SPACING, useTheme } from './theme';
 
 const SLIDE_DISTANCE = 240;
@@ -81,7 +81,12 @@ export function Sheet({ title, onClose, isScrollable = true, children }: SheetPr
           ]}
         >
           <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" role="heading">
+            <Text
+              variant="heading"
+              role="heading"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon={X} label="Close" onPress={onClose} />
@@ -110,5 +115,6 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   header: { paddingLeft: GUTTER, paddingRight: SPACING.xs, paddingTop: SPACING.sm },
+  title: { paddingVertical: SPACING.sm },
   content: { paddingHorizontal: GUTTER, paddingBottom: SPACING.lg, gap: SPACING.md },
 });
