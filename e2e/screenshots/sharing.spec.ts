@@ -74,6 +74,9 @@ test('sharing a recording with a coach', async ({ openPhone }) => {
   await captureScreen(playerPhone, 'sharing-shared');
 
   await captureScreen(coachPhone, 'sharing-coach-videos');
+  await coachPhone.selectOption('Full recordings');
+  await captureScreen(coachPhone, 'sharing-coach-recordings');
+  await coachPhone.selectOption('Clips');
   await selectClips(coachPhone, 1, 2);
   await captureScreen(coachPhone, 'sharing-coach-selection');
   await coachPhone.pressButton('Compare 2 clips');
@@ -115,9 +118,11 @@ test('a recording that another phone shared', async ({ openPhone }) => {
   await phone.pressButton(/^Shared from another phone, 1 recording/);
   await captureScreen(phone, 'sharing-own-videos');
   await phone.page.route(VIDEO_FILE_URL, () => {});
+  await phone.selectOption('Clips');
   await phone.pressButton(/^Shot 1 clip/);
   await captureScreen(phone, 'video-player-loading');
   await phone.pressButton('Back');
+  await phone.selectOption('Full recordings');
   await phone.pressButton('Unshare');
   await captureScreen(phone, 'sharing-unshare');
   await phone.pressButton('Stop sharing');

@@ -1,4 +1,5 @@
 import { cutClips, type Impact, type TimeRange } from '@cricket/core/clips/cutClips';
+import type { Session } from '@cricket/core/contracts/session';
 import type { Shot } from '@cricket/core/contracts/shot';
 
 interface VideoIdentity {
@@ -17,11 +18,15 @@ export interface Clip<Video> extends TimeRange {
   shots: ClipShot[];
 }
 
-/** Returns all of `video` as one clip. `sessionShots` must be in the order played. */
-export function getFullClip<Video extends VideoIdentity>(
-  video: Video,
-  sessionShots: Shot[],
-): Clip<Video> {
+export interface Footage<Video> {
+  session: Session;
+  /** Each video in full, oldest first. */
+  recordings: Clip<Video>[];
+  /** In the order played. */
+  clips: Clip<Video>[];
+}
+
+function getFullClip<Video extends VideoIdentity>(video: Video, sessionShots: Shot[]): Clip<Video> {
   const shots = sessionShots.flatMap((shot, index) =>
     shot.videoId === video.id && shot.videoOffsetMs !== null
       ? [{ shot, shotNumber: index + 1, offsetMs: shot.videoOffsetMs }]
@@ -30,8 +35,17 @@ export function getFullClip<Video extends VideoIdentity>(
   return { video, shots, startMs: 0, endMs: video.durationMs };
 }
 
-export function getAutoCutClips<Video>({ video, shots, endMs }: Clip<Video>): Clip<Video>[] {
-  return cutClips(shots, endMs).map((clip) => ({ ...clip, video }));
+/** `shots` must be all of the session's in the order played, and `videos` oldest first. */
+export function createFootage<Video extends VideoIdentity>(
+  session: Session,
+  shots: Shot[],
+  videos: Video[],
+): Footage<Video> {
+  const recordings = videos.map((video) => getFullClip(video, shots));
+  const clips = recordings.flatMap(({ video, shots: videoShots }) =>
+    cutClips(videoShots, video.durationMs).map((clip) => ({ ...clip, video })),
+  );
+  return { session, recordings, clips };
 }
 
 export interface ShotLocation {

@@ -1,4 +1,3 @@
-import type { Session } from '@cricket/core/contracts/session';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { firstValueFrom } from 'rxjs';
@@ -8,7 +7,7 @@ import { useServices } from '../../services/Services';
 import type { QueryState } from '../../ui/QueryView';
 import { useSessionWithShots } from '../sessions/useSessionWithShots';
 import { useSharedPlayableVideos } from '../sharing/viewing/sharedVideoQueries';
-import { getAutoCutClips, getFullClip, type Clip } from './clips';
+import { createFootage, type Clip, type Footage } from './clips';
 import type { VideoSource } from './playback/useRenewedUri';
 
 export interface PlayableVideo extends VideoSource {
@@ -18,14 +17,7 @@ export interface PlayableVideo extends VideoSource {
 }
 
 export type PlayableClip = Clip<PlayableVideo>;
-
-export interface SessionFootage {
-  session: Session;
-  /** Each video in full, oldest first. */
-  recordings: PlayableClip[];
-  /** In the order played. */
-  clips: PlayableClip[];
-}
+export type SessionFootage = Footage<PlayableVideo>;
 
 type SessionSource = Parameters<typeof useSessionWithShots>[0];
 
@@ -59,8 +51,7 @@ export function useSessionFootage(source: SessionSource): QueryState<SessionFoot
   const data = useMemo(() => {
     if (!sessionQuery.data) return sessionQuery.data;
     const { session, shots } = sessionQuery.data;
-    const recordings = videosQuery.data?.map((video) => getFullClip(video, shots));
-    return recordings && { session, recordings, clips: recordings.flatMap(getAutoCutClips) };
+    return videosQuery.data && createFootage(session, shots, videosQuery.data);
   }, [sessionQuery.data, videosQuery.data]);
 
   return {

@@ -1,5 +1,4 @@
 import type { SharedVideo } from '@cricket/core/contracts/media';
-import type { Session } from '@cricket/core/contracts/session';
 import { SHARING_MESSAGES } from '@cricket/core/media/sharingRules';
 import { format } from 'date-fns/format';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
@@ -8,34 +7,50 @@ import type { ReactNode } from 'react';
 import { useStackNavigation } from '../../../navigation/routes';
 import { formatClock, formatCount } from '../../../ui/format';
 import { ListRow } from '../../../ui/ListRow';
-import type { Clip } from '../../videos/clips';
+import { Column } from '../../../ui/Stack';
+import { SPACING } from '../../../ui/theme';
+import { useUser } from '../../profile/useUser';
+import type { ClipShot } from '../../videos/clips';
 import { formatByteCount } from '../../videos/videoText';
+import { ServerCopyCard } from '../ServerCopyCard';
 
 interface SharedRecordingRowProps {
-  session: Session;
-  recording: Clip<SharedVideo>;
+  playerId: string;
+  video: SharedVideo;
+  shots: ClipShot[];
 }
 
-export function SharedRecordingRow({
-  session: { id: sessionId, playerId },
-  recording: { video, shots },
-}: SharedRecordingRowProps): ReactNode {
+export function SharedRecordingRow({ playerId, video, shots }: SharedRecordingRowProps): ReactNode {
   const navigation = useStackNavigation();
+  const isOwnVideo = useUser().id === playerId;
+  const { id: videoId, sessionId } = video;
   const title = `Recorded at ${format(video.startedAt, 'HH:mm')}`;
-  if (!video.isUploaded)
-    return <ListRow icon={CloudUpload} title={title} subtitle={SHARING_MESSAGES.notUploaded} />;
-
   const details = [
-    `${formatClock(video.durationMs)} in full`,
     formatCount(shots.length, 'shot'),
+    `${formatClock(video.durationMs)} long`,
     formatByteCount(video.byteCount),
   ];
   return (
-    <ListRow
-      icon={Film}
-      title={title}
-      subtitle={details.join(' · ')}
-      onPress={() => navigation.navigate('VideoPlayer', { playerId, sessionId, videoId: video.id })}
-    />
+    <>
+      {video.isUploaded ? (
+        <ListRow
+          icon={Film}
+          title={title}
+          subtitle={details.join(' · ')}
+          onPress={() => navigation.navigate('VideoPlayer', { playerId, sessionId, videoId })}
+        />
+      ) : (
+        <ListRow
+          icon={CloudUpload}
+          title={SHARING_MESSAGES.notUploaded}
+          subtitle={`${title}. Its clips appear when it arrives.`}
+        />
+      )}
+      {isOwnVideo && (
+        <Column style={{ paddingBottom: SPACING.md }}>
+          <ServerCopyCard playerId={playerId} videoId={videoId} />
+        </Column>
+      )}
+    </>
   );
 }

@@ -1,6 +1,6 @@
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
-import { useStackNavigation, type ScreenProps, type StackRoutes } from '../../../navigation/routes';
+import type { ScreenProps, StackRoutes } from '../../../navigation/routes';
 import { EmptyState } from '../../../ui/EmptyState';
 import { StackHeader } from '../../../ui/Header';
 import { QueryView } from '../../../ui/QueryView';
@@ -11,10 +11,9 @@ import { getFirstName } from '../../coaching/coachingText';
 import { usePlayers } from '../../coaching/playerQueries';
 import { UnlinkedPlayerScreen } from '../../coaching/UnlinkedPlayerScreen';
 import { useUser } from '../../profile/useUser';
-import { CompareButton, SelectionToggle } from '../../videos/library/SelectionControls';
-import { useClipSelection } from '../../videos/library/useClipSelection';
+import type { LibraryView } from '../../videos/library/libraryItems';
+import { LibraryScreen } from '../../videos/library/LibraryScreen';
 import { NotUploadedScreen } from './NotUploadedScreen';
-import { SharedVideoList } from './SharedVideoList';
 import { useSharedLibrary } from './useSharedLibrary';
 
 export function SharedVideosScreen({ route: { params } }: ScreenProps<'SharedVideos'>): ReactNode {
@@ -24,6 +23,7 @@ export function SharedVideosScreen({ route: { params } }: ScreenProps<'SharedVid
     return (
       <SharedLibraryScreen
         params={params}
+        initialView="recordings"
         subtitle="Shared with your coach"
         emptyMessage="Your coach can’t watch any of your recordings. Share one from the Videos tab."
       />
@@ -34,6 +34,7 @@ export function SharedVideosScreen({ route: { params } }: ScreenProps<'SharedVid
   return (
     <SharedLibraryScreen
       params={params}
+      initialView="clips"
       subtitle={`Shared by ${player.displayName}`}
       emptyMessage={`Ask ${getFirstName(player.displayName)} to share a recording from the Videos tab. Its clips appear here.`}
     />
@@ -42,56 +43,41 @@ export function SharedVideosScreen({ route: { params } }: ScreenProps<'SharedVid
 
 interface SharedLibraryScreenProps {
   params: StackRoutes['SharedVideos'];
+  initialView: LibraryView;
   subtitle: string;
   emptyMessage: string;
 }
 
 function SharedLibraryScreen({
   params,
+  initialView,
   subtitle,
   emptyMessage,
 }: SharedLibraryScreenProps): ReactNode {
-  const navigation = useStackNavigation();
   const query = useSharedLibrary(params);
-  const clips = query.data?.flatMap((footage) => footage.clips) ?? [];
-  const clipSelection = useClipSelection(clips);
-  const { selection, toggleShot } = clipSelection;
-
-  if (params.sessionId && query.data?.length === 0) return <NotUploadedScreen />;
-
-  const header = (
+  const loadNextPage = (): void => void query.fetchNextPage({ cancelRefetch: false });
+  const renderHeader = (action?: ReactNode): ReactNode => (
     <StackHeader title="Videos" subtitle={subtitle}>
-      {(selection || clips.length >= 2) && (
-        <Column style={{ paddingRight: SPACING.xs }}>
-          <SelectionToggle {...clipSelection} />
-        </Column>
-      )}
+      <Column style={{ paddingRight: SPACING.xs }}>{action}</Column>
     </StackHeader>
   );
 
-  if (!query.data?.length)
+  if (query.data?.length)
     return (
-      <Screen header={header}>
-        <QueryView query={query}>
-          {() => <EmptyState icon={Video} title="No videos shared" message={emptyMessage} />}
-        </QueryView>
-      </Screen>
-    );
-
-  return (
-    <Screen
-      header={header}
-      isScrollable={false}
-      footer={selection && <CompareButton selection={selection} />}
-    >
-      <SharedVideoList
-        library={query.data}
-        selection={selection}
-        onPressClip={selection ? toggleShot : (shot) => navigation.navigate('VideoPlayer', shot)}
-        onLoadNextPage={
-          query.hasNextPage ? () => query.fetchNextPage({ cancelRefetch: false }) : undefined
-        }
+      <LibraryScreen
+        sessions={query.data}
+        playerId={params.playerId}
+        initialView={initialView}
+        renderHeader={renderHeader}
+        onLoadNextPage={query.hasNextPage ? loadNextPage : undefined}
       />
+    );
+  if (query.data && params.sessionId) return <NotUploadedScreen />;
+  return (
+    <Screen header={renderHeader()}>
+      <QueryView query={query}>
+        {() => <EmptyState icon={Video} title="No videos shared" message={emptyMessage} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,42 +1,47 @@
 import type { SharedVideo } from '@cricket/core/contracts/media';
-import type { Session } from '@cricket/core/contracts/session';
-import { useInfiniteQuery, type UseInfiniteQueryResult } from '@tanstack/react-query';
+import {
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
 import type { StackRoutes } from '../../../navigation/routes';
 import { getPlayerQueryKey } from '../../coaching/playerQueries';
 import { useCoachingApi } from '../../coaching/useCoachingApi';
 import type { SessionWithShots } from '../../sessions/useSessionWithShots';
-import { getAutoCutClips, getFullClip, type Clip } from '../../videos/clips';
+import { createFootage, type Footage } from '../../videos/clips';
 import { useMediaApi } from '../useMediaApi';
 import { fetchSharedVideos, filterBySession } from './sharedVideoQueries';
 
 const PAGE_SESSION_COUNT = 5;
 
-export interface SharedFootage {
-  session: Session;
-  /** Oldest first, incomplete uploads included. */
-  recordings: Clip<SharedVideo>[];
-  /** Of the uploaded recordings, in the order played. */
-  clips: Clip<SharedVideo>[];
+interface LibraryPage {
+  footage: Footage<SharedVideo>[];
+  nextIndex: number | null;
 }
 
-function createFootage({ session, shots }: SessionWithShots, videos: SharedVideo[]): SharedFootage {
-  const recordings = filterBySession(videos, session.id)
-    .map((video) => getFullClip(video, shots))
-    .reverse();
-  const clips = recordings.filter(({ video }) => video.isUploaded).flatMap(getAutoCutClips);
-  return { session, recordings, clips };
+/** An incomplete upload is a recording without clips. `videos` must be newest first. */
+function createSharedFootage(
+  { session, shots }: SessionWithShots,
+  videos: SharedVideo[],
+): Footage<SharedVideo> {
+  const footage = createFootage(session, shots, filterBySession(videos, session.id).reverse());
+  return { ...footage, clips: footage.clips.filter(({ video }) => video.isUploaded) };
+}
+
+function joinPages({ pages }: InfiniteData<LibraryPage>): Footage<SharedVideo>[] {
+  return pages.flatMap(({ footage }) => footage);
 }
 
 /** The sessions that have a shared video, newest first. */
 export function useSharedLibrary({
   playerId,
   sessionId,
-}: StackRoutes['SharedVideos']): UseInfiniteQueryResult<SharedFootage[]> {
+}: StackRoutes['SharedVideos']): UseInfiniteQueryResult<Footage<SharedVideo>[]> {
   const mediaApi = useMediaApi();
   const coachingApi = useCoachingApi();
   return useInfiniteQuery({
     queryKey: getPlayerQueryKey(playerId, 'videoLibrary', sessionId),
-    queryFn: async ({ pageParam: startIndex }) => {
+    queryFn: async ({ pageParam: startIndex }): Promise<LibraryPage> => {
       const videos = filterBySession(await fetchSharedVideos(mediaApi, playerId), sessionId);
       const sessionIds = [...new Set(videos.map((video) => video.sessionId))];
       const endIndex = startIndex + PAGE_SESSION_COUNT;
@@ -46,12 +51,12 @@ export function useSharedLibrary({
           .map((id) => coachingApi.getSession({ params: { sessionId: id } })),
       );
       return {
-        footage: sessions.map((session) => createFootage(session, videos)),
+        footage: sessions.map((session) => createSharedFootage(session, videos)),
         nextIndex: endIndex < sessionIds.length ? endIndex : null,
       };
     },
     initialPageParam: 0,
     getNextPageParam: ({ nextIndex }) => nextIndex,
-    select: ({ pages }) => pages.flatMap(({ footage }) => footage),
+    select: joinPages,
   });
 }

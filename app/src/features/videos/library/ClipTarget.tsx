@@ -2,7 +2,6 @@ import type { Session } from '@cricket/core/contracts/session';
 import { formatValueWithUnit } from '@cricket/core/swing/units';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Video } from '../../../database/videoTables';
 import { CheckMark } from '../../../ui/CheckMark';
 import { RADII } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
@@ -12,15 +11,16 @@ import { describeShot } from '../../shots/ShotRow';
 import type { Clip, ClipShot } from '../clips';
 import { OVERLAY_COLORS } from '../OverlayTheme';
 import { getClipTitle } from '../videoText';
+import type { LibraryVideo } from './libraryItems';
 
 const MARK_SIZE = 24;
 
-export interface ClipTileProps<TileVideo = Video> {
+export interface ClipTileProps {
   session: Session;
-  clip: Clip<TileVideo>;
+  clip: Clip<LibraryVideo>;
   /** The shot of `clip` that the tile shows and opens. */
   clipShot: ClipShot;
-  /** A result of `getSelectionIndex`. */
+  /** −1 for a shot that is not selected, and null outside selection mode. */
   selectionIndex: number | null;
   onPress: () => void;
 }
@@ -33,7 +33,7 @@ export function ClipTarget({
   selectionIndex,
   onPress,
   children,
-}: ClipTileProps<unknown> & { children: ReactNode }): ReactNode {
+}: ClipTileProps & { children: ReactNode }): ReactNode {
   const { speedUnit } = useUser();
   const label = [
     `${getClipTitle(clip.shots)} clip`,

@@ -19,10 +19,9 @@ interface ClipsHeadingProps {
 export function ClipsHeading(props: ClipsHeadingProps): ReactNode {
   const { session, playerId, clipCount, isSelecting } = props;
   const navigation = useStackNavigation();
-  const detail = clipCount > 0 ? `${formatCount(clipCount, 'clip')}, auto-cut` : 'no clips';
   return (
-    <SessionHeading session={session} detail={detail}>
-      {clipCount > 0 && !isSelecting && (
+    <SessionHeading session={session} detail={`${formatCount(clipCount, 'clip')}, auto-cut`}>
+      {clipCount > 1 && !isSelecting && (
         <Button
           variant="link"
           title="Play all shots"

@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useId, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { Disc } from '../../../ui/Disc';
 import { Icon } from '../../../ui/Icon';
 import { Numeral } from '../../../ui/Numeral';
 import { Column } from '../../../ui/Stack';
@@ -12,6 +13,8 @@ import { useUser } from '../../profile/useUser';
 import { RunsBadge } from '../../shots/RunsBadge';
 import { OVERLAY_COLORS, OverlayTheme } from '../OverlayTheme';
 import { ClipTarget, SelectionMark, type ClipTileProps } from './ClipTarget';
+import { isLocalVideo } from './libraryItems';
+import { ShotDirectionPicture } from './ShotDirectionPicture';
 import { Thumbnail } from './Thumbnail';
 
 export function FastestClipTile(props: ClipTileProps): ReactNode {
@@ -21,9 +24,13 @@ export function FastestClipTile(props: ClipTileProps): ReactNode {
     <ClipTarget {...props}>
       <OverlayTheme>
         <Column justify="space-between" gap={SPACING.sm} style={styles.card}>
-          <Thumbnail video={clip.video} timeMs={clipShot.offsetMs} style={styles.picture}>
-            <PictureFade />
-          </Thumbnail>
+          {isLocalVideo(clip.video) ? (
+            <Thumbnail video={clip.video} timeMs={clipShot.offsetMs} style={styles.picture}>
+              <PictureFade />
+            </Thumbnail>
+          ) : (
+            <ShotDirectionPicture session={session} shot={clipShot.shot} style={styles.direction} />
+          )}
           <View>
             <Text
               variant="overline"
@@ -49,9 +56,9 @@ export function FastestClipTile(props: ClipTileProps): ReactNode {
           </View>
           {selectionIndex === null ? (
             <>
-              <Column align="center" justify="center" style={styles.playDisc}>
+              <Disc size={MIN_TARGET_SIZE} color="accent">
                 <Icon source={Play} size={20} color="onAccent" isFilled />
-              </Column>
+              </Disc>
               <View style={styles.badge}>
                 {session.scoringOn && <RunsBadge score={clipShot.shot} />}
               </View>
@@ -94,12 +101,7 @@ const styles = StyleSheet.create({
     backgroundColor: OVERLAY_COLORS.surface,
   },
   picture: { position: 'absolute', top: 0, right: 0, bottom: 0, left: '28%' },
+  direction: { position: 'absolute', top: 0, right: 0, bottom: 0, left: '38%' },
   fade: { position: 'absolute', top: 0, left: -1 },
-  playDisc: {
-    width: MIN_TARGET_SIZE,
-    height: MIN_TARGET_SIZE,
-    borderRadius: RADII.full,
-    backgroundColor: OVERLAY_COLORS.accent,
-  },
   badge: { position: 'absolute', top: 10, right: 10 },
 });

@@ -1,4 +1,3 @@
-import type { Session } from '@cricket/core/contracts/session';
 import type { Database } from '@nozbe/watermelondb';
 import { combineLatest, defaultIfEmpty, map, switchMap, type Observable } from 'rxjs';
 import { observeSession, observeShots } from '../../../database/sessionReads';
@@ -8,35 +7,23 @@ import {
   observeSessionVideos,
 } from '../../../database/videoReads';
 import type { Video } from '../../../database/videoTables';
-import { getAutoCutClips, getFullClip, type Clip } from '../clips';
+import { createFootage, type Footage } from '../clips';
 
-export interface SessionVideos {
-  session: Session;
-  /** Each video in full, oldest first. */
-  recordings: Clip<Video>[];
-  clips: Clip<Video>[];
-}
-
-export interface VideoLibrary {
+interface VideoLibrary {
   /** Newest first. */
-  sessions: SessionVideos[];
+  sessions: Footage<Video>[];
   hasNextPage: boolean;
 }
 
-function observeSessionClips(
-  database: Database,
-  sessionId: string,
-): Observable<SessionVideos | null> {
+function observeFootage(database: Database, sessionId: string): Observable<Footage<Video> | null> {
   return combineLatest([
     observeSession(database, sessionId),
     observeShots(database, sessionId),
     observeSessionVideos(database, sessionId),
   ]).pipe(
-    map(([session, shots, videos]) => {
-      if (!session || videos.length === 0) return null;
-      const recordings = videos.map((video) => getFullClip(video, shots));
-      return { session, recordings, clips: recordings.flatMap(getAutoCutClips) };
-    }),
+    map(([session, shots, videos]) =>
+      session && videos.length > 0 ? createFootage(session, shots, videos) : null,
+    ),
   );
 }
 
@@ -49,7 +36,7 @@ export function observeVideoLibrary(
   return observeNewestVideos(database, videoCount + 1).pipe(
     switchMap((videos) => {
       const sessionIds = getSessionIds(videos.slice(-videoCount)).reverse();
-      return combineLatest(sessionIds.map((id) => observeSessionClips(database, id))).pipe(
+      return combineLatest(sessionIds.map((id) => observeFootage(database, id))).pipe(
         defaultIfEmpty([]),
         map((sessions) => ({
           sessions: sessions.flatMap((session) => session ?? []),

@@ -11,14 +11,6 @@ export interface ClipSelection {
   toggleShot: (shot: ShotReference) => void;
 }
 
-/** Returns −1 for a shot that is not selected, and null outside selection mode. */
-export function getSelectionIndex(
-  selection: ShotReference[] | null,
-  shotId: string,
-): number | null {
-  return selection && selection.findIndex((selected) => selected.shotId === shotId);
-}
-
 /** A selected shot that leaves `clips` leaves the selection. */
 export function useClipSelection(clips: Clip<unknown>[]): ClipSelection {
   const [storedSelection, setSelection] = useState<ShotReference[] | null>(null);

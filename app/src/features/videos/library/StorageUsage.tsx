@@ -1,46 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useDatabaseQuery } from '../../../database/useDatabaseQuery';
 import { observeVideoByteCount } from '../../../database/videoReads';
 import { useServices } from '../../../services/Services';
-import { formatCount } from '../../../ui/format';
-import { List } from '../../../ui/List';
 import { Row } from '../../../ui/Stack';
 import { Statistic } from '../../../ui/Statistic';
 import { SPACING } from '../../../ui/theme';
-import { OtherPhoneVideosRow } from '../../sharing/OtherPhoneVideosRow';
 import { formatByteCount } from '../videoText';
-import type { VideoLibrary } from './observeVideoLibrary';
-import { RecordingRow } from './RecordingRow';
-import { SessionHeading } from './SessionHeading';
 
-interface RecordingListProps {
-  library: VideoLibrary;
-  onLoadNextPage: () => void;
-}
-
-export function RecordingList({ library, onLoadNextPage }: RecordingListProps): ReactNode {
-  return (
-    <List
-      data={library.sessions}
-      keyExtractor={({ session }) => session.id}
-      ListHeaderComponent={<StorageUsage />}
-      onEndReached={library.hasNextPage ? onLoadNextPage : undefined}
-      ListFooterComponent={<OtherPhoneVideosRow />}
-      renderItem={({ item: { session, recordings } }) => (
-        <View>
-          <SessionHeading session={session} detail={formatCount(recordings.length, 'recording')} />
-          {recordings.map(({ video, shots }) => (
-            <RecordingRow key={video.id} video={video} shots={shots} />
-          ))}
-        </View>
-      )}
-    />
-  );
-}
-
-function StorageUsage(): ReactNode {
+export function StorageUsage(): ReactNode {
   const { data: usedByteCount } = useDatabaseQuery(observeVideoByteCount);
   const { files } = useServices().video;
   const { data: freeByteCount } = useQuery({
