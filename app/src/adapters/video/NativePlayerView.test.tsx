@@ -23,3 +23,11 @@ test('reports progress in milliseconds', () => {
   renderPlayer({ onProgress }).onProgress({ currentTime: 2.5 });
   expect(onProgress).toHaveBeenCalledWith(2500);
 });
+
+test('limits the buffer in milliseconds on Android', () => {
+  expect(renderPlayer().source.bufferConfig).toMatchObject({ maxBufferMs: 6000 });
+});
+
+test('limits the buffer in seconds on iOS', () => {
+  expect(renderPlayer().preferredForwardBufferDuration).toBe(6);
+});
