@@ -9,5 +9,5 @@ export interface VideoFiles {
   getPlayableByteCount(localPath: string): Promise<number | null>;
   getPlaybackUri(localPath: string): Promise<string>;
   /** Returns a picture of the key frame nearest `timeMs`, which is cached beside the video. */
-  getThumbnailUri(localPath: string, timeMs: number): Promise<string>;
+  getThumbnailUri(localPath: string, timeMs: number, signal: AbortSignal): Promise<string>;
 }

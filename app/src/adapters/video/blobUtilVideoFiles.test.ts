@@ -11,6 +11,7 @@ jest.mock('react-native-create-thumbnail', () => ({ createThumbnail: jest.fn() }
 jest.mock('react-native-nitro-image', () => ({ Images: { loadFromFileAsync: jest.fn() } }));
 
 const { fs } = BlobUtil;
+const { signal } = new AbortController();
 const resizeAsync = jest.fn(async () => ({ saveToFileAsync: jest.fn() }));
 
 beforeEach(() => {
@@ -34,18 +35,31 @@ test.each([
   ['android', 'file:///documents/a.mp4'],
 ])('on %s a thumbnail is read from %s', async (platform, url) => {
   jest.replaceProperty(Platform, 'OS', platform);
-  expect(await files.getThumbnailUri('a.mp4', 2500)).toBe('file:///documents/a.mp4.2500.jpg');
+  expect(await files.getThumbnailUri('a.mp4', 2500, signal)).toBe(
+    'file:///documents/a.mp4.2500.jpg',
+  );
   expect(createThumbnail.mock.lastCall[0]).toMatchObject({ url, timeStamp: 2500 });
 });
 
 test('a full-size frame is scaled down', async () => {
-  await files.getThumbnailUri('a.mp4', 2500);
+  await files.getThumbnailUri('a.mp4', 2500, signal);
   expect(resizeAsync).toHaveBeenCalledWith(405, 720);
 });
 
 test('a missing video never reaches the thumbnail module', async () => {
-  await expect(files.getThumbnailUri('missing.mp4', 0)).rejects.toThrow('does not exist');
+  await expect(files.getThumbnailUri('missing.mp4', 0, signal)).rejects.toThrow('does not exist');
   expect(createThumbnail).not.toHaveBeenCalled();
+});
+
+test('an aborted thumbnail does not delay the next', async () => {
+  const controller = new AbortController();
+  const requests = [
+    files.getThumbnailUri('a.mp4', 1000, controller.signal),
+    files.getThumbnailUri('a.mp4', 2000, signal),
+  ];
+  controller.abort();
+  await Promise.allSettled(requests);
+  expect(createThumbnail.mock.calls).toMatchObject([[{ timeStamp: 2000 }]]);
 });
 
 test('a missing directory is not unlinked', async () => {

@@ -55,6 +55,18 @@ async function writeThumbnail(
   }
 }
 
+let thumbnailQueue: Promise<unknown> = Promise.resolve();
+
+/** The native queue cannot be cancelled, so visible tiles would wait for those that scrolled past. */
+function queueThumbnail(write: () => Promise<void>, signal: AbortSignal): Promise<void> {
+  const result = thumbnailQueue.then(() => {
+    if (signal.aborted) throw new Error('signal was aborted before the thumbnail was written');
+    return write();
+  });
+  thumbnailQueue = result.catch(() => undefined);
+  return result;
+}
+
 export const blobUtilVideoFiles: VideoFiles = {
   async createDirectory(path) {
     await fs.mkdir(toAbsolutePath(path));
@@ -81,10 +93,11 @@ export const blobUtilVideoFiles: VideoFiles = {
 
   getPlaybackUri: async (localPath) => FILE_SCHEME + toAbsolutePath(localPath),
 
-  async getThumbnailUri(localPath, timeMs) {
+  async getThumbnailUri(localPath, timeMs, signal) {
     const videoPath = toAbsolutePath(localPath);
     const thumbnailPath = `${videoPath}.${timeMs}.jpg`;
-    if (!(await fs.exists(thumbnailPath))) await writeThumbnail(videoPath, timeMs, thumbnailPath);
+    if (!(await fs.exists(thumbnailPath)))
+      await queueThumbnail(() => writeThumbnail(videoPath, timeMs, thumbnailPath), signal);
     return FILE_SCHEME + thumbnailPath;
   },
 };

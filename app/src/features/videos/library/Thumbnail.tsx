@@ -20,7 +20,7 @@ export function Thumbnail({ video, timeMs, style, children }: ThumbnailProps): R
   const { files } = useServices().video;
   const { data: uri } = useQuery({
     queryKey: ['thumbnail', video.localPath, timeMs],
-    queryFn: () => files.getThumbnailUri(video.localPath, timeMs),
+    queryFn: ({ signal }) => files.getThumbnailUri(video.localPath, timeMs, signal),
     staleTime: Infinity,
   });
   return (
