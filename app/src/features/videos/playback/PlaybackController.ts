@@ -66,6 +66,7 @@ export class PlaybackController {
   }
 
   setPlaying(isPlaying: boolean): void {
+    if (isPlaying) this.reloadFailedPlayers();
     const { timeMs } = this.store.getState();
     const { startMs, endMs } = this.getTimeline();
     this.applyCommand({ isPlaying, timeMs: isPlaying && timeMs >= endMs ? startMs : timeMs });

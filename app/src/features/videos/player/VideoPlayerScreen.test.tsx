@@ -148,6 +148,14 @@ test('Try again resumes a failed video where it was', async () => {
   expect(getPositionMs()).toBe(pausedMs);
 });
 
+test('Play reloads a failed video', async () => {
+  await openClip([10_000]);
+  await pressControl('Pause');
+  act(() => fixture.players[0].props.onError());
+  await pressControl('Play');
+  expect(fixture.players).toMatchObject([{ props: { isPaused: false } }]);
+});
+
 test('a full recording without shots says so', async () => {
   const { session, video } = await fixture.addFilmedSession([]);
   await openPlayer({ sessionId: session.id, videoId: video.id });
