@@ -33,7 +33,7 @@ async function openCompare({ startDelayMs = 0, params = [], user } = {}) {
 }
 
 function rewindToStart() {
-  const slider = screen.getByRole('slider');
+  const slider = screen.getByRole('adjustable');
   for (let count = 0; count < 20; count++) {
     fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
   }

@@ -9,6 +9,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { SLIDER_PROPS } from '../../../ui/accessibilityProps';
 import { MIN_TARGET_SIZE, RADII, useTheme } from '../../../ui/theme';
 import { useLayoutSize } from '../../swing/useLayoutSize';
 import type { PlaybackController } from './PlaybackController';
@@ -21,7 +22,6 @@ const DRAG_THRESHOLD = 4;
 const IMPACT_SNAP_DISTANCE = 16;
 /** The number of screen reader adjustments that cross the range. */
 const ADJUSTMENT_COUNT = 20;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ScrubberProps extends Omit<ScrubberTrackProps, 'width'> {
   controller: PlaybackController;
@@ -75,14 +75,12 @@ function Playhead({ controller, range, width, formatTime }: PlayheadProps): Reac
   const fraction = (timeMs - range.startMs) / durationMs;
   return (
     <View
-      role="slider"
-      accessible
+      {...SLIDER_PROPS}
       aria-label="Video position"
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(100 * fraction)}
       aria-valuetext={formatTime(timeMs)}
-      accessibilityActions={ADJUST_ACTIONS}
       onAccessibilityAction={({ nativeEvent }) => {
         const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
         controller.seekTo(timeMs + (direction * durationMs) / ADJUSTMENT_COUNT);

@@ -1,11 +1,12 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../../services/Services';
 import type { PlayerHandle, PlayerViewProps } from '../../../services/VideoPlayer';
 import { Button } from '../../../ui/Button';
+import { Spinner } from '../../../ui/Spinner';
 import { Column } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { SPACING } from '../../../ui/theme';
 import { OVERLAY_COLORS, OverlayTheme } from '../OverlayTheme';
 import type { PlaybackController } from './PlaybackController';
@@ -77,16 +78,15 @@ export function TrackView({
         </View>
       )}
       <OverlayTheme>
-        {status === 'loading' && !hasPicture && (
-          <ActivityIndicator
-            aria-label="Loading video"
-            size="large"
-            color={OVERLAY_COLORS.accent}
-          />
-        )}
+        {status === 'loading' && !hasPicture && <Spinner label="Loading video" />}
         {status === 'failed' && (
           <Column align="center" style={styles.failure}>
-            <Text role="alert" variant="bodyStrong" align="center">
+            <Text
+              role="alert"
+              variant="bodyStrong"
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               This video couldn’t be played
             </Text>
             <Button

@@ -1,11 +1,12 @@
 import { findShotIndex } from '@cricket/core/clips/cutClips';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import { EmptyState } from '../../../ui/EmptyState';
 import { formatClock } from '../../../ui/format';
 import { StackHeader } from '../../../ui/Header';
+import { ListRow } from '../../../ui/ListRow';
 import { Screen } from '../../../ui/Screen';
 import { GUTTER, SPACING } from '../../../ui/theme';
 import { getSessionTitle } from '../../sessions/sessionText';
@@ -80,9 +81,10 @@ export function ClipPlayer({ playlist }: { playlist: Playlist }): ReactNode {
             <ParameterGrid params={clipShot.shot.params} battingHand={session.battingHand} />
           </>
         ) : (
-          <EmptyState
+          <ListRow
+            icon={SearchX}
             title={NO_SHOTS_MESSAGE}
-            message="The sensor picked up no swing while the camera was running."
+            subtitle="The sensor picked up no swing while the camera was running."
           />
         )}
       </ScrollView>
