@@ -1,12 +1,13 @@
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { CameraPosition } from '../../../services/Camera';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
 import { LiveBadge } from '../../../ui/LiveBadge';
+import { Spinner } from '../../../ui/Spinner';
 import { Column } from '../../../ui/Stack';
 import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { RADII, SPACING } from '../../../ui/theme';
@@ -16,7 +17,7 @@ import { useIsInBackground } from '../useIsInBackground';
 import { useVideoRecorder } from '../VideoProvider';
 import { RecordingCamera } from './RecordingCamera';
 
-const EXPANDED_HEIGHT_FRACTION = 0.32;
+const EXPANDED_HEIGHT_FRACTION = 0.34;
 
 interface CameraPreviewProps {
   sessionId: string;
@@ -44,22 +45,23 @@ export function CameraPreview({
 
   return (
     <View style={[styles.frame, isExpanded && { width: '100%', height: expandedHeight }]}>
-      {!isInBackground && (
-        <RecordingCamera
-          key={`${position}-${hasAudio}`}
-          sessionId={sessionId}
-          position={position}
-          hasAudio={hasAudio}
-          resizeMode={isExpanded ? 'contain' : 'cover'}
-        />
-      )}
       <OverlayTheme>
-        <RecordingStatus />
         <Touchable
           label={isExpanded ? 'Shrink camera preview' : 'Enlarge camera preview'}
           onPress={onPress}
           style={styles.target}
         >
+          <Column flex={1}>
+            {!isInBackground && (
+              <RecordingCamera
+                key={`${position}-${hasAudio}`}
+                sessionId={sessionId}
+                position={position}
+                hasAudio={hasAudio}
+                resizeMode={isExpanded ? 'contain' : 'cover'}
+              />
+            )}
+          </Column>
           {isExpanded && (
             <Text
               variant="captionStrong"
@@ -67,10 +69,11 @@ export function CameraPreview({
               maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               style={styles.hint}
             >
-              Keep the batter and a raised bat in view
+              Keep the feet and a raised bat in view
             </Text>
           )}
         </Touchable>
+        <RecordingStatus />
         {isExpanded && (
           <View style={styles.switchButton}>
             <IconButton
@@ -99,7 +102,7 @@ function RecordingStatus(): ReactNode {
       {problem ? (
         <Icon source={VideoOff} />
       ) : (
-        <ActivityIndicator aria-label="Starting camera" color={OVERLAY_COLORS.textPrimary} />
+        <Spinner label="Starting camera" size="small" color={OVERLAY_COLORS.textPrimary} />
       )}
     </Column>
   );
@@ -112,9 +115,9 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: OVERLAY_COLORS.surfaceRaised,
   },
-  target: { position: 'absolute', inset: 0, justifyContent: 'flex-end' },
-  hint: { padding: 6, backgroundColor: OVERLAY_COLORS.scrim },
-  scrim: { backgroundColor: OVERLAY_COLORS.scrim },
-  badge: { position: 'absolute', top: 6, left: 6 },
+  target: { flex: 1 },
+  hint: { padding: 6 },
+  scrim: { pointerEvents: 'none', backgroundColor: OVERLAY_COLORS.scrim },
+  badge: { pointerEvents: 'none', position: 'absolute', top: 6, left: 6 },
   switchButton: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
 });

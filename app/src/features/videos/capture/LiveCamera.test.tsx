@@ -165,6 +165,14 @@ test('after 10 minutes the file ends with the next clip', async () => {
   expect(second.startedAt - timestamp).toBeLessThan(2500);
 });
 
+test('a finished file leaves no timer running', async () => {
+  await startCamera(10_000);
+  const initialTimerCount = jest.getTimerCount();
+  act(() => fixture.camera.raiseError());
+  await advanceTime(11_000, 500);
+  expect(jest.getTimerCount()).toBe(initialTimerCount);
+});
+
 test('a refused camera shows no preview', async () => {
   fixture.camera.answers.hasCamera = false;
   await startCamera();

@@ -1,7 +1,9 @@
 import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import type { CameraPermissions } from '../../../services/Camera';
+import { Column } from '../../../ui/Stack';
 import { SwitchRow } from '../../../ui/SwitchRow';
+import { SPACING } from '../../../ui/theme';
 import { CameraRefusedBanner } from './CameraRefusedBanner';
 import { useCameraPermissions } from './useCameraPermissions';
 
@@ -32,7 +34,9 @@ export function RecordVideoRow({ isOn, onChange }: RecordVideoRowProps): ReactNo
         }}
       />
       {isOn && permissions?.hasCamera === false && (
-        <CameraRefusedBanner onOpenSettings={openSettings} />
+        <Column style={{ paddingBottom: SPACING.md }}>
+          <CameraRefusedBanner onOpenSettings={openSettings} />
+        </Column>
       )}
     </>
   );

@@ -6,21 +6,21 @@ import { Banner } from '../../../ui/Banner';
 import { useVideoRecorder } from '../VideoProvider';
 import type { VideoProblem } from './VideoRecorder';
 
-const SAVED_MESSAGE = 'Any video from before the break is saved.';
+const GAP_MESSAGE = 'Only shots played in the break have no clip.';
 const LOST_MESSAGE = 'The last recording was cut off and can’t be played. Its shots are saved.';
 
 const PAUSED_TEXTS: Record<VideoProblem, { title: string; message: string }> = {
   interrupted: {
     title: 'Video paused',
-    message: 'Any video so far is saved. It resumes when the camera is free.',
+    message: 'It resumes when the camera is free.',
   },
   failed: {
     title: 'Camera stopped – restarting',
-    message: 'Any video so far is saved. Shots still count.',
+    message: 'Keep batting. Shots still count.',
   },
   storageFull: {
     title: 'Video paused – storage is full',
-    message: 'Any video so far is saved. It resumes when you free some space.',
+    message: 'Free some space to resume. Shots still count.',
   },
   fileLost: { title: 'Some video was lost', message: LOST_MESSAGE },
 };
@@ -33,7 +33,7 @@ export function VideoProblemBanner(): ReactNode {
     <Banner
       icon={Video}
       title="Video is recording again"
-      message={problem === 'fileLost' ? LOST_MESSAGE : SAVED_MESSAGE}
+      message={problem === 'fileLost' ? LOST_MESSAGE : GAP_MESSAGE}
     />
   );
 }

@@ -83,7 +83,7 @@ function PictureFade(): ReactNode {
       <Defs>
         <LinearGradient id={gradientId}>
           <Stop offset={0.02} stopColor={OVERLAY_COLORS.surface} />
-          <Stop offset={0.18} stopColor={OVERLAY_COLORS.surface} stopOpacity={0.8} />
+          <Stop offset={0.24} stopColor={OVERLAY_COLORS.surface} stopOpacity={0.8} />
           <Stop offset={0.5} stopColor={OVERLAY_COLORS.surface} stopOpacity={0} />
         </LinearGradient>
       </Defs>
