@@ -83,6 +83,34 @@ test('sharing a recording with a coach', async ({ openPhone }) => {
   await captureScreen(coachPhone, 'sharing-coach-compare');
 });
 
+test('sharing a session of two recordings', async ({ openPhone }) => {
+  const coach = await createAccount('Meera Nair', 'coach');
+  const phone = await openSignedInPhone(openPhone, await createLinkedPlayer(coach, 'Arjun Rao'));
+  await followSystemTheme(phone);
+  await phone.pairSensor();
+  await startFilmedSession(phone);
+  await playFilmedStrokes(phone, 'coverDrive');
+  await phone.pressButton('Enlarge camera preview');
+  await phone.pressButton('Use front camera');
+  await playFilmedStrokes(phone, 'pull');
+  await captureScreen(phone, 'video-live-enlarged');
+  await stopAndOpenVideos(phone);
+  await phone.selectOption('Full recordings');
+  await phone
+    .getByRole('button', /^Share recording of/)
+    .first()
+    .click();
+  await phone.toggleSwitch('Whole session');
+  await captureScreen(phone, 'sharing-sheet-session');
+  await stallUpload(phone);
+  await phone.pressButton(/^Share [\d.]+ MB$/);
+  await expect(phone.getByText(/^4\d% of/)).toBeVisible();
+  await captureScreen(phone, 'sharing-queued');
+  await phone.setOnline(false);
+  await phone.getByRole('button', 'Cancel upload').first().click();
+  await captureScreen(phone, 'sharing-stopping');
+});
+
 test('a coach whose videos do not load', async ({ openPhone }) => {
   const coach = await createAccount('Meera Nair', 'coach');
   await createLinkedPlayer(coach, 'वेंकटराघवन सुब्रमण्यम अय्यंगार चक्रवर्ती');

@@ -10,6 +10,11 @@ import {
 const LONG_SESSION_NAME = 'Thursday throwdowns with the new ball before the trial';
 const HINDI_SESSION_NAME = 'रविवार सुबह का कवर ड्राइव अभ्यास';
 
+async function failLastPlayer(phone) {
+  await phone.page.locator('video').last().dispatchEvent('error', { bubbles: false });
+  await expect(phone.getByText('This video couldn’t be played')).toBeVisible();
+}
+
 test.beforeEach(async ({ phone }) => {
   await phone.signUp();
   await followSystemTheme(phone);
@@ -30,6 +35,8 @@ test('the clips of a session', async ({ phone }) => {
   await captureScreen(phone, 'videos-selection');
   await phone.pressButton('Compare 2 clips');
   await captureScreen(phone, 'video-compare');
+  await failLastPlayer(phone);
+  await captureScreen(phone, 'video-compare-failed');
   await phone.pressButton('Back');
   await phone.selectOption('Full recordings');
   await captureScreen(phone, 'videos-recordings');
@@ -61,7 +68,46 @@ test('the clips of two sessions with long names', async ({ phone }) => {
   await captureScreen(phone, 'video-compare-sessions');
 });
 
-test('camera problems', async ({ phone }) => {
+test('merged clips without the score game', async ({ phone }) => {
+  await phone.pairSensor();
+  await phone.toggleSwitch('Score game');
+  await startFilmedSession(phone);
+  await playFilmedStrokes(phone, 'loftedDrive', 'coverDrive');
+  await phone.playStrokes('straightDrive');
+  await phone.waitForShot(3);
+  await stopAndOpenVideos(phone);
+  await captureScreen(phone, 'videos-merged');
+  await phone.pressButton(/^Shots 2–3 clip/);
+  await captureScreen(phone, 'video-player-merged');
+  await phone.pressButton('Back');
+  await selectClips(phone);
+  await captureScreen(phone, 'videos-selection-empty');
+});
+
+test('a camera that fails while recording', async ({ phone }) => {
+  await phone.pairSensor();
+  await phone.operateServices(({ video }) => (video.camera.answers.hasMicrophone = false));
+  await phone.toggleSwitch('Record video');
+  await captureScreen(phone, 'video-microphone-refused', {
+    scrollTarget: phone.getByRole('switch', 'Record video'),
+  });
+  await startFilmedSession(phone);
+  await playFilmedStrokes(phone, 'coverDrive');
+  await phone.operateServices(({ video: { camera, files } }) => {
+    files.getPlayableByteCount = async () => null;
+    camera.setInterrupted(true);
+  });
+  await expect(phone.getByText('Some video was lost')).toBeVisible();
+  await captureScreen(phone, 'video-lost');
+  await phone.operateServices(({ video: { camera } }) => {
+    camera.startRecording = () => Promise.reject(new Error('The encoder failed'));
+    camera.setInterrupted(false);
+  });
+  await expect(phone.getByText('Camera stopped – restarting')).toBeVisible();
+  await captureScreen(phone, 'video-camera-error');
+});
+
+test('a camera that cannot record', async ({ phone }) => {
   await phone.pairSensor();
   await phone.operateServices(({ video }) => (video.camera.answers.hasCamera = false));
   await phone.toggleSwitch('Record video');
@@ -88,8 +134,7 @@ test('a recording without shots', async ({ phone }) => {
   await captureScreen(phone, 'videos-no-shots');
   await phone.pressButton(/^Recorded at/);
   await captureScreen(phone, 'video-player-no-shots');
-  await phone.page.locator('video').dispatchEvent('error', { bubbles: false });
-  await expect(phone.getByText('This video couldn’t be played')).toBeVisible();
+  await failLastPlayer(phone);
   await captureScreen(phone, 'video-player-failed');
   await phone.pressButton('Back');
   await phone.pressButton(/^Share recording/);
