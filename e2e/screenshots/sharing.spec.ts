@@ -91,9 +91,12 @@ test('sharing a session of two recordings', async ({ openPhone }) => {
   await startFilmedSession(phone);
   await playFilmedStrokes(phone, 'coverDrive');
   await phone.pressButton('Enlarge camera preview');
-  await phone.pressButton('Use front camera');
-  await playFilmedStrokes(phone, 'pull');
   await captureScreen(phone, 'video-live-enlarged');
+  await Promise.all([
+    phone.operateServices(({ video }) => video.camera.recording.finished),
+    phone.pressButton('Use front camera'),
+  ]);
+  await playFilmedStrokes(phone, 'pull');
   await stopAndOpenVideos(phone);
   await phone.selectOption('Full recordings');
   await phone

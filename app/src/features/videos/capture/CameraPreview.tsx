@@ -17,7 +17,7 @@ import { useIsInBackground } from '../useIsInBackground';
 import { useVideoRecorder } from '../VideoProvider';
 import { RecordingCamera } from './RecordingCamera';
 
-const EXPANDED_HEIGHT_FRACTION = 0.34;
+const EXPANDED_HEIGHT_FRACTION = 0.32;
 
 interface CameraPreviewProps {
   sessionId: string;

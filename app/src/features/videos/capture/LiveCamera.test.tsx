@@ -154,6 +154,13 @@ test('resizing the preview does not end the recording', async () => {
   expect(await stopCamera()).toHaveLength(1);
 });
 
+test('an enlarged preview shrinks at the next shot', async () => {
+  await fixture.renderElement(<LiveCamera session={{ ...session, summary: { shotCount: 1 } }} />);
+  fireEvent.press(screen.getByLabelText('Enlarge camera preview'));
+  await fixture.replaceElement(<LiveCamera session={{ ...session, summary: { shotCount: 2 } }} />);
+  expect(screen.getByLabelText('Enlarge camera preview')).toBeOnTheScreen();
+});
+
 test('after 10 minutes the file ends with the next clip', async () => {
   await startCamera();
   act(() => jest.advanceTimersByTime(600_000));

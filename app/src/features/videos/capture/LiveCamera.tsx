@@ -19,9 +19,12 @@ interface LiveCameraProps {
 /** Records the session while mounted. The preview is large until the first shot, for aiming the phone. */
 export function LiveCamera({ session, children }: LiveCameraProps): ReactNode {
   const { permissions, requestPermissions, openSettings } = useCameraPermissions();
-  const [isExpandedByUser, setIsExpandedByUser] = useState<boolean | null>(null);
+  const { shotCount } = session.summary;
+  // Lasts until the next shot, because a player at the crease cannot shrink the preview.
+  const [sizeChoice, setSizeChoice] = useState<{ shotCount: number; isExpanded: boolean }>();
   const hasBanner = useStore(useVideoRecorder().store, ({ problem }) => problem !== null);
-  const isExpanded = isExpandedByUser ?? (session.summary.shotCount === 0 && !hasBanner);
+  const isExpanded =
+    sizeChoice?.shotCount === shotCount ? sizeChoice.isExpanded : shotCount === 0 && !hasBanner;
 
   useEffect(() => {
     if (session.videoOn) requestPermissions();
@@ -38,7 +41,7 @@ export function LiveCamera({ session, children }: LiveCameraProps): ReactNode {
             sessionId={session.id}
             hasAudio={permissions.hasMicrophone}
             isExpanded={isExpanded}
-            onPress={() => setIsExpandedByUser(!isExpanded)}
+            onPress={() => setSizeChoice({ shotCount, isExpanded: !isExpanded })}
           />
         )}
         <Column flex={isExpanded ? undefined : 1}>{children}</Column>

@@ -84,7 +84,7 @@ export function ClipPlayer({ playlist }: { playlist: Playlist }): ReactNode {
           <ListRow
             icon={SearchX}
             title={NO_SHOTS_MESSAGE}
-            subtitle="The sensor picked up no swing while the camera was running."
+            subtitle="The sensor saw no swing during it."
           />
         )}
       </ScrollView>
@@ -93,5 +93,5 @@ export function ClipPlayer({ playlist }: { playlist: Playlist }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingVertical: SPACING.sm, gap: SPACING.sm },
+  content: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm, gap: SPACING.sm },
 });
