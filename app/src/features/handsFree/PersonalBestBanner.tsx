@@ -22,12 +22,13 @@ export function PersonalBestBanner({ speedKmh }: { speedKmh: number }): ReactNod
         style={[styles.banner, { backgroundColor: colors.accent }]}
       >
         <Icon source={Trophy} color="onAccent" />
-        <Text variant="heading" color="onAccent" style={styles.title}>
+        <Text variant="heading" color="onAccent" allowFontScaling={false} style={styles.title}>
           New personal best
         </Text>
         <Numeral
           size="parameter"
           color="onAccent"
+          allowFontScaling={false}
           value={formatValueWithUnit('maxBatSpeed', speedKmh, speedUnit)}
         />
       </Row>
@@ -37,7 +38,7 @@ export function PersonalBestBanner({ speedKmh }: { speedKmh: number }): ReactNod
 
 const styles = StyleSheet.create({
   banner: {
-    marginBottom: SPACING.md,
+    marginBottom: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,

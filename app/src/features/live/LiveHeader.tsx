@@ -13,7 +13,7 @@ import { RecordingBanners } from '../recording/RecordingBanners';
 
 export function LiveHeader({ session }: { session: Session }): ReactNode {
   return (
-    <Column gap={SPACING.xs} style={styles.header}>
+    <Column style={styles.header}>
       <Row gap={SPACING.sm} style={styles.statusRow}>
         <LiveBadge />
         <Column flex={1}>
@@ -40,6 +40,6 @@ function ElapsedTime({ startedAt }: { startedAt: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  header: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
   statusRow: { minHeight: MIN_TARGET_SIZE },
 });

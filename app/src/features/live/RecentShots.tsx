@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Icon } from '../../ui/Icon';
 import { Numeral } from '../../ui/Numeral';
 import { Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useUser } from '../profile/useUser';
@@ -14,6 +14,9 @@ import { ShotListSheet } from '../shots/ShotListSheet';
 
 const RECENT_BADGE_COUNT = 6;
 const RECENT_SPEED_COUNT = 4;
+const BADGE_SIZE = 24;
+const BADGE_GAP = 3;
+export const RECENT_SHOTS_WIDTH = RECENT_BADGE_COUNT * (BADGE_SIZE + BADGE_GAP) - BADGE_GAP;
 
 interface RecentShotsProps extends SessionWithShots {
   onSelectShot: (shotId: string) => void;
@@ -27,9 +30,9 @@ export function RecentShots({ session, shots, onSelectShot }: RecentShotsProps):
     <>
       <Touchable label="All shots" onPress={() => setIsListOpen(true)} style={{ gap: 6 }}>
         {session.scoringOn ? (
-          <Row gap={3}>
+          <Row gap={BADGE_GAP}>
             {shots.slice(-RECENT_BADGE_COUNT).map((shot) => (
-              <RunsBadge key={shot.id} score={shot} size={24} />
+              <RunsBadge key={shot.id} score={shot} size={BADGE_SIZE} />
             ))}
           </Row>
         ) : (
@@ -39,13 +42,18 @@ export function RecentShots({ session, shots, onSelectShot }: RecentShotsProps):
                 key={id}
                 size="table"
                 color="secondary"
+                allowFontScaling={false}
                 value={formatValue('maxBatSpeed', params.maxBatSpeed, speedUnit)}
               />
             ))}
           </Row>
         )}
         <Row>
-          <Text variant="label" color="textSecondary">
+          <Text
+            variant="label"
+            color="textSecondary"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             All shots
           </Text>
           <Icon source={ChevronRight} size={14} color="textSecondary" />

@@ -3,28 +3,24 @@ import { SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
 import type { ReactNode } from 'react';
 import { Numeral } from '../../ui/Numeral';
 import { Column } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { useUser } from '../profile/useUser';
 import { describeTotal, formatAverage, formatScore } from '../sessions/sessionText';
 
 interface RunningTotalProps {
   session: Session;
-  size?: 'lead' | 'card';
+  size: 'lead' | 'card' | 'row';
   /** A longer score shrinks to the width of this many characters. */
   fitLength?: number;
 }
 
 /** The score so far, or the average bat speed when the score game is off. */
-export function RunningTotal({
-  session,
-  size = 'lead',
-  fitLength = 3.8,
-}: RunningTotalProps): ReactNode {
+export function RunningTotal({ session, size, fitLength = 3.8 }: RunningTotalProps): ReactNode {
   const { summary, scoringOn } = session;
   const { speedUnit } = useUser();
   return (
     <Column>
-      <Text variant="overline" color="textSecondary">
+      <Text variant="overline" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
         {scoringOn ? 'Runs / outs' : `Average, ${SPEED_UNIT_LABELS[speedUnit]}`}
       </Text>
       {scoringOn ? (

@@ -5,26 +5,27 @@ import { PARAMETERS, type ParameterName } from '@cricket/core/swing/parameters';
 import { formatValue, getUnitLabel } from '@cricket/core/swing/units';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { Numeral } from '../../ui/Numeral';
 import { SpringIn } from '../../ui/SpringIn';
 import { Column, Row } from '../../ui/Stack';
-import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
+import { FONTS, MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { GUTTER, SPACING } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
 import { RunsBadge } from '../shots/RunsBadge';
+import type { ScoreboardLayout } from './scoreboardLayout';
 import { useCountUp } from './useCountUp';
 
-const BADGE_SIZE = 92;
-const HERO_DIGIT_WIDTH = 90;
+/** As shares of the font size. The margins trim the font's empty space around the digits. */
+const DIGIT = { width: 0.5, lineHeight: 1.2, marginTop: -0.22, marginBottom: -0.15 };
 
 interface ShotHeadlineProps {
   session: Session;
   shot: Shot;
   shotNumber: number;
+  layout: ScoreboardLayout;
 }
 
 /** What a batter reads from the crease: one number and the runs. */
-export function ShotHeadline({ session, shot, shotNumber }: ShotHeadlineProps): ReactNode {
+export function ShotHeadline({ session, shot, shotNumber, layout }: ShotHeadlineProps): ReactNode {
   const { speedUnit } = useUser();
   const name = session.drill?.focusParameter ?? 'maxBatSpeed';
   const parameterLabel = [PARAMETERS[name].label, getUnitLabel(name, speedUnit)]
@@ -40,16 +41,18 @@ export function ShotHeadline({ session, shot, shotNumber }: ShotHeadlineProps): 
       >
         {`Shot ${shotNumber} · ${parameterLabel}${shot.hasContact ? '' : ' · No contact'}`}
       </Text>
-      <Row key={shot.id} justify="space-between">
-        <LeadValue name={name} value={shot.params[name]} />
+      <Row key={shot.id} align="flex-start" justify="space-between">
+        <LeadValue name={name} value={shot.params[name]} layout={layout} />
         {session.scoringOn && (
-          <Column align="center" gap={SPACING.xs}>
+          <Column align="center" gap={SPACING.xs} style={styles.outcome}>
             <SpringIn>
-              <RunsBadge score={shot} size={BADGE_SIZE} />
+              <RunsBadge score={shot} size={layout.badgeSize} />
             </SpringIn>
-            <Text variant="heading" aria-hidden maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-              {getOutcomeLabel(shot)}
-            </Text>
+            {layout.hasOutcomeLabel && (
+              <Text variant="heading" aria-hidden maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
+                {getOutcomeLabel(shot)}
+              </Text>
+            )}
           </Column>
         )}
       </Row>
@@ -57,22 +60,47 @@ export function ShotHeadline({ session, shot, shotNumber }: ShotHeadlineProps): 
   );
 }
 
-function LeadValue({ name, value }: { name: ParameterName; value: number }): ReactNode {
+interface LeadValueProps {
+  name: ParameterName;
+  value: number;
+  layout: ScoreboardLayout;
+}
+
+function LeadValue({
+  name,
+  value,
+  layout: { valueFontSize, badgeSize },
+}: LeadValueProps): ReactNode {
   const { speedUnit } = useUser();
-  const { width } = useWindowDimensions();
-  const fitLength = (width - 2 * GUTTER - BADGE_SIZE) / HERO_DIGIT_WIDTH;
+  const maxWidth = useWindowDimensions().width - 2 * GUTTER - badgeSize;
+  // The final value decides the size, so that the digits do not shrink while they count up.
+  const characterCount = formatValue(name, value, speedUnit).length;
   return (
-    <Numeral
-      size="hero"
+    <Text
       color="accent"
-      fitLength={fitLength}
-      value={formatValue(name, useCountUp(value), speedUnit)}
-      style={styles.leadValue}
-    />
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[
+        styles.leadValue,
+        {
+          fontSize: Math.min(valueFontSize, maxWidth / (DIGIT.width * characterCount)),
+          lineHeight: DIGIT.lineHeight * valueFontSize,
+          marginTop: DIGIT.marginTop * valueFontSize,
+          marginBottom: DIGIT.marginBottom * valueFontSize,
+        },
+      ]}
+    >
+      {formatValue(name, useCountUp(value), speedUnit)}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  // Trims the font's empty space above and below the digits.
-  leadValue: { marginTop: -22, marginBottom: -10, pointerEvents: 'none' },
+  leadValue: {
+    fontFamily: FONTS.condensedBold,
+    fontVariant: ['tabular-nums'],
+    flexShrink: 0,
+    pointerEvents: 'none',
+  },
+  outcome: { paddingTop: SPACING.sm },
 });
