@@ -83,6 +83,17 @@ test('the last shot of a resumed session is not spoken again', async () => {
   expect(speech.speakText).not.toHaveBeenCalled();
 });
 
+test('deleting the last shot does not repeat the one before it', async () => {
+  const earlierShot = createShot(92, 5000);
+  const { speech, showShots } = await renderAnnouncer({
+    initialShots: [earlierShot, createShot(80)],
+  });
+
+  await showShots([earlierShot]);
+
+  expect(speech.speakText).not.toHaveBeenCalled();
+});
+
 test('muting interrupts the current utterance', async () => {
   const { speech } = await renderAnnouncer();
 
@@ -102,8 +113,8 @@ test('only a shot faster than every earlier session is a personal best', async (
   });
   await screen.findByText('New personal best');
 
-  await showShots([createShot(99)]);
-  await showShots([createShot(99), createShot(104)]);
+  await showShots([createShot(99, 400)]);
+  await showShots([createShot(99, 400), createShot(104, 300)]);
 
   expect(speech.speakText.mock.calls).toEqual([['Four. 99.'], ['Four. 104. Personal best!']]);
 });

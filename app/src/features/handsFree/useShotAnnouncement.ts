@@ -7,11 +7,11 @@ import { useSpeakText } from './useSpeakText';
 export function useShotAnnouncement(shots: Shot[], formatAnnouncement: () => string | null): void {
   const speakText = useSpeakText();
   const latestShot = shots.at(-1);
-  const seenShotIds = useRef(new Set([latestShot?.id]));
+  const lastSeenTimestamp = useRef(latestShot?.timestamp ?? -Infinity);
 
   useEffect(() => {
-    if (!latestShot || seenShotIds.current.has(latestShot.id)) return;
-    seenShotIds.current.add(latestShot.id);
+    if (!latestShot || latestShot.timestamp <= lastSeenTimestamp.current) return;
+    lastSeenTimestamp.current = latestShot.timestamp;
     if (isBacklogShot(latestShot, Date.now())) return;
     const announcement = formatAnnouncement();
     if (announcement) speakText(announcement);
