@@ -1,4 +1,5 @@
 import type { BattingHand } from '@cricket/core/contracts/user';
+import { clamp } from '@cricket/core/math/scalar';
 import type { Runs, ShotScore } from '@cricket/core/scoring/scoreShot';
 import type { ReactNode } from 'react';
 import { Circle, G, Path, Text as SvgText } from 'react-native-svg';
@@ -10,6 +11,11 @@ const LENGTH_SHARE_BY_RUNS: Record<Runs, number> = { 0: 0.2, 1: 0.44, 2: 0.7, 4:
 const OUT_LENGTH_SHARE = 0.58;
 const SIX_CURVE_DEG = 14;
 const MARKER_RADIUS = 8.5;
+/** A closer marker would cover the letter of its neighbour. */
+const MIN_MARKER_DISTANCE = 13;
+/** More lines than this are drawn thinner, so that they do not merge into a solid sector. */
+const MAX_FULL_WIDTH_LINE_COUNT = 60;
+const MIN_LINE_WIDTH_SCALE = 0.3;
 const COLOR_BY_RUNS: Record<Runs, ColorName> = {
   0: 'textSecondary',
   1: 'secondary',
@@ -31,6 +37,11 @@ interface ShotLinesProps {
 export function ShotLines({ scores, radius, battingHand, isDetailed }: ShotLinesProps): ReactNode {
   const { colors } = useTheme();
   const distinctScores = [...new Map(scores.map((score) => [getScoreKey(score), score])).values()];
+  const widthScale = clamp(
+    MAX_FULL_WIDTH_LINE_COUNT / distinctScores.length,
+    MIN_LINE_WIDTH_SCALE,
+    1,
+  );
 
   function getEndPoint({ direction, runs, isOut }: ShotScore, inset = 0): Point {
     return getFieldPoint(
@@ -46,6 +57,13 @@ export function ShotLines({ scores, radius, battingHand, isDetailed }: ShotLines
     return `M0 0Q${formatPoint(getFieldPoint(score.direction - SIX_CURVE_DEG, radius / 2, battingHand))} ${endPoint}`;
   }
 
+  const markers = distinctScores
+    .filter(({ runs, isOut }) => isDetailed && (isOut || runs === 6))
+    .map((score) => ({
+      ...getEndPoint(score, score.isOut ? 0 : MARKER_RADIUS),
+      isOut: score.isOut,
+    }));
+
   return (
     <>
       {COLORS_IN_DRAW_ORDER.map((color) => {
@@ -57,27 +75,20 @@ export function ShotLines({ scores, radius, battingHand, isDetailed }: ShotLines
           <G key={color} stroke={colors[color]} strokeLinecap="round" fill="none">
             <Path
               d={group.map(formatLine).join('')}
-              strokeWidth={isDetailed && color === 'accent' ? 2 : 1.1}
+              strokeWidth={widthScale * (isDetailed && color === 'accent' ? 2 : 1.1)}
             />
             {isDetailed && (
               <Path
                 d={group.map((score) => `M${formatPoint(getEndPoint(score))}h0.01`).join('')}
-                strokeWidth={5}
+                strokeWidth={widthScale * 5}
               />
             )}
           </G>
         );
       })}
-      {isDetailed &&
-        distinctScores
-          .filter(({ runs, isOut }) => isOut || runs === 6)
-          .map((score) => (
-            <Marker
-              key={getScoreKey(score)}
-              {...getEndPoint(score, score.isOut ? 0 : MARKER_RADIUS)}
-              isOut={score.isOut}
-            />
-          ))}
+      {removeOverlappingMarkers(markers).map((marker) => (
+        <Marker key={formatPoint(marker)} {...marker} />
+      ))}
       <Circle r={isDetailed ? 4 : 2} fill={colors.textPrimary} />
     </>
   );
@@ -87,7 +98,20 @@ function getScoreKey({ direction, runs, isOut }: ShotScore): string {
   return `${direction} ${runs} ${isOut}`;
 }
 
-function Marker({ x, y, isOut }: Point & { isOut: boolean }): ReactNode {
+interface MarkerProps extends Point {
+  isOut: boolean;
+}
+
+function removeOverlappingMarkers(markers: MarkerProps[]): MarkerProps[] {
+  const keptMarkers: MarkerProps[] = [];
+  for (const marker of markers) {
+    const distances = keptMarkers.map(({ x, y }) => Math.hypot(marker.x - x, marker.y - y));
+    if (Math.min(...distances) >= MIN_MARKER_DISTANCE) keptMarkers.push(marker);
+  }
+  return keptMarkers;
+}
+
+function Marker({ x, y, isOut }: MarkerProps): ReactNode {
   const { colors } = useTheme();
   return (
     <>

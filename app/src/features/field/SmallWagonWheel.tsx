@@ -1,11 +1,12 @@
 import type { Session } from '@cricket/core/contracts/session';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import Svg from 'react-native-svg';
 import { getCenteredViewBox } from './fieldGeometry';
 import { Outfield } from './Outfield';
 import { ShotLines } from './ShotLines';
 
-export function SmallWagonWheel({
+/** Memoized, because the Sessions tab renders its rows again after each shot of a live session. */
+export const SmallWagonWheel = memo(function SmallWagonWheel({
   session,
   size = 72,
 }: {
@@ -23,4 +24,4 @@ export function SmallWagonWheel({
       />
     </Svg>
   );
-}
+});

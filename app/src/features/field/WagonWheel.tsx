@@ -2,122 +2,138 @@ import type { Session } from '@cricket/core/contracts/session';
 import type { BattingHand } from '@cricket/core/contracts/user';
 import { REGION_LABELS, REGION_WIDTH_DEG, SCORING_REGIONS } from '@cricket/core/scoring/regions';
 import type { ShotScore } from '@cricket/core/scoring/scoreShot';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path, Text as SvgText } from 'react-native-svg';
 import { FONTS } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
-import { formatPoint, getCenteredViewBox, getFieldPoint } from './fieldGeometry';
+import { GUTTER, useTheme } from '../../ui/theme';
+import { formatPoint, getCenteredViewBox, getFieldPoint, type Point } from './fieldGeometry';
 import { Outfield } from './Outfield';
 import { ShotLines } from './ShotLines';
 
-const WIDTH = 358;
-const HEIGHT = 320;
-const RADIUS = 114;
-const RIM = { radius: RADIUS + 6, gapDeg: 2, minWidth: 1, maxWidth: 5 };
-/** The labels stand on an ellipse, because they are wider than they are high. */
-const LABEL_RADII = { x: 159, y: 147 };
+const MAX_RADIUS = 114;
+/** The space around the field, which holds the labels. */
+const MARGIN = { x: 65, y: 46 };
+/** From the boundary. The labels stand on an ellipse, because they are wider than they are high. */
+const LABEL_OFFSET = { x: 45, y: 36 };
+const RIM = { offset: 6, gapDeg: 2, minWidth: 1, maxWidth: 5 };
 
-export function WagonWheel({
-  session,
-  scores,
-}: {
+interface WagonWheelProps {
   session: Session;
   scores: ShotScore[];
-}): ReactNode {
+}
+
+/** Memoized, because a render reads every one of `scores`. */
+export const WagonWheel = memo(function WagonWheel({
+  session,
+  scores,
+}: WagonWheelProps): ReactNode {
+  const { colors } = useTheme();
+  const radius = Math.min(MAX_RADIUS, useWindowDimensions().width / 2 - GUTTER - MARGIN.x);
+  const corner = { x: radius + MARGIN.x, y: radius + MARGIN.y };
   const { battingHand, summary } = session;
   const regionRuns = SCORING_REGIONS.map((region) => summary.regions[region]?.totalRuns ?? 0);
   const description = SCORING_REGIONS.map(
     (region, index) => `${REGION_LABELS[region]} ${regionRuns[index]}`,
   ).join(', ');
+  const spokes = SCORING_REGIONS.map(
+    (_, index) =>
+      `M0 0L${formatPoint(getFieldPoint(index * REGION_WIDTH_DEG, radius, battingHand))}`,
+  );
   return (
     <View role="img" accessible aria-label={`Wagon wheel. Runs by region: ${description}`}>
-      <Svg width="100%" height={HEIGHT} viewBox={getCenteredViewBox(WIDTH, HEIGHT)}>
-        <Outfield radius={RADIUS} />
+      <Svg
+        width="100%"
+        height={2 * corner.y}
+        viewBox={getCenteredViewBox(2 * corner.x, 2 * corner.y)}
+      >
+        <Outfield radius={radius} />
+        <Path d={spokes.join('')} stroke={colors.border} strokeOpacity={0.35} />
         {regionRuns.map((runs, index) => (
           <Region
             key={SCORING_REGIONS[index]}
             index={index}
             runs={runs}
             maxRuns={Math.max(1, ...regionRuns)}
+            radius={radius}
             battingHand={battingHand}
           />
         ))}
-        <ShotLines scores={scores} radius={RADIUS} battingHand={battingHand} isDetailed />
-        <Legend />
+        <ShotLines scores={scores} radius={radius} battingHand={battingHand} isDetailed />
+        <Legend corner={corner} />
       </Svg>
     </View>
   );
-}
+});
 
 interface RegionProps {
   index: number;
   runs: number;
   maxRuns: number;
+  radius: number;
   battingHand: BattingHand;
 }
 
-function Region({ index, runs, maxRuns, battingHand }: RegionProps): ReactNode {
+function Region({ index, runs, maxRuns, radius, battingHand }: RegionProps): ReactNode {
   const { colors } = useTheme();
   const fromDeg = index * REGION_WIDTH_DEG;
-  const rimStart = getFieldPoint(fromDeg + RIM.gapDeg, RIM.radius, battingHand);
-  const rimEnd = getFieldPoint(fromDeg + REGION_WIDTH_DEG - RIM.gapDeg, RIM.radius, battingHand);
+  const rimRadius = radius + RIM.offset;
+  const rimStart = getFieldPoint(fromDeg + RIM.gapDeg, rimRadius, battingHand);
+  const rimEnd = getFieldPoint(fromDeg + REGION_WIDTH_DEG - RIM.gapDeg, rimRadius, battingHand);
   const sweepFlag = battingHand === 'right' ? 1 : 0;
   const direction = getFieldPoint(fromDeg + REGION_WIDTH_DEG / 2, 1, battingHand);
+  const labelX = direction.x * (radius + LABEL_OFFSET.x);
+  const labelY = direction.y * (radius + LABEL_OFFSET.y);
   return (
     <>
-      <Path
-        d={`M0 0L${formatPoint(getFieldPoint(fromDeg, RADIUS, battingHand))}`}
-        stroke={colors.border}
-        strokeOpacity={0.35}
-      />
       {runs > 0 && (
         <Path
-          d={`M${formatPoint(rimStart)}A${RIM.radius} ${RIM.radius} 0 0 ${sweepFlag} ${formatPoint(rimEnd)}`}
+          d={`M${formatPoint(rimStart)}A${rimRadius} ${rimRadius} 0 0 ${sweepFlag} ${formatPoint(rimEnd)}`}
           fill="none"
           stroke={colors.accent}
           strokeWidth={RIM.minWidth + ((RIM.maxWidth - RIM.minWidth) * runs) / maxRuns}
         />
       )}
-      <G transform={`translate(${direction.x * LABEL_RADII.x} ${direction.y * LABEL_RADII.y})`}>
-        <SvgText
-          y={1}
-          textAnchor="middle"
-          fontFamily={FONTS.condensedBold}
-          fontSize={24}
-          fill={runs === maxRuns ? colors.accent : colors.textPrimary}
-        >
-          {String(runs)}
-        </SvgText>
-        <SvgText
-          y={15}
-          textAnchor="middle"
-          fontFamily={FONTS.medium}
-          fontSize={12}
-          fill={colors.textSecondary}
-        >
-          {REGION_LABELS[SCORING_REGIONS[index]]}
-        </SvgText>
-      </G>
+      <SvgText
+        x={labelX}
+        y={labelY + 1}
+        textAnchor="middle"
+        fontFamily={FONTS.condensedBold}
+        fontSize={24}
+        fill={runs === maxRuns ? colors.accent : colors.textPrimary}
+      >
+        {String(runs)}
+      </SvgText>
+      <SvgText
+        x={labelX}
+        y={labelY + 15}
+        textAnchor="middle"
+        fontFamily={FONTS.medium}
+        fontSize={12}
+        fill={colors.textSecondary}
+      >
+        {REGION_LABELS[SCORING_REGIONS[index]]}
+      </SvgText>
     </>
   );
 }
 
-function Legend(): ReactNode {
+/** `corner` is the bottom right corner of the view box. */
+function Legend({ corner }: { corner: Point }): ReactNode {
   const { colors } = useTheme();
   const textProps = { fontFamily: FONTS.medium, fontSize: 12, fill: colors.textSecondary };
   return (
     <>
-      <SvgText x={WIDTH / 2 - 16} y={-HEIGHT / 2 + 16} textAnchor="end" {...textProps}>
+      <SvgText x={corner.x - 16} y={-corner.y + 16} textAnchor="end" {...textProps}>
         Bowler
       </SvgText>
       <Path
-        d={`M${WIDTH / 2 - 6} ${-HEIGHT / 2 + 17}v-10m-4 4l4 -4l4 4`}
+        d={`M${corner.x - 6} ${-corner.y + 17}v-10m-4 4l4 -4l4 4`}
         fill="none"
         stroke={colors.textSecondary}
         strokeWidth={1.2}
       />
-      <G transform={`translate(${-WIDTH / 2} ${HEIGHT / 2 - 26})`}>
+      <G transform={`translate(${-corner.x} ${corner.y - 26})`}>
         <Path d="M0 0h12" stroke={colors.accent} strokeWidth={2} />
         <SvgText x={16} y={4} {...textProps}>
           4 or 6

@@ -2,13 +2,18 @@ import type { Session } from '@cricket/core/contracts/session';
 import { getStrikeRate } from '@cricket/core/sessions/summarizeSession';
 import { SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Numeral } from '../../ui/Numeral';
 import { Column, Row } from '../../ui/Stack';
 import { Statistic } from '../../ui/Statistic';
 import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme';
+import { GUTTER, SPACING } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
 import { describeTotal, formatAverage, formatBest, formatScore } from './sessionText';
+
+const SCORE_CHARACTER_WIDTH = 35;
+/** Of the four statistics and the gap before them, at the regular text size. */
+const STATISTICS_WIDTH = 208;
 
 /** Leads with the score, or with bat speed when the score game is off. */
 export function SessionTotals({
@@ -17,6 +22,7 @@ export function SessionTotals({
   session: Session;
 }): ReactNode {
   const { speedUnit } = useUser();
+  const scoreWidth = useWindowDimensions().width - 2 * GUTTER - STATISTICS_WIDTH;
   const shotsLabel = summary.shotCount === 1 ? 'Shot' : 'Shots';
   if (!scoringOn) {
     return (
@@ -44,14 +50,14 @@ export function SessionTotals({
     );
   }
   return (
-    <Row isWrapping justify="space-between">
+    <Row isWrapping style={{ columnGap: SPACING.lg }}>
       <Numeral
         size="summary"
-        fitLength={4}
+        fitLength={scoreWidth / SCORE_CHARACTER_WIDTH}
         value={formatScore(summary)}
         aria-label={describeTotal(summary)}
       />
-      <Row isWrapping gap={SPACING.md}>
+      <Row isWrapping justify="space-between" gap={SPACING.md} style={{ flexGrow: 1 }}>
         <Statistic label={shotsLabel} value={summary.shotCount} />
         <Statistic label={summary.fours === 1 ? 'Four' : 'Fours'} value={summary.fours} />
         <Statistic label={summary.sixes === 1 ? 'Six' : 'Sixes'} value={summary.sixes} />
