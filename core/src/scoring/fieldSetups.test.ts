@@ -1,4 +1,5 @@
 import { FIELD_SETUPS, isInZone } from './fieldSetups';
+import { scoreShot } from './scoreShot';
 
 test('ships the seven setups', () => {
   expect(FIELD_SETUPS.map(({ name }) => name)).toEqual([
@@ -10,6 +11,12 @@ test('ships the seven setups', () => {
     'Death overs',
     'Test slips',
   ]);
+});
+
+test.each(FIELD_SETUPS)('a straight block is no boundary against $name', (setup) => {
+  const block = { impactBatSpeed: 32, impactFaceAngle: 0, impactLiftAngle: -20 };
+
+  expect(scoreShot(block, setup).runs).toBeLessThan(4);
 });
 
 describe.each(FIELD_SETUPS)('$name', ({ zones }) => {

@@ -21,7 +21,8 @@ export const BOUNDARY_DISTANCE_M = 82;
 type Position = [bearingDeg: number, distanceM: number, catchRisk: number];
 
 const POSITIONS = {
-  Bowler: [0, 22, 0.5],
+  // At the start of the run-up. A shot that carries past a fielder is a four, and a block carries 25 m.
+  Bowler: [0, 32, 0.5],
   'Long-off': [14, 76, 0.7],
   'Mid-off': [22, 42, 0.7],
   'Extra cover': [42, 38, 0.7],
