@@ -7,6 +7,7 @@ import Play from 'lucide-react-native/icons/play';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useEffect, type ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
+import { DiscardGuard } from '../../navigation/DiscardGuard';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
@@ -22,6 +23,7 @@ import { FieldPicker } from '../field/FieldPicker';
 import { ShareLiveRow } from '../liveCoaching/player/ShareLiveRow';
 import { SensorStatusPill } from '../pairing/SensorStatusPill';
 import { useUser } from '../profile/useUser';
+import { BluetoothBanner } from '../recording/BluetoothBanner';
 import { useRecorder, useSensorLink } from '../recording/RecordingProvider';
 import { DrillCard } from '../schedule/DrillCard';
 import { DEFAULT_SESSION_TITLE } from '../sessions/sessionText';
@@ -32,7 +34,7 @@ export function NewSessionScreen({ navigation, route }: ScreenProps<'NewSession'
   const user = useUser();
   const recorder = useRecorder();
   const link = useSensorLink();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(sessionOptionsSchema),
     defaultValues: {
       ...DEFAULT_SESSION_OPTIONS,
@@ -48,10 +50,15 @@ export function NewSessionScreen({ navigation, route }: ScreenProps<'NewSession'
   const start = useMutation({
     mutationFn: (options: SessionOptions) =>
       recorder.startSession(user, { ...options, chase: options.scoringOn ? options.chase : null }),
-    onSuccess: (sessionId) => navigation.replace('LiveSession', { sessionId }),
   });
+  const sessionId = start.data;
 
   useEffect(() => void link.reconnectSensor(), [link]);
+
+  // An effect, so that the discard guard is disabled first.
+  useEffect(() => {
+    if (sessionId) navigation.replace('LiveSession', { sessionId });
+  }, [sessionId, navigation]);
 
   return (
     <Screen
@@ -76,6 +83,7 @@ export function NewSessionScreen({ navigation, route }: ScreenProps<'NewSession'
       }
     >
       <Column gap={SPACING.md}>
+        <BluetoothBanner />
         <FormTextField
           control={control}
           name="name"
@@ -97,7 +105,7 @@ export function NewSessionScreen({ navigation, route }: ScreenProps<'NewSession'
           <SwitchRow
             icon={Trophy}
             title="Score game"
-            subtitle="Runs and outs against this field"
+            subtitle={`Runs and outs against ${scoringOn.value ? 'this' : 'a'} field`}
             isOn={scoringOn.value}
             onChange={scoringOn.onChange}
           />
@@ -112,6 +120,11 @@ export function NewSessionScreen({ navigation, route }: ScreenProps<'NewSession'
           <ShareLiveRow isOn={sharedLive.value} onChange={sharedLive.onChange} />
         </Column>
       </Column>
+      <DiscardGuard
+        isEnabled={Boolean(formState.dirtyFields.name) && !sessionId}
+        title="Discard this session?"
+        message="It hasn’t started, so its name won’t be saved."
+      />
     </Screen>
   );
 }

@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { observeRecording } from '../../database/recordings';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
-import { useServices } from '../../services/Services';
 import { Banner } from '../../ui/Banner';
 import { DisconnectedBanner } from '../pairing/DisconnectedBanner';
+import { BluetoothBanner } from './BluetoothBanner';
 import { CountdownRing } from './CountdownRing';
 import { RECONNECT_TIMEOUT_MS } from './link/Reconnector';
 import { useRecorder, useSensorLink } from './RecordingProvider';
@@ -20,30 +20,12 @@ export function RecordingBanners(): ReactNode {
   const isStorageFailing = useStore(recorder.storageStore).isFailing;
 
   if (isStorageFailing) return <Banner icon={TriangleAlert} {...STORAGE_FAILURE_TEXT} />;
-  if (status !== 'connected') return <ConnectionBanner />;
+  if (status !== 'connected') return <BluetoothBanner fallback={<ConnectionBanner />} />;
   return liveSessionId && <ShotProblemBanner key={liveSessionId} sessionId={liveSessionId} />;
 }
 
 function ConnectionBanner(): ReactNode {
-  const { bluetooth } = useServices();
-  const link = useSensorLink();
-  const linkState = useStore(link.store);
-  const bluetoothState = useStore(link.bluetoothStore);
-
-  if (bluetoothState === 'off' || bluetoothState === 'unauthorized') {
-    const isOff = bluetoothState === 'off';
-    return (
-      <Banner
-        icon={BluetoothOff}
-        title={isOff ? 'Bluetooth is off' : 'Bluetooth isn’t allowed'}
-        message="The sensor stores your shots."
-        action={{
-          title: 'Settings',
-          onPress: () => bluetooth.openSettings(isOff ? 'bluetooth' : 'app'),
-        }}
-      />
-    );
-  }
+  const linkState = useStore(useSensorLink().store);
   if (linkState.status === 'reconnecting') {
     return (
       <Banner

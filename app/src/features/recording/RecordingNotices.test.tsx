@@ -48,6 +48,15 @@ test('says that shots may still be on the sensor', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent(/^Sensor not connected/);
 });
 
+test('offers the settings when Bluetooth is off, because a reconnection cannot succeed', async () => {
+  await stopWithShotOnSensor();
+  fixture.bluetooth.setState('off');
+
+  await renderNotices();
+
+  expect(screen.getByRole('button', { name: 'Settings' })).toBeOnTheScreen();
+});
+
 test('says that the sensor restarted before its shots were fetched', async () => {
   await stopWithShotOnSensor();
   fixture.sensor.rebootSensor();

@@ -10,6 +10,7 @@ import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import { Banner } from '../../ui/Banner';
 import { Column } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
+import { BluetoothBanner } from './BluetoothBanner';
 import { CountdownRing } from './CountdownRing';
 import { RECONNECT_TIMEOUT_MS } from './link/Reconnector';
 import { useRecorder, useSensorLink } from './RecordingProvider';
@@ -32,7 +33,9 @@ export function RecordingNotices({ session }: { session: Session }): ReactNode {
   return (
     <Column gap={SPACING.sm} style={styles.notices}>
       {isAwaitingStorage && <Banner icon={TriangleAlert} {...STORAGE_FAILURE_TEXT} />}
-      {isAwaitingSensor && <AwaitingSensorBanner hasTimedOut={hasTimedOut} />}
+      {isAwaitingSensor && (
+        <BluetoothBanner fallback={<AwaitingSensorBanner hasTimedOut={hasTimedOut} />} />
+      )}
       {hasSensorRebooted && <Banner icon={TriangleAlert} {...PROBLEM_TEXTS.sensorRebooted} />}
       {lostShotCount > 0 && <Banner icon={TriangleAlert} {...describeLostShots(lostShotCount)} />}
     </Column>

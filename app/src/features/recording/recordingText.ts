@@ -1,4 +1,5 @@
 import { MAX_SHOTS_PER_SESSION } from '@cricket/core/limits';
+import { formatCount } from '../../ui/format';
 import type { RecordingProblem } from './storeSensorEvent';
 
 interface BannerText {
@@ -27,9 +28,8 @@ export const PROBLEM_TEXTS: Record<RecordingProblem, BannerText> = {
 };
 
 export function describeLostShots(shotCount: number): BannerText {
-  const isSingle = shotCount === 1;
   return {
-    title: `${shotCount} ${isSingle ? 'shot' : 'shots'} couldn’t be recovered`,
-    message: `The sensor couldn’t send ${isSingle ? 'it' : 'them'} again.`,
+    title: `${formatCount(shotCount, 'shot')} couldn’t be recovered`,
+    message: `The sensor couldn’t send ${shotCount === 1 ? 'it' : 'them'} again.`,
   };
 }
