@@ -11,13 +11,21 @@ import { Outfield } from './Outfield';
 const PITCH_LENGTH_M = 20;
 const PITCH_WIDTH_M = 5.5;
 const LABEL_MARGIN = 40;
-const UNLABELLED_FIELDERS = ['Bowler', 'Keeper'];
+const FIXED_FIELDERS = ['Bowler', 'Keeper'];
+/** These stand too close to the first slip for labels of their own. */
+const OUTER_SLIPS = ['Second slip', 'Third slip'];
 
 interface FieldMapProps {
   setup: FieldSetup;
   battingHand: BattingHand;
   size: number;
   hasLabels?: boolean;
+}
+
+function getLabel(fielderName: string, { zones }: FieldSetup): string {
+  if ([...FIXED_FIELDERS, ...OUTER_SLIPS].includes(fielderName)) return '';
+  const hasOuterSlips = zones.some((zone) => OUTER_SLIPS.includes(zone.fielderName));
+  return fielderName === 'Slip' && hasOuterSlips ? 'Slips' : fielderName;
 }
 
 export function FieldMap({ setup, battingHand, size, hasLabels }: FieldMapProps): ReactNode {
@@ -27,7 +35,7 @@ export function FieldMap({ setup, battingHand, size, hasLabels }: FieldMapProps)
   const width = hasLabels ? size + 2 * LABEL_MARGIN : size;
   const fielders = setup.zones.map(({ fielderName, fielderBearingDeg, fielderDistanceM }) => ({
     name: fielderName,
-    text: hasLabels && !UNLABELLED_FIELDERS.includes(fielderName) ? fielderName : '',
+    text: hasLabels ? getLabel(fielderName, setup) : '',
     ...getFieldPoint(fielderBearingDeg, fielderDistanceM * pointsPerMetre, battingHand),
   }));
   return (
@@ -42,13 +50,13 @@ export function FieldMap({ setup, battingHand, size, hasLabels }: FieldMapProps)
         transform={`scale(${pointsPerMetre})`}
         fill={colors.pitch}
       />
-      {fielders.map(({ name, text, x, y }) => (
+      {fielders.map(({ name, x, y }) => (
         <Circle
           key={name}
           cx={x}
           cy={y}
           r={hasLabels ? 5 : 2}
-          fill={text ? colors.accent : colors.textPrimary}
+          fill={hasLabels && !FIXED_FIELDERS.includes(name) ? colors.accent : colors.textPrimary}
           stroke={colors.background}
           strokeWidth={hasLabels ? 1 : 0}
         />

@@ -66,7 +66,12 @@ function FieldPreview({
   const sides = battingHand === 'right' ? ['Leg', 'Off'] : ['Off', 'Leg'];
   const fielderNames = setup.zones.map(({ fielderName }) => fielderName).join(', ');
   return (
-    <Column role="img" accessible aria-label={`${setup.name} field: ${fielderNames}`}>
+    <Column
+      gap={SPACING.xs}
+      role="img"
+      accessible
+      aria-label={`${setup.name} field: ${fielderNames}`}
+    >
       <Row justify="space-between" gap={SPACING.sm}>
         <Row flex={1} align="baseline" gap={SPACING.sm}>
           <Text variant="overline" color="textSecondary">
