@@ -40,6 +40,6 @@ function ElapsedTime({ startedAt }: { startedAt: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
+  header: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   statusRow: { minHeight: MIN_TARGET_SIZE },
 });

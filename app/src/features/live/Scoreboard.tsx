@@ -64,5 +64,5 @@ function StoredSwing({ session, shotId }: { session: Session; shotId: string }):
 const styles = StyleSheet.create({
   // The scene's empty margin extends under the totals.
   totals: { width: RECENT_SHOTS_WIDTH, zIndex: 1 },
-  swing: { flex: 1, alignSelf: 'stretch', marginLeft: -SPACING.xs, marginRight: -GUTTER },
+  swing: { flex: 1, alignSelf: 'stretch', marginLeft: -SPACING.sm, marginRight: -GUTTER },
 });

@@ -83,25 +83,30 @@ function ParameterRow({
       <Text style={styles.nameColumn}>
         {label}{' '}
         <Text variant="label" color="textSecondary">
-          {unit}
+          {bestKind === 'highest' ? unit : `${unit}\nBest is ${bestKind}`}
         </Text>
       </Text>
       <Numeral size="parameter" value={average} {...CELL_PROPS} />
-      <Column align="flex-end" style={styles.bestColumn}>
-        <Numeral size="parameter" color="accent" value={best} {...CELL_PROPS} />
-        {bestKind !== 'highest' && (
-          <Text variant="label" color="textSecondary" {...CELL_PROPS}>
-            {bestKind}
-          </Text>
-        )}
-      </Column>
+      <Numeral
+        size="parameter"
+        color="accent"
+        align="right"
+        value={best}
+        style={styles.bestColumn}
+        {...CELL_PROPS}
+      />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { paddingBottom: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', borderTopWidth: 1 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.xs,
+    borderTopWidth: 1,
+  },
   nameColumn: { flex: 1 },
   bestColumn: { minWidth: 76 },
 });

@@ -25,7 +25,7 @@ export function DeleteSessionButton({ session }: { session: Session }): ReactNod
       {isConfirming && (
         <ConfirmSheet
           title="Delete this session?"
-          message={`“${getSessionTitle(session)}” and its ${formatCount(session.summary.shotCount, 'shot')}, videos and messages will be deleted everywhere. This can’t be undone.`}
+          message={`“${getSessionTitle(session)}” will be deleted everywhere, with its ${formatCount(session.summary.shotCount, 'shot')} and any videos and messages. This can’t be undone.`}
           confirmTitle="Delete"
           onConfirm={confirmDeletion}
           onClose={() => setIsConfirming(false)}

@@ -26,7 +26,13 @@ export function SessionTotals({
   const shotsLabel = summary.shotCount === 1 ? 'Shot' : 'Shots';
   if (!scoringOn) {
     return (
-      <Row isWrapping justify="space-between" align="flex-end" gap={SPACING.md}>
+      <Row
+        isWrapping
+        justify="space-between"
+        align="flex-end"
+        gap={SPACING.md}
+        style={{ paddingTop: SPACING.sm }}
+      >
         <Column>
           <Text variant="overline" color="textSecondary">
             Average bat speed

@@ -42,7 +42,7 @@ export function SessionsScreen(): ReactNode {
     ? { title: 'New session', icon: Plus, onPress: () => navigation.navigate('NewSession') }
     : { title: 'Pair your bat', icon: Bluetooth, onPress: () => navigation.navigate('PairSensor') };
 
-  if (!sessions || isRestoring === null)
+  if (!sessions || sensor === undefined || isRestoring === null)
     return (
       <Screen header={header}>
         <QueryFallback query={sessionsQuery} />
@@ -52,7 +52,7 @@ export function SessionsScreen(): ReactNode {
   if (sessions.length === 0) {
     return (
       <Screen header={header} isScrollable={false}>
-        <NoSessionsView syncStatus={syncStatus} hasSensor={Boolean(sensor)} action={mainAction} />
+        <NoSessionsView syncStatus={syncStatus} hasSensor={sensor !== null} action={mainAction} />
       </Screen>
     );
   }
@@ -67,7 +67,7 @@ export function SessionsScreen(): ReactNode {
             {isRestoring && !failureMessage && <RestoreNotice isOnline={isOnline} />}
             <WeekOverview />
             <Row isWrapping gap={SPACING.sm}>
-              <Button {...mainAction} style={{ flexGrow: 1 }} />
+              <Button {...mainAction} style={{ flexGrow: 10 }} />
               <OwnReportButton />
             </Row>
           </Column>

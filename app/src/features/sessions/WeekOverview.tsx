@@ -59,7 +59,10 @@ export function WeekOverview(): ReactNode {
         {scoredSessions.length > 0 ? (
           <Statistic label="Runs scored" value={sumStatistics(scoredSessions).totalRuns} />
         ) : (
-          <Statistic label="Sessions" value={sessions.length} />
+          <Statistic
+            label={sessions.length === 1 ? 'Session' : 'Sessions'}
+            value={sessions.length}
+          />
         )}
         <Statistic
           label="Average speed"
