@@ -26,5 +26,5 @@ test('a chase with a personal best', async ({ phone }) => {
   await phone.pressButton(/^Number to call out/);
   await captureScreen(phone, 'parameter-picker');
   await phone.selectOption('Backlift angle');
-  await captureScreen(phone, 'speech-settings');
+  await captureScreen(phone, 'speech-settings', { scrollTarget: phone.getByText('Hands-free') });
 });

@@ -62,6 +62,8 @@ test('a live session with every option on', async ({ openPhone }) => {
   await watchPlayer(coachPhone);
   await sendMessage(coachPhone, 'That’s it. Now finish higher.');
   await captureScreen(phone, 'live-every-option');
+  await phone.page.setViewportSize({ width: 360, height: 640 });
+  await expect(phone.getByText('Duration')).toBeInViewport({ ratio: 1 });
   await phone.operateServices(({ bluetooth }) => bluetooth.setSensorsInRange(false));
   await captureScreen(phone, 'live-every-option-reconnecting');
   await phone.setOnline(false);
