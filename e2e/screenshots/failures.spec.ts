@@ -1,3 +1,4 @@
+import { DEMO_PASSWORD } from '@cricket/core/dev/demo/demoUsers';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
 
@@ -39,6 +40,20 @@ test('a database write that fails', async ({ phone }) => {
   await phone.pressButton('Start session');
   await expect(phone.getByText('The session couldn’t be started. Try again.')).toBeVisible();
   await captureScreen(phone, 'new-session-failed');
+});
+
+test('an erasure that fails', async ({ phone }) => {
+  await phone.page.evaluate(() => {
+    window.databaseAdapter.unsafeResetDatabase = (callback) =>
+      callback({ error: new Error('Disk full') });
+  });
+  await phone.pressButton('Close');
+  await phone.openTab('Profile');
+  await phone.pressButton('Delete account');
+  await phone.fillField('Password', DEMO_PASSWORD);
+  await phone.pressButton('Delete for good');
+  await expect(phone.getByText(/still on this phone/)).toBeVisible();
+  await captureScreen(phone, 'sign-in-erasure-failed');
 });
 
 test('a database read that times out', async ({ phone }) => {
