@@ -26,6 +26,9 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
   const insets = useSafeAreaInsets();
   const tabBarHeight = use(BottomTabBarHeightContext);
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - SPACING.sm > viewportHeight;
   return (
     <View
       style={[
@@ -44,6 +47,8 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
           keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
+          onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+          onContentSizeChange={(_, height) => setContentHeight(height)}
         >
           {children}
         </KeyboardAwareScrollView>
@@ -56,6 +61,7 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, { backgroundColor: colors.background }]}
         >
+          {isOverflowing && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
           {footer}
         </KeyboardStickyView>
       )}
@@ -66,5 +72,6 @@ export function Screen({ header, footer, isScrollable = true, children }: Screen
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
+  divider: { position: 'absolute', top: 0, left: 0, right: 0, height: 1 },
   footer: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm, gap: SPACING.sm },
 });
