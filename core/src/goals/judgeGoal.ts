@@ -9,12 +9,15 @@ import type { SessionSum } from './sessionSum';
 /** Absorbs floating-point error, so that an average exactly on target meets it. */
 const TARGET_TOLERANCE = 1e-9;
 
-export function meetsTarget(
-  { comparison, target }: Pick<Goal, 'comparison' | 'target'>,
-  value: number,
-): boolean {
-  const margin = comparison === 'atLeast' ? value - target : target - value;
-  return margin >= -TARGET_TOLERANCE;
+type Target = Pick<Goal, 'comparison' | 'target'>;
+
+/** Returns the amount by which `value` beats the target. Negative for a miss. */
+export function getTargetMargin({ comparison, target }: Target, value: number): number {
+  return comparison === 'atLeast' ? value - target : target - value;
+}
+
+export function meetsTarget(goal: Target, value: number): boolean {
+  return getTargetMargin(goal, value) >= -TARGET_TOLERANCE;
 }
 
 function getPeriodKey({ period }: Goal, { sessionId, localDate }: SessionSum): string {

@@ -8,7 +8,7 @@ import { findAttentionReason } from './attention';
 import { buildReport } from './buildReport';
 import { buildSquadRow } from './buildSquadRow';
 import { createReportTable } from './createReportTable';
-import { findChartGoal, getMetPercentage, tallyGoals } from './goalHistory';
+import { findPeriodGoal, getMetPercentage, tallyGoals } from './goalHistory';
 import { getPeriods } from './periods';
 import { measureProgress } from './progress';
 
@@ -130,13 +130,23 @@ describe('goals met', () => {
 });
 
 describe('the goal line', () => {
-  const findTarget = (...goals) =>
-    findChartGoal(createReport([], { goals }).goals, 'maxBatSpeed')?.target;
-
-  test('follows the goal that started last', () => {
-    expect(findTarget(createGoal({ startDate: '2027-01-15', target: 110 }), createGoal())).toBe(
-      110,
+  function getTargets(...goals) {
+    const report = createReport([], { goals });
+    return report.periods.map(
+      (period) => findPeriodGoal(report.goals, 'maxBatSpeed', period)?.target ?? null,
     );
+  }
+
+  test('covers only the periods in which its goal ran', () => {
+    const goal = createGoal({ startDate: '2027-01-17', endDate: '2027-01-17' });
+
+    expect(getTargets(goal)).toEqual([null, 100, null]);
+  });
+
+  test('steps to a goal that starts later', () => {
+    const laterGoal = createGoal({ startDate: '2027-01-15', target: 110 });
+
+    expect(getTargets(laterGoal, createGoal())).toEqual([100, 110, 110]);
   });
 
   test.each([
@@ -145,7 +155,7 @@ describe('the goal line', () => {
     ['that ended before the report', { endDate: '2027-01-03' }],
     ['that starts after the report', { startDate: '2027-01-25' }],
   ])('ignores a goal %s', (_, fields) => {
-    expect(findTarget(createGoal(fields))).toBeUndefined();
+    expect(getTargets(createGoal(fields))).toEqual([null, null, null]);
   });
 });
 

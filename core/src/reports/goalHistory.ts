@@ -2,7 +2,7 @@ import { mean } from 'jstat';
 import type { LocalDate } from '../calendar/localDate';
 import type { Goal, JudgedGoal } from '../contracts/goal';
 import type { DateRange, GoalHistory, GoalTally } from '../contracts/report';
-import { coversDate } from '../goals/judgeGoal';
+import { coversDate, getTargetMargin } from '../goals/judgeGoal';
 import { PARAMETER_NAMES, type ParameterName } from '../swing/parameters';
 import { containsDate } from './periods';
 
@@ -44,20 +44,21 @@ export function getMetPercentage({ metCount, judgedCount }: GoalTally): number |
   return judgedCount === 0 ? null : Math.round((100 * metCount) / judgedCount);
 }
 
-/** Returns the goal that a chart of `parameter` draws: the unarchived one that started last. */
-export function findChartGoal(
+/** Returns the goal that a chart of `parameter` draws over `period`: of the unarchived ones that ran in it, the last to start. */
+export function findPeriodGoal(
   histories: GoalHistory[],
   parameter: ParameterName,
+  period: DateRange,
 ): Goal | undefined {
   return histories
     .map(({ goal }) => goal)
     .filter((goal) => goal.parameter === parameter && goal.archivedDate === null)
+    .filter((goal) => overlapsRange(goal, period))
     .at(-1);
 }
 
-/** Negative when the results beat the target on average. */
-function getMeanShortfall({ target }: Goal, results: GoalHistory['results']): number {
-  return mean(results.map(({ average, isMet }) => (isMet ? -1 : 1) * Math.abs(average - target)));
+function getMeanMargin(goal: Goal, results: GoalHistory['results']): number {
+  return mean(results.map(({ average }) => getTargetMargin(goal, average)));
 }
 
 /** True for a running goal whose latest results all missed, unless they came closer than the earlier ones. */
@@ -67,5 +68,5 @@ export function isStalled({ goal, results }: GoalHistory, today: LocalDate): boo
   if (latestMisses.length < STALLED_MISS_COUNT) return false;
   const earlierResults = results.slice(0, -STALLED_MISS_COUNT);
   if (earlierResults.length === 0) return true;
-  return getMeanShortfall(goal, latestMisses) >= getMeanShortfall(goal, earlierResults);
+  return getMeanMargin(goal, latestMisses) <= getMeanMargin(goal, earlierResults);
 }

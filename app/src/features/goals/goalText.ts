@@ -12,10 +12,28 @@ import { formatCount, formatDay, NO_VALUE } from '../../ui/format';
 
 export const COMPARISON_LABELS = { atLeast: 'At least', atMost: 'At most' };
 
+/** "100 km/h". */
+export function formatTarget(goal: GoalFields, speedUnit: SpeedUnit): string {
+  return formatDecimalWithUnit(goal.parameter, toDisplayTarget(goal, speedUnit), speedUnit);
+}
+
 /** "At least 100 km/h". */
 export function describeTarget(goal: GoalFields, speedUnit: SpeedUnit): string {
-  const target = formatDecimalWithUnit(goal.parameter, toDisplayTarget(goal, speedUnit), speedUnit);
-  return `${COMPARISON_LABELS[goal.comparison]} ${target}`;
+  return `${COMPARISON_LABELS[goal.comparison]} ${formatTarget(goal, speedUnit)}`;
+}
+
+/** "96", or "99.6" near the target. */
+export function formatGoalAverage(goal: GoalFields, average: number, speedUnit: SpeedUnit): string {
+  return formatDecimal(goal.parameter, toDisplayProgress(goal, average, speedUnit).value);
+}
+
+function formatDistance(goal: GoalFields, average: number, speedUnit: SpeedUnit): string {
+  return formatDecimal(goal.parameter, toDisplayProgress(goal, average, speedUnit).distance);
+}
+
+/** "4 to go" or "2° over", for an average that misses the target. */
+export function describeShortfall(goal: GoalFields, average: number, speedUnit: SpeedUnit): string {
+  return `${formatDistance(goal, average, speedUnit)} ${goal.comparison === 'atLeast' ? 'to go' : 'over'}`;
 }
 
 /** "At least 100 km/h · session". */
@@ -79,17 +97,14 @@ export function describePeriodResult(
   { average, verdict }: PeriodResult,
   speedUnit: SpeedUnit,
 ): ResultText {
-  const progress = toDisplayProgress(goal, average, speedUnit);
-  const distance = formatDecimal(goal.parameter, progress.distance);
   const isOnTarget = meetsTarget(goal, average);
-  const shortfall = `${distance} ${goal.comparison === 'atLeast' ? 'to go' : 'over'}`;
   const statuses = {
     met: 'Met',
-    missed: `Missed by ${distance}`,
-    open: isOnTarget ? 'On track' : shortfall,
+    missed: `Missed by ${formatDistance(goal, average, speedUnit)}`,
+    open: isOnTarget ? 'On track' : describeShortfall(goal, average, speedUnit),
   };
   return {
-    value: formatDecimal(goal.parameter, progress.value),
+    value: formatGoalAverage(goal, average, speedUnit),
     unit: getUnitLabel(goal.parameter, speedUnit),
     status: statuses[verdict ?? 'open'],
     isOnTarget,

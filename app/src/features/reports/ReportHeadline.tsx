@@ -12,8 +12,8 @@ import { useUser } from '../profile/useUser';
 import type { LoadedReport } from './reportQueries';
 import {
   formatChange,
-  formatOptionalValue,
   formatPeriod,
+  formatPeriodAverage,
   formatPeriodStart,
   getRoundedChange,
 } from './reportText';
@@ -44,7 +44,7 @@ export function ReportHeadline({
         <Numeral
           size="lead"
           fitLength={3}
-          value={formatOptionalValue(parameter, period.average, speedUnit)}
+          value={formatPeriodAverage(report, period, speedUnit)}
           unit={period.average === null ? 'no shots' : getUnitLabel(parameter, speedUnit)}
         />
         <TrendSummary report={report} progress={progress} />

@@ -17,10 +17,10 @@ const SESSIONS = [
 ];
 
 /** Has no services, so a request to the server would throw. */
-async function renderOwnReport(user) {
+async function renderOwnReport({ user, sessions = SESSIONS, goals = [createGoal()] } = {}) {
   const database = createTestDatabase();
-  for (const { session } of SESSIONS) await insertSession(database, session);
-  await saveOwnGoal(database, createGoal());
+  for (const { session } of sessions) await insertSession(database, session);
+  for (const goal of goals) await saveOwnGoal(database, goal);
   renderComponent(
     <GestureHandlerRootView>
       <ReportScreen route={{}} />
@@ -41,9 +41,29 @@ function selectPreviousPeriod() {
 }
 
 test('opens on the latest week, in the player’s speed unit', async () => {
-  await renderOwnReport({ speedUnit: 'mph' });
+  await renderOwnReport({ user: { speedUnit: 'mph' } });
 
   expect(await findReading('This week: 59 mph, 1 shot')).toBeOnTheScreen();
+});
+
+test.each([
+  [99.99, '62 mph', 'Goal 62.1 mph · 0.1 to go'],
+  [100, '62.1 mph', 'Goal 62.1 mph'],
+  [100.4, '62.4 mph', 'Goal 62.1 mph'],
+])('%d km/h against a goal of 100 reads %s beside “%s”', async (speed, reading, legend) => {
+  const sessions = [createSessionAtSpeeds('2027-01-19', [speed])];
+  await renderOwnReport({ user: { speedUnit: 'mph' }, sessions });
+
+  expect(await findReading(`This week: ${reading}, 1 shot`)).toBeOnTheScreen();
+  expect(screen.getByText(legend)).toBeOnTheScreen();
+});
+
+test('a week before the goal started is not measured against it', async () => {
+  await renderOwnReport({ goals: [createGoal({ startDate: '2027-01-18' })] });
+
+  selectPreviousPeriod();
+
+  expect(screen.getByText('No goal that week')).toBeOnTheScreen();
 });
 
 describe('a player’s own report', () => {

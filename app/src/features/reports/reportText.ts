@@ -1,6 +1,7 @@
 import type { LocalDate } from '@cricket/core/calendar/localDate';
-import type { DateRange, ReportInterval } from '@cricket/core/contracts/report';
+import type { DateRange, ReportInterval, ReportPeriod } from '@cricket/core/contracts/report';
 import type { SpeedUnit } from '@cricket/core/contracts/user';
+import { findPeriodGoal } from '@cricket/core/reports/goalHistory';
 import { containsDate, joinPeriods } from '@cricket/core/reports/periods';
 import type { Progress } from '@cricket/core/reports/progress';
 import type { ParameterName } from '@cricket/core/swing/parameters';
@@ -9,6 +10,8 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
 import { formatWeek, NO_VALUE } from '../../ui/format';
+import { formatGoalAverage } from '../goals/goalText';
+import type { LoadedReport } from './reportQueries';
 
 /** "16 Nov" for a week, "Nov" for a month. */
 export function formatPeriodStart({ firstDate }: DateRange, interval: ReportInterval): string {
@@ -40,6 +43,18 @@ export function formatOptionalValue(
   speedUnit: SpeedUnit,
 ): string {
   return storedValue === null ? NO_VALUE : formatValue(name, storedValue, speedUnit);
+}
+
+/** Rounds as the period's goal does, so that the figure never falls on the wrong side of its target. */
+export function formatPeriodAverage(
+  { goals, query: { parameter } }: LoadedReport,
+  period: ReportPeriod,
+  speedUnit: SpeedUnit,
+): string {
+  const goal = findPeriodGoal(goals, parameter, period);
+  return goal && period.average !== null
+    ? formatGoalAverage(goal, period.average, speedUnit)
+    : formatOptionalValue(parameter, period.average, speedUnit);
 }
 
 /** Returns the change, in stored units, between the two averages as the user sees them rounded. */

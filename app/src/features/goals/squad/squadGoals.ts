@@ -1,6 +1,7 @@
 import type { JudgedGoal } from '@cricket/core/contracts/goal';
 import { isOnTarget } from '@cricket/core/goals/goalProgress';
 import { groupItems } from '@cricket/core/goals/groupItems';
+import { getTargetMargin } from '@cricket/core/goals/judgeGoal';
 import { createEmptyResult, type ResultText } from '../goalText';
 
 /** Groups the goals of each assignment. A goal that was edited for one player leaves its group, so a group's edit never overwrites it. */
@@ -29,10 +30,7 @@ export function describeSquadResult(group: JudgedGoal[]): ResultText {
 /** Is negative for a miss, and lowest for a player without a result. */
 function getMargin({ goal, periods }: JudgedGoal): number {
   const period = periods.at(-1);
-  if (!period) return -Number.MAX_VALUE;
-  return goal.comparison === 'atLeast'
-    ? period.average - goal.target
-    : goal.target - period.average;
+  return period ? getTargetMargin(goal, period.average) : -Number.MAX_VALUE;
 }
 
 export function sortBestFirst(group: JudgedGoal[]): JudgedGoal[] {

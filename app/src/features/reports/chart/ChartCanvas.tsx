@@ -19,9 +19,8 @@ import {
   type ChartLayout,
   type ChartSeries,
 } from './chartLayout';
-import { createMarkerPath } from './seriesStyles';
+import { createMarkerPath, GOAL_LINE } from './seriesStyles';
 
-const GOAL_DASH_INTERVALS = [5, 5];
 const MAX_MARKER_AREA = 50;
 const MARKER_AREA_PER_PERIOD_WIDTH = 2;
 
@@ -85,9 +84,19 @@ function SeriesLine({
   );
 }
 
+/** Returns an SVG path with one level line across each run of periods that share a target. */
+function createGoalPath(values: (number | null)[], { getX, getY }: ChartLayout): string {
+  const commands = values.map((value, index) => {
+    if (value === null) return '';
+    const move = value === values[index - 1] ? '' : `M${getX(index - 0.5)},${getY(value)}`;
+    return `${move}H${getX(index + 0.5)}`;
+  });
+  return commands.join('');
+}
+
 /** Fills its parent. It draws only when the data, the layout or the theme changes. */
 export const ChartCanvas = memo(function ChartCanvas({
-  data: { series, goalValue },
+  data: { series, goalValues = [] },
   layout,
 }: {
   data: ChartData;
@@ -95,6 +104,7 @@ export const ChartCanvas = memo(function ChartCanvas({
 }): ReactNode {
   const { colors } = useTheme();
   const { width, ticks, getY } = layout;
+  const goalPath = createGoalPath(goalValues, layout);
   return (
     <Canvas colorSpace="srgb" style={styles.canvas}>
       {ticks.map((tick) => (
@@ -106,16 +116,15 @@ export const ChartCanvas = memo(function ChartCanvas({
           strokeWidth={1}
         />
       ))}
-      {goalValue !== undefined && (
-        <Line
-          p1={vec(AXIS_WIDTH, getY(goalValue))}
-          p2={vec(width, getY(goalValue))}
+      {goalPath !== '' && (
+        <Path
+          path={goalPath}
           color={colors.secondary}
           style="stroke"
-          strokeWidth={1.5}
+          strokeWidth={GOAL_LINE.strokeWidth}
         >
-          <DashPathEffect intervals={GOAL_DASH_INTERVALS} />
-        </Line>
+          <DashPathEffect intervals={GOAL_LINE.dashIntervals} />
+        </Path>
       )}
       {series.map((line) => (
         <SeriesLine

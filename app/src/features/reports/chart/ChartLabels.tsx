@@ -9,18 +9,21 @@ export const LABEL_HEIGHT = 16;
 const LABEL_WIDTH = 44;
 const MIN_LABEL_SPACING = 48;
 
+interface PeriodTextProps extends TextProps {
+  layout: ChartLayout;
+  periodIndex: number;
+  width?: number;
+}
+
 /** A line of text that is centred on a period, as far as the chart's width allows. */
 export function PeriodText({
   layout,
   periodIndex,
+  width = LABEL_WIDTH,
   style,
   ...props
-}: TextProps & { layout: ChartLayout; periodIndex: number }): ReactNode {
-  const left = clamp(
-    layout.getX(periodIndex) - LABEL_WIDTH / 2,
-    0,
-    layout.width - LABEL_WIDTH + SPACING.sm,
-  );
+}: PeriodTextProps): ReactNode {
+  const left = clamp(layout.getX(periodIndex) - width / 2, 0, layout.width - width + SPACING.sm);
   return (
     <Text
       variant="label"
@@ -28,7 +31,7 @@ export function PeriodText({
       align="center"
       numberOfLines={1}
       allowFontScaling={false}
-      style={[styles.periodText, { left }, style]}
+      style={[styles.periodText, { left, width }, style]}
       {...props}
     />
   );
@@ -78,7 +81,7 @@ export function PeriodLabels({ layout, labels, selectedIndex }: PeriodLabelsProp
 }
 
 const styles = StyleSheet.create({
-  periodText: { position: 'absolute', width: LABEL_WIDTH },
+  periodText: { position: 'absolute' },
   valueLabel: { position: 'absolute', width: AXIS_WIDTH },
   periodLabels: { height: LABEL_HEIGHT },
 });

@@ -23,7 +23,8 @@ export interface ChartSeries {
 export interface ChartData {
   periodLabels: string[];
   series: ChartSeries[];
-  goalValue?: number;
+  /** The target of each period, in display units. Null for a period without a goal. */
+  goalValues?: (number | null)[];
 }
 
 export interface ChartLayout {
@@ -35,16 +36,14 @@ export interface ChartLayout {
   getPeriodIndex: (x: number) => number;
 }
 
-function getValueDomain({ series, goalValue }: ChartData): [number, number] {
+function getValueDomain({ series, goalValues = [] }: ChartData): [number, number] {
   const values = series.flatMap((line) => line.values).filter((value) => value !== null);
   const [lowest, highest] = [Math.min(...values), Math.max(...values)];
   const middle = (lowest + highest) / 2;
   const minimumSpan = Math.max(MIN_VALUE_SPAN, MIN_RELATIVE_SPAN * Math.abs(middle));
   const halfSpan = Math.max(VALUE_SPAN_MARGIN * (highest - lowest), minimumSpan) / 2;
-  return [
-    Math.min(middle - halfSpan, goalValue ?? middle),
-    Math.max(middle + halfSpan, goalValue ?? middle),
-  ];
+  const targets = goalValues.filter((value) => value !== null);
+  return [Math.min(middle - halfSpan, ...targets), Math.max(middle + halfSpan, ...targets)];
 }
 
 /** `data` must hold at least one value. */

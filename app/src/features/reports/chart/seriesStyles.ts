@@ -25,6 +25,8 @@ export const SERIES_STYLES: SeriesStyle[] = [
   { color: 'dangerText', marker: symbolCross, dashIntervals: [3, 6] },
 ];
 
+export const GOAL_LINE = { strokeWidth: 1.5, dashIntervals: [5, 5] };
+
 /** Returns an SVG path, centred on the origin, that covers `area` square points. */
 export function createMarkerPath({ marker }: SeriesStyle, area: number): string {
   return symbol(marker, area)() ?? '';
