@@ -1,6 +1,13 @@
 import { createDemoLinks } from '@cricket/core/dev/demo/demoLinks';
-import { DEMO_COACH, DEMO_PASSWORD, DEMO_USERS } from '@cricket/core/dev/demo/demoUsers';
-import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  DEMO_COACH,
+  DEMO_PASSWORD,
+  DEMO_PLAYER,
+  DEMO_USERS,
+} from '@cricket/core/dev/demo/demoUsers';
+import { createGoal } from '@cricket/core/test/goalFactories';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { v4 as createUuid } from 'uuid';
 import { createFakes } from '../dev/backend/createFakeBackend';
 import { createFakeNetwork } from '../dev/fakeNetwork';
 import { saveCoach } from '../src/database/coach';
@@ -35,6 +42,31 @@ export class PlanFixture {
     this.fakes.access.coachLinks.push(...createDemoLinks());
   }
 
+  /** Links new players, named "Player 0" and so on, to the demo coach. Returns their ids. */
+  addPlayers(playerCount) {
+    const { accounts, access } = this.fakes;
+    return Array.from({ length: playerCount }, (_, index) => {
+      const id = createUuid();
+      const user = {
+        ...DEMO_PLAYER,
+        id,
+        email: `${id}@example.com`,
+        displayName: `Player ${index}`,
+      };
+      accounts.addAccount(user, DEMO_PASSWORD);
+      access.coachLinks.push({ ...access.coachLinks[0], id: createUuid(), playerId: id });
+      return id;
+    });
+  }
+
+  /** Defaults to a running goal of the demo player. */
+  storeGoal(overrides) {
+    const dates = { startDate: '2000-01-01', endDate: '2199-12-31' };
+    this.fakes.goals.table.saveRow(
+      createGoal({ ...dates, playerId: DEMO_PLAYER.id, ...overrides }),
+    );
+  }
+
   async renderTab(user) {
     const auth = new AuthManager({
       apiTransport: this.fakes.backend,
@@ -57,6 +89,9 @@ export class PlanFixture {
       </DeviceContext>,
       { user, database: this.database, services: { network: this.network } },
     );
-    await screen.findByText('Schedule');
+    await waitFor(() => {
+      expect(screen.getByText('Schedule')).toBeOnTheScreen();
+      expect(screen.queryByLabelText('Loading')).not.toBeOnTheScreen();
+    });
   }
 }

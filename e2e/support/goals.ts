@@ -6,5 +6,5 @@ export async function setSpeedGoal(coachPhone, targetKmh) {
   await coachPhone.pressButton('Set a goal');
   await coachPhone.fillField('Target', String(targetKmh));
   await coachPhone.pressButton('Save goal');
-  await expect(coachPhone.getByRole('button', /^Max bat speed, At least/)).toBeVisible();
+  await expect(coachPhone.getByRole('button', /Max bat speed,? at least/i)).toBeVisible();
 }

@@ -9,7 +9,8 @@ import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { ErrorText } from '../../ui/ErrorText';
 import { getErrorMessage } from '../../ui/getErrorMessage';
-import { FieldPair } from './form/FieldPair';
+import { Row } from '../../ui/Stack';
+import { SPACING } from '../../ui/theme';
 import { useSetGoalsArchived } from './planWrites';
 import { useAuthorship } from './useAuthorship';
 
@@ -47,19 +48,21 @@ export function GoalActions({ goals }: { goals: Goal[] }): ReactNode {
 
   return (
     <>
-      <FieldPair>
+      <Row gap={SPACING.md}>
         <Button
           variant="secondary"
           title="Archive"
           icon={Archive}
+          style={{ flex: 1 }}
           onPress={() => setIsConfirmingArchive(true)}
         />
         <Button
           title="Edit"
           icon={Pencil}
+          style={{ flex: 1 }}
           onPress={() => navigation.navigate('GoalForm', { playerIds, goal })}
         />
-      </FieldPair>
+      </Row>
       {isConfirmingArchive && (
         <ConfirmSheet
           title={goals.length > 1 ? `Archive for ${goals.length} players?` : 'Archive this goal?'}

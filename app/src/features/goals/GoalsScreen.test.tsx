@@ -1,7 +1,6 @@
 import { ApiError } from '@cricket/core/contracts/ApiError';
 import { goalEndpoints } from '@cricket/core/contracts/goal';
 import { DEMO_COACH, DEMO_PLAYER, DEMO_PLAYERS } from '@cricket/core/dev/demo/demoUsers';
-import { createGoal } from '@cricket/core/test/goalFactories';
 import { screen } from '@testing-library/react-native';
 import { PlanFixture, pressControl, typeText } from '../../../test/PlanFixture';
 
@@ -9,13 +8,6 @@ let fixture;
 beforeEach(() => {
   fixture = new PlanFixture();
 });
-
-function storeGoal(overrides) {
-  const dates = { startDate: '2000-01-01', endDate: '2199-12-31' };
-  fixture.fakes.goals.table.saveRow(
-    createGoal({ ...dates, playerId: DEMO_PLAYER.id, ...overrides }),
-  );
-}
 
 test('a player sets a goal offline in their speed unit', async () => {
   fixture.network.setState({ isOnline: false });
@@ -27,7 +19,7 @@ test('a player sets a goal offline in their speed unit', async () => {
 });
 
 test('a player cannot edit the coach’s goal', async () => {
-  storeGoal({ coachId: DEMO_COACH.id });
+  fixture.storeGoal({ coachId: DEMO_COACH.id });
   await fixture.renderTab(DEMO_PLAYER);
   await pressControl(/^Max bat speed/);
   await screen.findByText(/Set by Meera Nair/);
@@ -35,7 +27,7 @@ test('a player cannot edit the coach’s goal', async () => {
 });
 
 test('an archived goal is listed under Past goals', async () => {
-  storeGoal();
+  fixture.storeGoal();
   await fixture.renderTab(DEMO_PLAYER);
   await pressControl(/^Max bat speed/);
   await pressControl('Archive');

@@ -4,11 +4,11 @@ import { useState, type ReactNode } from 'react';
 import { useStackNavigation } from '../../navigation/routes';
 import { TabHeader } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
-import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { usePlayers } from '../coaching/playerQueries';
 import { TabHeaderButton } from '../coaching/TabHeaderButton';
 import { useUser } from '../profile/useUser';
+import { PlanFallback } from './PlanList';
 import { PlayerPlan } from './PlayerPlan';
 import { PlayerSwitcher } from './players/PlayerSwitcher';
 import { SquadPlan } from './squad/SquadPlan';
@@ -34,8 +34,15 @@ export function GoalsScreen(): ReactNode {
     else navigation.navigate('Report', playerId === user.id ? undefined : { playerId });
   }
 
+  function renderPlan(): ReactNode {
+    if (playerId !== null) return <PlayerPlan key={playerId} playerId={playerId} />;
+    if (!playersQuery.data) return <PlanFallback query={playersQuery} />;
+    return <SquadPlan playerIds={linkedIds} />;
+  }
+
   return (
     <Screen
+      isScrollable={false}
       header={
         <TabHeader title="Goals">
           <IconButton icon={ChartLine} label="Reports" onPress={openReport} />
@@ -49,11 +56,7 @@ export function GoalsScreen(): ReactNode {
       }
     >
       {hasSquad && <PlayerSwitcher playerId={playerId} onChange={setChosenId} />}
-      {playerId === null ? (
-        <QueryView query={playersQuery}>{() => <SquadPlan playerIds={linkedIds} />}</QueryView>
-      ) : (
-        <PlayerPlan key={playerId} playerId={playerId} />
-      )}
+      {renderPlan()}
     </Screen>
   );
 }

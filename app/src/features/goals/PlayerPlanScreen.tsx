@@ -16,6 +16,7 @@ export function PlayerPlanScreen({ navigation, route }: ScreenProps<'PlayerPlan'
   if (!player) return <UnlinkedPlayerScreen playersQuery={playersQuery} />;
   return (
     <Screen
+      isScrollable={false}
       header={
         <StackHeader title="Goals and schedule" subtitle={player.displayName}>
           <IconButton

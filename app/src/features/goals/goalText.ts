@@ -88,10 +88,6 @@ export interface ResultText {
   isOnTarget: boolean | null;
 }
 
-export function createEmptyResult(status: string): ResultText {
-  return { value: NO_VALUE, unit: '', status, isOnTarget: null };
-}
-
 export function describePeriodResult(
   goal: GoalFields,
   { average, verdict }: PeriodResult,
@@ -111,10 +107,20 @@ export function describePeriodResult(
   };
 }
 
-function describeEmptyGoal({ goal, state }: JudgedGoal, today: LocalDate): string {
+function describeEmptyStatus({ goal, state }: JudgedGoal, today: LocalDate): string {
   if (state === 'archived') return 'No results';
   if (state === 'missed') return 'Missed';
   return goal.startDate > today ? `Starts ${formatDay(goal.startDate, today)}` : 'No shots yet';
+}
+
+/** For a goal that has no period with shots. */
+export function describeEmptyResult(judged: JudgedGoal, today: LocalDate): ResultText {
+  return {
+    value: NO_VALUE,
+    unit: '',
+    status: describeEmptyStatus(judged, today),
+    isOnTarget: null,
+  };
 }
 
 export function describeLatestResult(
@@ -124,7 +130,7 @@ export function describeLatestResult(
 ): ResultText {
   const period = judged.periods.at(-1);
   if (period) return describePeriodResult(judged.goal, period, speedUnit);
-  return createEmptyResult(describeEmptyGoal(judged, today));
+  return describeEmptyResult(judged, today);
 }
 
 /** For screen readers: "105 km/h, Met". */

@@ -4,14 +4,17 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStackNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
-import { FieldPair } from '../goals/form/FieldPair';
+import { Row } from '../../ui/Stack';
+import { GUTTER, SPACING } from '../../ui/theme';
 import { useAuthorship } from '../goals/useAuthorship';
 import { useUser } from '../profile/useUser';
 import { DeleteItemPrompt } from './DeleteItemPrompt';
-import { PlayerStatusList, ScheduleItemDetails } from './ScheduleItemDetails';
+import { DrillPlayerList } from './DrillPlayerList';
+import { ScheduleItemDetails } from './ScheduleItemDetails';
 import { useStartDrill } from './useStartDrill';
 
 interface ScheduleItemSheetProps {
@@ -56,22 +59,44 @@ export function ScheduleItemSheet({ items, today, onClose }: ScheduleItemSheetPr
       </Sheet>
     );
 
+  const details = <ScheduleItemDetails item={item} today={today} />;
+  const editButtons = isEditable && (
+    <Row gap={SPACING.md}>
+      <Button
+        variant="destructive"
+        title="Delete"
+        icon={Trash}
+        style={styles.button}
+        onPress={() => setIsDeleting(true)}
+      />
+      <Button
+        variant="secondary"
+        title="Edit"
+        icon={Pencil}
+        style={styles.button}
+        onPress={openForm}
+      />
+    </Row>
+  );
+
+  if (items.length > 1)
+    return (
+      <Sheet title={item.drill} onClose={onClose} isScrollable={false}>
+        <DrillPlayerList items={items} today={today} header={details} />
+        <View style={styles.footer}>{editButtons}</View>
+      </Sheet>
+    );
+
   return (
     <Sheet title={item.drill} onClose={onClose}>
-      <ScheduleItemDetails item={item} today={today} />
+      {details}
       {isOwn && <Button title="Start this drill" icon={Play} isIconFilled onPress={startSession} />}
-      {isEditable && (
-        <FieldPair>
-          <Button
-            variant="destructive"
-            title="Delete"
-            icon={Trash}
-            onPress={() => setIsDeleting(true)}
-          />
-          <Button variant="secondary" title="Edit" icon={Pencil} onPress={openForm} />
-        </FieldPair>
-      )}
-      {items.length > 1 && <PlayerStatusList items={items} today={today} />}
+      {editButtons}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
+});

@@ -2,7 +2,7 @@ import type { LocalDate } from '@cricket/core/calendar/localDate';
 import type { WeekItem } from '@cricket/core/contracts/schedule';
 import { useMutation } from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { setItemDone } from '../../database/scheduleItems';
 import { useDatabase } from '../../database/useDatabaseQuery';
@@ -16,7 +16,6 @@ import { MIN_TARGET_SIZE, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { usePlayersTitle } from '../goals/players/usePlayerNames';
 import { useUser } from '../profile/useUser';
-import { ScheduleItemSheet } from './ScheduleItemSheet';
 import { describeDrill, describeItemStatus } from './scheduleText';
 import { useStartDrill } from './useStartDrill';
 
@@ -25,16 +24,16 @@ interface ScheduleRowProps {
   items: WeekItem[];
   today: LocalDate;
   showsPlayers: boolean;
+  onPress: () => void;
 }
 
-export function ScheduleRow({ items, today, showsPlayers }: ScheduleRowProps): ReactNode {
+export function ScheduleRow({ items, today, showsPlayers, onPress }: ScheduleRowProps): ReactNode {
   const [item] = items;
   const { colors } = useTheme();
   const database = useDatabase();
   const startDrill = useStartDrill();
   const isOwn = item.playerId === useUser().id;
   const playersTitle = usePlayersTitle(items.map(({ playerId }) => playerId));
-  const [isOpen, setIsOpen] = useState(false);
   const toggle = useMutation({ mutationFn: () => setItemDone(database, item.id, !item.done) });
   const status = describeItemStatus(items, today);
   const subtitle = showsPlayers ? `${playersTitle} · ${describeDrill(item)}` : describeDrill(item);
@@ -58,7 +57,7 @@ export function ScheduleRow({ items, today, showsPlayers }: ScheduleRowProps): R
       )}
       <Touchable
         label={`${item.drill}, ${subtitle}, ${status.text}`}
-        onPress={() => setIsOpen(true)}
+        onPress={() => onPress()}
         style={styles.body}
       >
         <Column flex={1}>
@@ -91,7 +90,6 @@ export function ScheduleRow({ items, today, showsPlayers }: ScheduleRowProps): R
           onPress={() => startDrill(item)}
         />
       )}
-      {isOpen && <ScheduleItemSheet items={items} today={today} onClose={() => setIsOpen(false)} />}
     </Row>
   );
 }

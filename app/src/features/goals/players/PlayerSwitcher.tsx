@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '../../../ui/Avatar';
 import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
-import { SPACING } from '../../../ui/theme';
+import { GUTTER, SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { useUser } from '../../profile/useUser';
 import { PlayerOption } from './PlayerOption';
@@ -83,5 +83,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-start',
     gap: SPACING.sm,
+    paddingHorizontal: GUTTER,
   },
 });

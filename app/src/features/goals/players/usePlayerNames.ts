@@ -1,9 +1,14 @@
+import { useMemo } from 'react';
 import { formatCount } from '../../../ui/format';
 import { usePlayers } from '../../coaching/playerQueries';
 
 /** The names of the user's linked players by id, in alphabetical order. */
 export function usePlayerNames(): Map<string, string> {
-  return new Map(usePlayers().data?.map(({ id, displayName }) => [id, displayName]));
+  const { data: players } = usePlayers();
+  return useMemo(
+    () => new Map(players?.map(({ id, displayName }) => [id, displayName])),
+    [players],
+  );
 }
 
 /** "Arjun Rao" or "12 players". Undefined for the user's own id. */

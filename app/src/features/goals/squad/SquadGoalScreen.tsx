@@ -56,7 +56,7 @@ export function SquadGoalScreen({ route }: ScreenProps<'SquadGoal'>): ReactNode 
               goal={goal}
               today={today}
               resultTitle="Players"
-              result={describeSquadResult(group)}
+              result={describeSquadResult(group, today)}
             >
               <ProgressBar fraction={getOnTargetFraction(group)} />
             </GoalSummary>

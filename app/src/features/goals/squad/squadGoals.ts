@@ -1,8 +1,9 @@
+import type { LocalDate } from '@cricket/core/calendar/localDate';
 import type { JudgedGoal } from '@cricket/core/contracts/goal';
 import { isOnTarget } from '@cricket/core/goals/goalProgress';
 import { groupItems } from '@cricket/core/goals/groupItems';
 import { getTargetMargin } from '@cricket/core/goals/judgeGoal';
-import { createEmptyResult, type ResultText } from '../goalText';
+import { describeEmptyResult, type ResultText } from '../goalText';
 
 /** Groups the goals of each assignment. A goal that was edited for one player leaves its group, so a group's edit never overwrites it. */
 export function groupSquadGoals(goals: JudgedGoal[]): JudgedGoal[][] {
@@ -11,14 +12,22 @@ export function groupSquadGoals(goals: JudgedGoal[]): JudgedGoal[][] {
   );
 }
 
+/** Shared goals keep their order. The goals of single players follow, in the order of `playerIds`. */
+export function sortSharedFirst(groups: JudgedGoal[][], playerIds: string[]): JudgedGoal[][] {
+  const indexesById = Object.fromEntries(playerIds.map((id, index) => [id, index]));
+  const getRank = (group: JudgedGoal[]): number =>
+    group.length > 1 ? -1 : indexesById[group[0].goal.playerId];
+  return [...groups].sort((a, b) => getRank(a) - getRank(b));
+}
+
 export function getOnTargetFraction(group: JudgedGoal[]): number {
   return group.filter(isOnTarget).length / group.length;
 }
 
-export function describeSquadResult(group: JudgedGoal[]): ResultText {
+export function describeSquadResult(group: JudgedGoal[], today: LocalDate): ResultText {
   const onTargetCount = group.filter(isOnTarget).length;
   const hasResults = group.some(({ periods }) => periods.length > 0);
-  if (!hasResults) return createEmptyResult('No shots yet');
+  if (!hasResults) return describeEmptyResult(group[0], today);
   return {
     value: `${onTargetCount}/${group.length}`,
     unit: '',
