@@ -16,14 +16,14 @@ import { GoalSummary } from './GoalSummary';
 import { describeLatestResult, describeRecord } from './goalText';
 import { PeriodRow } from './PeriodRow';
 import { usePlayersTitle } from './players/usePlayerNames';
-import { usePlanRefresh } from './usePlanRefresh';
+import { usePeriodicSync } from './usePeriodicSync';
 
 export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
   const { playerId, goalId } = route.params;
   const { speedUnit } = useUser();
   const playerName = usePlayersTitle([playerId]);
   const query = usePlayerGoals(playerId, { id: goalId });
-  usePlanRefresh();
+  usePeriodicSync();
   const judged = query.data?.goals.find(({ goal }) => goal.id === goalId);
   if (!query.data || !judged) return <GoalFallbackScreen query={query} />;
 

@@ -12,14 +12,14 @@ import { PlanFallback } from './PlanList';
 import { PlayerPlan } from './PlayerPlan';
 import { PlayerSwitcher } from './players/PlayerSwitcher';
 import { SquadPlan } from './squad/SquadPlan';
-import { usePlanRefresh } from './usePlanRefresh';
+import { usePeriodicSync } from './usePeriodicSync';
 
 export function GoalsScreen(): ReactNode {
   const navigation = useStackNavigation();
   const user = useUser();
   const playersQuery = usePlayers();
   const [chosenId, setChosenId] = useState<string | null>(null);
-  usePlanRefresh();
+  usePeriodicSync();
 
   const linkedIds = playersQuery.data?.map(({ id }) => id) ?? [];
   const hasSquad = user.role === 'coach' && playersQuery.data?.length !== 0;

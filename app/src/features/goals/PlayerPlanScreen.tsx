@@ -7,12 +7,10 @@ import { Screen } from '../../ui/Screen';
 import { usePlayers } from '../coaching/playerQueries';
 import { UnlinkedPlayerScreen } from '../coaching/UnlinkedPlayerScreen';
 import { PlayerPlan } from './PlayerPlan';
-import { usePlanRefresh } from './usePlanRefresh';
 
 export function PlayerPlanScreen({ navigation, route }: ScreenProps<'PlayerPlan'>): ReactNode {
   const playersQuery = usePlayers();
   const player = playersQuery.data?.find(({ id }) => id === route.params.playerId);
-  usePlanRefresh();
   if (!player) return <UnlinkedPlayerScreen playersQuery={playersQuery} />;
   return (
     <Screen

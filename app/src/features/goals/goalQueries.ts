@@ -12,6 +12,9 @@ import { getPlayerQueryKey, PLAYERS_QUERY_KEY } from '../coaching/playerQueries'
 import { useUser } from '../profile/useUser';
 import { usePlanApi } from './usePlanApi';
 
+/** The squad channel announces every change to a coach, except the end of a player's day. */
+const REFETCH_INTERVAL_MS = 5 * 60_000;
+
 export interface PlayerGoals {
   goals: JudgedGoal[];
   /** Includes the goals that a filter left out. */
@@ -39,6 +42,7 @@ export function useLinkedPlayerGoals(playerId: string): UseQueryResult<PlayerGoa
   return useQuery({
     queryKey: getPlayerQueryKey(playerId, 'goals'),
     enabled: playerId !== useUser().id,
+    refetchInterval: REFETCH_INTERVAL_MS,
     queryFn: async () => {
       const { goals, today } = await api.listPlayerGoals({ params: { playerId } });
       return { goals: sortGoals(goals), totalCount: goals.length, today };
@@ -58,6 +62,7 @@ export function useSquadGoals(): UseQueryResult<JudgedGoal[]> {
   const api = usePlanApi();
   return useQuery({
     queryKey: [...PLAYERS_QUERY_KEY, 'goals'],
+    refetchInterval: REFETCH_INTERVAL_MS,
     queryFn: async () => sortGoals((await api.listSquadGoals()).goals),
   });
 }

@@ -12,7 +12,7 @@ import { useDatabase } from '../../database/useDatabaseQuery';
 import { useUser } from '../profile/useUser';
 import { usePlanApi } from './usePlanApi';
 
-export function invalidatePlans(queryClient: QueryClient): Promise<void> {
+function invalidatePlans(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({
     predicate: ({ queryKey }) => queryKey.includes('goals') || queryKey.includes('schedule'),
   });

@@ -15,7 +15,6 @@ import { GoalRow } from '../GoalRow';
 import { GoalSummary } from '../GoalSummary';
 import { formatPeriod } from '../goalText';
 import { usePlayerNames } from '../players/usePlayerNames';
-import { usePlanRefresh } from '../usePlanRefresh';
 import {
   describeSquadResult,
   getOnTargetFraction,
@@ -27,7 +26,6 @@ export function SquadGoalScreen({ route }: ScreenProps<'SquadGoal'>): ReactNode 
   const today = useToday();
   const playerNames = usePlayerNames();
   const query = useSquadGoals();
-  usePlanRefresh();
   const goals = query.data?.filter(({ goal }) => route.params.goalIds.includes(goal.id)) ?? [];
   // Editing one player's goal from here splits the group. The page follows the larger part.
   const group = groupSquadGoals(goals)
