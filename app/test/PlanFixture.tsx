@@ -6,7 +6,8 @@ import {
   DEMO_USERS,
 } from '@cricket/core/dev/demo/demoUsers';
 import { createGoal } from '@cricket/core/test/goalFactories';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useQueryClient } from '@tanstack/react-query';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 import { createFakes } from '../dev/backend/createFakeBackend';
 import { createFakeNetwork } from '../dev/fakeNetwork';
@@ -36,6 +37,7 @@ export class PlanFixture {
   fakes = createFakes({});
   network = createFakeNetwork();
   database = createTestDatabase();
+  queryClient;
 
   constructor() {
     for (const user of DEMO_USERS) this.fakes.accounts.addAccount(user, DEMO_PASSWORD);
@@ -67,6 +69,12 @@ export class PlanFixture {
     );
   }
 
+  /** Revokes the player's link, and refetches as the squad channel would. */
+  async unlinkPlayer(playerId) {
+    this.fakes.access.findActiveLink(playerId).state = 'revoked';
+    await act(() => this.queryClient.invalidateQueries());
+  }
+
   async renderTab(user) {
     const auth = new AuthManager({
       apiTransport: this.fakes.backend,
@@ -75,8 +83,13 @@ export class PlanFixture {
     await auth.signIn({ email: user.email, password: DEMO_PASSWORD });
     const link = this.fakes.access.findActiveLink(user.id);
     if (link) await saveCoach(this.database, { ...DEMO_COACH, linkId: link.id });
+    const QueryClientProbe = () => {
+      this.queryClient = useQueryClient();
+      return null;
+    };
     renderComponent(
       <DeviceContext value={{ auth }}>
+        <QueryClientProbe />
         <SyncProvider>
           <Stack.Navigator screenOptions={{ headerShown: false }}>
             <Stack.Screen name="Home" component={GoalsScreen} />

@@ -7,6 +7,9 @@ import { List } from '../../ui/List';
 import { Screen } from '../../ui/Screen';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
+import { usePlayers } from '../coaching/playerQueries';
+import { StaleDataBanner } from '../coaching/StaleDataBanner';
+import { UnlinkedPlayerScreen } from '../coaching/UnlinkedPlayerScreen';
 import { useUser } from '../profile/useUser';
 import { GoalActions } from './GoalActions';
 import { GoalBar } from './GoalBar';
@@ -20,11 +23,14 @@ import { usePeriodicSync } from './usePeriodicSync';
 
 export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
   const { playerId, goalId } = route.params;
-  const { speedUnit } = useUser();
+  const { id: userId, speedUnit } = useUser();
+  const isOwn = playerId === userId;
+  const playersQuery = usePlayers();
   const playerName = usePlayersTitle([playerId]);
   const query = usePlayerGoals(playerId, { id: goalId });
   usePeriodicSync();
   const judged = query.data?.goals.find(({ goal }) => goal.id === goalId);
+  if (!isOwn && !playerName) return <UnlinkedPlayerScreen playersQuery={playersQuery} />;
   if (!query.data || !judged) return <GoalFallbackScreen query={query} />;
 
   const { today } = query.data;
@@ -40,6 +46,7 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
         keyExtractor={({ sessionId, firstDate }) => sessionId ?? firstDate}
         ListHeaderComponent={
           <>
+            {!isOwn && <StaleDataBanner query={query} />}
             <GoalSummary
               goal={goal}
               today={today}

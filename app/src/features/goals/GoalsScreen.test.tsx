@@ -72,3 +72,24 @@ test('saving again after a lost response gives each player one goal', async () =
   await screen.findByText('At least 100 km/h · session · 6 players');
   for (const { id } of DEMO_PLAYERS) expect(goals.table.getPlayerRows(id)).toHaveLength(1);
 });
+
+describe('when a player unlinks', () => {
+  test('the coach’s open goal says so', async () => {
+    fixture.storeGoal({ coachId: DEMO_COACH.id });
+    await fixture.renderTab(DEMO_COACH);
+    await pressControl(/^Arjun Rao/);
+    await screen.findByText('Results');
+    await fixture.unlinkPlayer(DEMO_PLAYER.id);
+    expect(await screen.findByText('No longer linked')).toBeOnTheScreen();
+  });
+
+  test('the coach’s open form saves for the other players', async () => {
+    await fixture.renderTab(DEMO_COACH);
+    await pressControl('New goal');
+    await typeText('Target', '100');
+    await fixture.unlinkPlayer(DEMO_PLAYER.id);
+    await screen.findByText('All 5 players');
+    await pressControl('Save goal');
+    expect(await screen.findByText('At least 100 km/h · session · 5 players')).toBeOnTheScreen();
+  });
+});

@@ -7,6 +7,8 @@ import { StackHeader } from '../../ui/Header';
 import { List } from '../../ui/List';
 import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { usePlayers } from '../coaching/playerQueries';
+import { UnlinkedPlayerScreen } from '../coaching/UnlinkedPlayerScreen';
 import { useUser } from '../profile/useUser';
 import { usePlayerGoals } from './goalQueries';
 import { GoalRow } from './GoalRow';
@@ -15,9 +17,14 @@ import { usePlayersTitle } from './players/usePlayerNames';
 
 export function PastGoalsScreen({ route }: ScreenProps<'PastGoals'>): ReactNode {
   const { playerId } = route.params;
-  const { speedUnit } = useUser();
+  const { id: userId, speedUnit } = useUser();
+  const playersQuery = usePlayers();
+  const playerName = usePlayersTitle([playerId]);
   const query = usePlayerGoals(playerId);
-  const header = <StackHeader title="Past goals" subtitle={usePlayersTitle([playerId])} />;
+  if (playerId !== userId && !playerName)
+    return <UnlinkedPlayerScreen playersQuery={playersQuery} />;
+
+  const header = <StackHeader title="Past goals" subtitle={playerName} />;
   const { data } = query;
   const pastGoals = data?.goals.filter(({ goal }) => !isCurrentGoal(goal, data.today));
 

@@ -10,6 +10,7 @@ import { saveOwnGoal } from '../../database/goals';
 import { changeOwnSeries } from '../../database/scheduleItems';
 import { useDatabase } from '../../database/useDatabaseQuery';
 import { useUser } from '../profile/useUser';
+import { usePlayerNames } from './players/usePlayerNames';
 import { usePlanApi } from './usePlanApi';
 
 function invalidatePlans(queryClient: QueryClient): Promise<void> {
@@ -18,12 +19,19 @@ function invalidatePlans(queryClient: QueryClient): Promise<void> {
   });
 }
 
+/** Drops the players who unlinked while a form was open. If all did, the server's refusal says so. */
+function selectLinkedIds(playerIds: string[], playerNames: Map<string, string>): string[] {
+  const linkedIds = playerIds.filter((id) => playerNames.has(id));
+  return linkedIds.length > 0 ? linkedIds : playerIds;
+}
+
 /** A new goal keeps its id while the calling form is mounted, so a retry cannot duplicate it. */
 export function useSaveGoal(editedGoal?: Goal): (result: GoalFormResult) => Promise<void> {
   const api = usePlanApi();
   const database = useDatabase();
   const queryClient = useQueryClient();
   const { id: userId } = useUser();
+  const playerNames = usePlayerNames();
   const [newId] = useState(() => createUuid());
   return async ({ playerIds, fields }) => {
     if (playerIds.includes(userId)) {
@@ -38,7 +46,8 @@ export function useSaveGoal(editedGoal?: Goal): (result: GoalFormResult) => Prom
       return saveOwnGoal(database, { ...(editedGoal ?? newGoal), ...fields });
     }
     const assignmentId = editedGoal?.assignmentId ?? newId;
-    await api.assignGoal({ params: { assignmentId }, body: { playerIds, fields } });
+    const body = { playerIds: selectLinkedIds(playerIds, playerNames), fields };
+    await api.assignGoal({ params: { assignmentId }, body });
     return invalidatePlans(queryClient);
   };
 }
@@ -70,11 +79,13 @@ export function useChangeSeries(
   const database = useDatabase();
   const queryClient = useQueryClient();
   const { id: userId } = useUser();
+  const playerNames = usePlayerNames();
   return async (playerIds, change) => {
     if (playerIds.includes(userId)) {
       return changeOwnSeries(database, { seriesId, playerId: userId }, change);
     }
-    await api.changeSeries({ params: { seriesId }, body: { playerIds, change } });
+    const body = { playerIds: selectLinkedIds(playerIds, playerNames), change };
+    await api.changeSeries({ params: { seriesId }, body });
     return invalidatePlans(queryClient);
   };
 }

@@ -38,6 +38,14 @@ test('a target that is not a whole number is refused with its range', async () =
   expect(await screen.findByText('Enter a whole number from 1 to 5000.')).toBeOnTheScreen();
 });
 
+test('closing a form with typed notes asks first', async () => {
+  await fixture.renderTab(DEMO_PLAYER);
+  await pressControl('Plan a drill');
+  await typeText('Notes', 'Head still.');
+  await pressControl('Close');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 describe('from the second week of a series, a coach', () => {
   beforeEach(async () => {
     await fixture.renderTab(DEMO_COACH);

@@ -24,31 +24,30 @@ export function PlayersField({
   onChange,
 }: PlayersFieldProps): ReactNode {
   const linkedIds = [...usePlayerNames().keys()];
-  const title = usePlayersTitle(playerIds) ?? 'No longer linked';
+  const chosenIds = new Set(playerIds);
+  const checkedIds = linkedIds.filter((id) => chosenIds.has(id));
+  const title = usePlayersTitle(checkedIds);
   const [isOpen, setIsOpen] = useState(false);
-  const hasAllPlayers = linkedIds.every((id) => playerIds.includes(id));
-  const summary = hasAllPlayers && playerIds.length > 1 ? `All ${title}` : title;
+  const hasAllPlayers = checkedIds.length === linkedIds.length;
+  const summary = `${hasAllPlayers && checkedIds.length > 1 ? 'All ' : ''}${title}`;
 
   function togglePlayer(toggledId: string): void {
-    onChange(
-      linkedIds.filter((id) =>
-        id === toggledId ? !playerIds.includes(id) : playerIds.includes(id),
-      ),
-    );
+    const otherIds = checkedIds.filter((id) => id !== toggledId);
+    onChange(chosenIds.has(toggledId) ? otherIds : [...otherIds, toggledId]);
   }
 
   return (
     <>
       <FieldButton
         label="Players"
-        value={playerIds.length === 0 ? 'Choose players' : summary}
+        value={checkedIds.length === 0 ? 'Choose players' : summary}
         icon={ChevronDown}
         errorMessage={errorMessage}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <PlayerSheet
-          title={`Players · ${playerIds.length} of ${linkedIds.length}`}
+          title={`Players · ${checkedIds.length} of ${linkedIds.length}`}
           header={
             <PlayerOption
               role="checkbox"
@@ -64,7 +63,7 @@ export function PlayersField({
               title={displayName}
               subtitle={describePlayer?.(id)}
               leading={<Avatar name={displayName} />}
-              isChecked={playerIds.includes(id)}
+              isChecked={chosenIds.has(id)}
               onPress={() => togglePlayer(id)}
             />
           )}

@@ -8,6 +8,7 @@ import { ProgressBar } from '../../../ui/ProgressBar';
 import { Screen } from '../../../ui/Screen';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { useToday } from '../../../ui/useToday';
+import { StaleDataBanner } from '../../coaching/StaleDataBanner';
 import { GoalActions } from '../GoalActions';
 import { GoalFallbackScreen } from '../GoalFallbackScreen';
 import { useSquadGoals } from '../goalQueries';
@@ -50,6 +51,7 @@ export function SquadGoalScreen({ route }: ScreenProps<'SquadGoal'>): ReactNode 
         keyExtractor={(judged) => judged.goal.id}
         ListHeaderComponent={
           <>
+            <StaleDataBanner query={query} />
             <GoalSummary
               goal={goal}
               today={today}
