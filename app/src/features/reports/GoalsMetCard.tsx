@@ -1,9 +1,10 @@
+import { toDayNumber } from '@cricket/core/calendar/dayNumber';
 import type { GoalHistory } from '@cricket/core/contracts/report';
 import { getMetPercentage, tallyGoals, tallyResults } from '@cricket/core/reports/goalHistory';
 import { PARAMETERS } from '@cricket/core/swing/parameters';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CheckMark } from '../../ui/CheckMark';
+import { CheckCircle } from '../../ui/CheckCircle';
 import { formatCount } from '../../ui/format';
 import { Numeral } from '../../ui/Numeral';
 import { Column, Row } from '../../ui/Stack';
@@ -12,14 +13,26 @@ import { RADII, SPACING, useTheme } from '../../ui/theme';
 import { describeGoalRule } from '../goals/goalText';
 import { useUser } from '../profile/useUser';
 
-const DOT_SIZES = { ticked: 18, plain: 10 };
-/** A longer history has small dots, filled or hollow, in place of ticks. */
-const MAX_TICKED_DOT_COUNT = 42;
+/** One line on the narrowest display. */
+const MAX_DOT_COUNT = 10;
+const MAX_ROW_COUNT = 12;
+
+/** Returns the goals with the most recent results, in their given order. Each must have a result. */
+function selectRecentGoals(goals: GoalHistory[]): GoalHistory[] {
+  const getLastDay = ({ results }: GoalHistory): number =>
+    toDayNumber(results[results.length - 1].lastDate);
+  const recentGoals = [...goals]
+    .sort((a, b) => getLastDay(b) - getLastDay(a))
+    .slice(0, MAX_ROW_COUNT);
+  return goals.filter((history) => recentGoals.includes(history));
+}
 
 export function GoalsMetCard({ goals }: { goals: GoalHistory[] }): ReactNode {
   const { colors } = useTheme();
   const tally = tallyGoals(goals);
   const percentage = getMetPercentage(tally);
+  const judgedGoals = goals.filter(({ results }) => results.length > 0);
+  const omittedCount = judgedGoals.length - MAX_ROW_COUNT;
   const emptyText =
     goals.length === 0
       ? 'No goals in these dates. Set one in the Goals tab.'
@@ -39,11 +52,16 @@ export function GoalsMetCard({ goals }: { goals: GoalHistory[] }): ReactNode {
         </Column>
         {percentage !== null && <Numeral size="card" value={`${percentage}%`} />}
       </Row>
-      {goals
-        .filter(({ results }) => results.length > 0)
-        .map((history) => (
-          <GoalResultsRow key={history.goal.id} {...history} />
-        ))}
+      {selectRecentGoals(judgedGoals).map((history) => (
+        <GoalResultsRow key={history.goal.id} {...history} />
+      ))}
+      {omittedCount > 0 && (
+        <View style={[styles.row, { borderTopColor: colors.divider }]}>
+          <Text variant="caption" color="textSecondary">
+            {`The percentage also counts ${formatCount(omittedCount, 'more goal')}. Each is in the Goals tab.`}
+          </Text>
+        </View>
+      )}
     </View>
   );
 }
@@ -71,22 +89,17 @@ function GoalResultsRow({ goal, results }: GoalHistory): ReactNode {
         <Numeral size="table" value={`${metCount}/${judgedCount}`} />
       </Row>
       <Row isWrapping gap={SPACING.xs}>
-        {results.map(({ isMet }, index) => (
-          <ResultDot key={index} isMet={isMet} isTicked={judgedCount <= MAX_TICKED_DOT_COUNT} />
+        {results.slice(-MAX_DOT_COUNT).map(({ isMet }, index) => (
+          <CheckCircle key={index} isChecked={isMet} size={18} />
         ))}
+        {judgedCount > MAX_DOT_COUNT && (
+          <Text variant="label" color="textSecondary" style={styles.dotCaption}>
+            {`Last ${MAX_DOT_COUNT}`}
+          </Text>
+        )}
       </Row>
     </Column>
   );
-}
-
-function ResultDot({ isMet, isTicked }: { isMet: boolean; isTicked: boolean }): ReactNode {
-  const { colors } = useTheme();
-  const size = isTicked ? DOT_SIZES.ticked : DOT_SIZES.plain;
-  if (isMet && isTicked) return <CheckMark size={size} />;
-  const paint = isMet
-    ? { backgroundColor: colors.accent }
-    : { borderColor: colors.border, borderWidth: 1.5 };
-  return <View style={[paint, { width: size, height: size, borderRadius: RADII.full }]} />;
 }
 
 const styles = StyleSheet.create({
@@ -94,4 +107,5 @@ const styles = StyleSheet.create({
   heading: { paddingVertical: SPACING.md },
   row: { paddingVertical: SPACING.md, borderTopWidth: 1 },
   titles: { columnGap: SPACING.sm },
+  dotCaption: { paddingLeft: SPACING.xs },
 });
