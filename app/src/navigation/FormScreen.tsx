@@ -47,7 +47,9 @@ export function FormScreen({
         </>
       }
     >
-      <Column gap={SPACING.md}>{children}</Column>
+      <Column gap={SPACING.md} style={{ paddingTop: SPACING.sm }}>
+        {children}
+      </Column>
       <DiscardGuard
         isEnabled={isDirty && !saving.isSuccess}
         title="Discard your changes?"

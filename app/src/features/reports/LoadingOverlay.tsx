@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useTheme } from '../../ui/theme';
+import { StyleSheet, View } from 'react-native';
+import { Spinner } from '../../ui/Spinner';
 
 interface LoadingOverlayProps {
   isLoading: boolean;
@@ -9,20 +9,12 @@ interface LoadingOverlayProps {
 
 /** Dims the previous report while the next one loads, so that it is not read as the answer to the new controls. */
 export function LoadingOverlay({ isLoading, children }: LoadingOverlayProps): ReactNode {
-  const { colors } = useTheme();
   return (
     <View style={styles.fill}>
       <View collapsable={false} style={[styles.fill, isLoading && styles.dimmed]}>
         {children}
       </View>
-      {isLoading && (
-        <ActivityIndicator
-          aria-label="Loading"
-          size="large"
-          color={colors.accent}
-          style={styles.spinner}
-        />
-      )}
+      {isLoading && <Spinner label="Loading" style={styles.spinner} />}
     </View>
   );
 }

@@ -27,15 +27,15 @@ async function renderOwnReport({ user, sessions = SESSIONS, goals = [createGoal(
     </GestureHandlerRootView>,
     { database, user },
   );
-  await screen.findByRole('slider');
+  await screen.findByRole('adjustable');
 }
 
 function findReading(text) {
-  return screen.findByRole('slider', { value: { text } });
+  return screen.findByRole('adjustable', { value: { text } });
 }
 
 function selectPreviousPeriod() {
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'decrement' },
   });
 }

@@ -28,7 +28,7 @@ export function DrillFields({ control }: FieldsProps): ReactNode {
         control={control}
         name="drill"
         label="Drill"
-        placeholder="For example, Cover drive nets"
+        placeholder="Such as Cover drive nets"
         enterKeyHint="done"
       />
       <FieldPair>

@@ -9,8 +9,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { v4 as createUuid } from 'uuid';
+import { FormScreen } from '../../navigation/FormScreen';
 import type { ScreenProps } from '../../navigation/routes';
-import { PlanFormScreen } from '../goals/form/PlanFormScreen';
 import type { PlanRoutes } from '../goals/planRoutes';
 import { useChangeSeries } from '../goals/planWrites';
 import { PlayersField } from '../goals/players/PlayersField';
@@ -73,7 +73,7 @@ export function ScheduleFormScreen({ route: { params } }: ScreenProps<'ScheduleF
   });
 
   return (
-    <PlanFormScreen
+    <FormScreen
       title={item ? 'Edit drill' : 'Plan a drill'}
       subtitle={item && playersTitle}
       submitTitle="Save drill"
@@ -97,6 +97,6 @@ export function ScheduleFormScreen({ route: { params } }: ScreenProps<'ScheduleF
       )}
       <DrillFields control={control} />
       {!item && <RepeatFields control={control} />}
-    </PlanFormScreen>
+    </FormScreen>
   );
 }

@@ -52,5 +52,5 @@ export function ScheduleHeader({
 
 const styles = StyleSheet.create({
   header: { marginRight: -SPACING.md },
-  titles: { columnGap: SPACING.sm },
+  titles: { columnGap: SPACING.sm, paddingVertical: SPACING.sm },
 });

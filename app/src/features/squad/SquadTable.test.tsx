@@ -98,7 +98,7 @@ describe('the chart', () => {
   beforeEach(renderSquad);
 
   test('starts with the three highest averages', () => {
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
       text: 'This week: Asha 90, Cara 100, Dev –',
     });
   });

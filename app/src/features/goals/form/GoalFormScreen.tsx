@@ -6,6 +6,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
+import { FormScreen } from '../../../navigation/FormScreen';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useToday } from '../../../ui/useToday';
 import { useUser } from '../../profile/useUser';
@@ -15,7 +16,6 @@ import { PlayersField } from '../players/PlayersField';
 import { usePlayersTitle } from '../players/usePlayerNames';
 import { describeAverage } from './CurrentAverages';
 import { PeriodFields } from './PeriodFields';
-import { PlanFormScreen } from './PlanFormScreen';
 import { TargetFields } from './TargetFields';
 import { useCurrentAverages } from './useCurrentAverages';
 
@@ -54,7 +54,7 @@ export function GoalFormScreen({ route: { params } }: ScreenProps<'GoalForm'>): 
   const saving = useMutation({ mutationFn: useSaveGoal(params.goal) });
 
   return (
-    <PlanFormScreen
+    <FormScreen
       title={params.goal ? 'Edit goal' : 'New goal'}
       subtitle={params.goal && playersTitle}
       submitTitle="Save goal"
@@ -74,6 +74,6 @@ export function GoalFormScreen({ route: { params } }: ScreenProps<'GoalForm'>): 
       )}
       <TargetFields control={control} averagesQuery={averagesQuery} />
       <PeriodFields control={control} />
-    </PlanFormScreen>
+    </FormScreen>
   );
 }

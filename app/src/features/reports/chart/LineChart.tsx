@@ -7,6 +7,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { SLIDER_PROPS } from '../../../ui/accessibilityProps';
 import { GUTTER, useTheme } from '../../../ui/theme';
 import { ChartCanvas } from './ChartCanvas';
 import { PeriodLabels, ValueLabels } from './ChartLabels';
@@ -21,7 +22,6 @@ import {
 
 /** A sideways drag moves the selection. A vertical one is left to the scroll view. */
 const DRAG_THRESHOLD = { x: 6, y: 10 };
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface LineChartProps {
   /** A new object redraws the canvas. */
@@ -68,11 +68,9 @@ export function LineChart({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        role="slider"
-        accessible
+        {...SLIDER_PROPS}
         aria-label={label}
         aria-valuetext={selectionText}
-        accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={stepSelection}
         collapsable={false}
       >
