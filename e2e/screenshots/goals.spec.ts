@@ -1,15 +1,28 @@
 import { DEMO_COACH, DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
-import { createAccount, createLinkedPlayer, openSignedInPhone } from '../support/coaching';
+import {
+  createAccount,
+  createLinkedPlayer,
+  openSignedInPhone,
+  revokeLink,
+} from '../support/coaching';
 import { expect, test } from '../support/fixtures';
-import { LONG_NAME } from '../support/largeSquad';
+import { setSpeedGoal } from '../support/goals';
+import { createLargeSquad, LONG_NAME } from '../support/largeSquad';
 import { captureRequestStates } from '../support/requestStates';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
+import { storeSquadPlans } from '../support/storeSquadPlans';
 
 async function openGoalsTab(openPhone, user) {
   const phone = await openSignedInPhone(openPhone, { user });
   await followSystemTheme(phone);
   await phone.openTab('Goals');
+  await expect(phone.getByText('Schedule')).toBeVisible();
   return phone;
+}
+
+async function scrollDown({ page }, distance) {
+  await page.mouse.move(200, 500);
+  await page.mouse.wheel(0, distance);
 }
 
 test('a coach’s goals', async ({ openPhone }) => {
@@ -34,9 +47,13 @@ test('a coach’s goals', async ({ openPhone }) => {
   await captureScreen(phone, 'goals-past');
   await phone.setOnline(false);
   await phone.pressButton('Back');
-  await captureScreen(phone, 'goals-coach-offline', {
-    scrollTarget: phone.getByLabel('Showing Arjun Rao'),
-  });
+  await captureScreen(phone, 'goals-coach-offline');
+  await phone.pressButton(/^Max bat speed/);
+  await captureScreen(phone, 'goals-goal-offline');
+  await phone.pressButton('Edit');
+  await phone.fillField('Target', '102');
+  await phone.pressButton('Save goal');
+  await captureScreen(phone, 'goals-form-offline');
 });
 
 test('the goal form', async ({ openPhone }) => {
@@ -59,6 +76,7 @@ test('the goal form', async ({ openPhone }) => {
 
 test('a coach’s schedule', async ({ openPhone }) => {
   const phone = await openGoalsTab(openPhone, DEMO_COACH);
+  await scrollDown(phone, 500);
   await captureScreen(phone, 'schedule-squad', { scrollTarget: phone.getByText('Schedule') });
   await phone.pressButton(/^Cover drive nets/);
   await captureScreen(phone, 'schedule-item');
@@ -71,6 +89,14 @@ test('a coach’s schedule', async ({ openPhone }) => {
   await phone.pressButton('Plan a drill');
   await phone.toggleSwitch('Repeat weekly');
   await captureScreen(phone, 'schedule-form');
+  await phone.fillField('Target shots', '0');
+  await phone.pressButton('Save drill');
+  await captureScreen(phone, 'schedule-form-error');
+  await phone.pressButton('Close');
+  await phone.pressButton('Discard');
+  await phone.setOnline(false);
+  await phone.pressButton('Next week');
+  await captureScreen(phone, 'schedule-failed', { scrollTarget: phone.getByText('Schedule') });
 });
 
 test('a player’s goals and drill', async ({ openPhone }) => {
@@ -108,12 +134,25 @@ test('the first goal and drill of a left-hander in mph', async ({ phone }) => {
   await phone.pressButton('Skip');
   await captureScreen(phone, 'schedule-new-session');
   await phone.startSession();
+  await phone.operateServices(({ bluetooth }) => (bluetooth.activeSensor.battingHand = 'left'));
   await phone.playStrokes('coverDrive', 'pull', 'cut', 'coverDrive');
   await phone.waitForShot(4);
   await captureScreen(phone, 'schedule-live');
   await phone.stopSession();
   await phone.pressButton('Back');
   await captureScreen(phone, 'goals-mph');
+  await phone.pressButton('Reports');
+  await captureScreen(phone, 'report-first-session');
+  await phone.pressButton('Back');
+  await phone.pressButton(/^Max bat speed/);
+  await phone.pressButton('Archive');
+  await phone.pressButton('Archive goal');
+  await phone.pressButton(/^Past goals/);
+  await phone.pressButton(/^Max bat speed/);
+  await captureScreen(phone, 'goals-goal-archived');
+  await phone.pressButton('Restore goal');
+  await phone.pressButton('Back');
+  await captureScreen(phone, 'goals-past-empty');
 });
 
 test('a squad without goals, with a long name', async ({ openPhone }) => {
@@ -126,4 +165,45 @@ test('a squad without goals, with a long name', async ({ openPhone }) => {
   await phone.pressButton('Save goal');
   await expect(phone.getByText('No shots yet')).toBeVisible();
   await captureScreen(phone, 'goals-long-name');
+});
+
+test('a player who revokes the link', async ({ openPhone }) => {
+  const coach = await createAccount('Meera Nair', 'coach');
+  const arjun = await createLinkedPlayer(coach, 'Arjun Rao');
+  await createLinkedPlayer(coach, 'Zara Khan');
+  const phone = await openGoalsTab(openPhone, coach.user);
+  await setSpeedGoal(phone, 100);
+  await phone.pressButton('Showing All players');
+  await phone.selectOption('Arjun Rao');
+  await phone.pressButton(/^Max bat speed/);
+  await revokeLink(arjun);
+  await expect(phone.getByText('No longer linked')).toBeVisible();
+  await captureScreen(phone, 'goals-goal-revoked');
+  await phone.pressButton('Back');
+  await captureScreen(phone, 'goals-revoked');
+});
+
+test('the plans of a squad of 30', async ({ openPhone }) => {
+  const { user } = await createLargeSquad();
+  await storeSquadPlans(user.id);
+  const phone = await openGoalsTab(openPhone, user);
+  await captureScreen(phone, 'goals-large-squad');
+  await phone.pressButton(/^Backlift angle/);
+  await captureScreen(phone, 'goals-large-squad-goal');
+  await phone.pressButton('Back');
+  await scrollDown(phone, 500);
+  await captureScreen(phone, 'schedule-large-squad', { scrollTarget: phone.getByText('Schedule') });
+  await phone.pressButton(/^Drives against/);
+  await captureScreen(phone, 'schedule-large-squad-item');
+  await scrollDown(phone, 10_000);
+  await captureScreen(phone, 'schedule-large-squad-item-end');
+  await phone.pressButton('Close');
+  await phone.pressButton('Show all 31 goals');
+  await scrollDown(phone, 1700);
+  await captureScreen(phone, 'goals-large-squad-expanded');
+  await scrollDown(phone, 10_000);
+  await captureScreen(phone, 'goals-large-squad-finished');
+  await phone.pressButton('Showing All players');
+  await phone.fillField('Search players', 'Bradman');
+  await captureScreen(phone, 'goals-switcher-no-match');
 });
