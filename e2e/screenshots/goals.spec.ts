@@ -20,7 +20,7 @@ async function openGoalsTab(openPhone, user) {
   return phone;
 }
 
-async function scrollDown({ page }, distance) {
+async function scrollBy({ page }, distance) {
   await page.mouse.move(200, 500);
   await page.mouse.wheel(0, distance);
 }
@@ -47,6 +47,7 @@ test('a coach’s goals', async ({ openPhone }) => {
   await captureScreen(phone, 'goals-past');
   await phone.setOnline(false);
   await phone.pressButton('Back');
+  await scrollBy(phone, -1000);
   await captureScreen(phone, 'goals-coach-offline');
   await phone.pressButton(/^Max bat speed/);
   await captureScreen(phone, 'goals-goal-offline');
@@ -76,7 +77,7 @@ test('the goal form', async ({ openPhone }) => {
 
 test('a coach’s schedule', async ({ openPhone }) => {
   const phone = await openGoalsTab(openPhone, DEMO_COACH);
-  await scrollDown(phone, 500);
+  await scrollBy(phone, 500);
   await captureScreen(phone, 'schedule-squad', { scrollTarget: phone.getByText('Schedule') });
   await phone.pressButton(/^Cover drive nets/);
   await captureScreen(phone, 'schedule-item');
@@ -191,18 +192,16 @@ test('the plans of a squad of 30', async ({ openPhone }) => {
   await phone.pressButton(/^Backlift angle/);
   await captureScreen(phone, 'goals-large-squad-goal');
   await phone.pressButton('Back');
-  await scrollDown(phone, 500);
+  await scrollBy(phone, 500);
   await captureScreen(phone, 'schedule-large-squad', { scrollTarget: phone.getByText('Schedule') });
   await phone.pressButton(/^Drives against/);
   await captureScreen(phone, 'schedule-large-squad-item');
-  await scrollDown(phone, 10_000);
+  await scrollBy(phone, 10_000);
   await captureScreen(phone, 'schedule-large-squad-item-end');
   await phone.pressButton('Close');
   await phone.pressButton('Show all 31 goals');
-  await scrollDown(phone, 1700);
+  await scrollBy(phone, 1700);
   await captureScreen(phone, 'goals-large-squad-expanded');
-  await scrollDown(phone, 10_000);
-  await captureScreen(phone, 'goals-large-squad-finished');
   await phone.pressButton('Showing All players');
   await phone.fillField('Search players', 'Bradman');
   await captureScreen(phone, 'goals-switcher-no-match');

@@ -16,6 +16,7 @@ import { useScheduleDay } from '../schedule/useScheduleDay';
 import { GoalRow } from './GoalRow';
 import { createPlanEntries, type PlanEntry } from './planEntries';
 import { usePlayerNames } from './players/usePlayerNames';
+import { sortSharedFirst } from './sortSharedFirst';
 import { SquadGoalRow } from './squad/SquadGoalRow';
 
 interface PlanListProps {
@@ -44,7 +45,8 @@ export function PlanList({
   const [isExpanded, setIsExpanded] = useState(false);
   const [openDrillKey, setOpenDrillKey] = useState<string | null>(null);
   const playerIds = isSquad ? [...playerNames.keys()] : [playerId];
-  const openDrill = day.drills.find(([item]) => getGroupKey(item) === openDrillKey);
+  const drills = sortSharedFirst(day.drills, playerIds, (item) => item.playerId);
+  const openDrill = drills.find(([item]) => getGroupKey(item) === openDrillKey);
   // The drill was moved, edited or deleted while its sheet was open.
   if (openDrillKey && !openDrill) setOpenDrillKey(null);
 
@@ -71,7 +73,7 @@ export function PlanList({
             key={entry.id}
             items={entry.items}
             today={today}
-            showsPlayers={isSquad}
+            showsPlayerName={isSquad && entry.items.length === 1}
             onPress={() => setOpenDrillKey(entry.id)}
           />
         );
@@ -83,7 +85,7 @@ export function PlanList({
   return (
     <>
       <List
-        data={createPlanEntries({ currentGroups, drills: day.drills, finishedGroups }, isExpanded)}
+        data={createPlanEntries({ currentGroups, drills, finishedGroups }, isExpanded)}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
         ListHeaderComponent={header}

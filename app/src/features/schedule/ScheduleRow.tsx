@@ -14,7 +14,8 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
-import { usePlayersTitle } from '../goals/players/usePlayerNames';
+import { useHasLargeText } from '../../ui/useHasLargeText';
+import { usePlayerNames } from '../goals/players/usePlayerNames';
 import { useUser } from '../profile/useUser';
 import { describeDrill, describeItemStatus } from './scheduleText';
 import { useStartDrill } from './useStartDrill';
@@ -23,22 +24,33 @@ interface ScheduleRowProps {
   /** One item, or the equal items of several players. */
   items: WeekItem[];
   today: LocalDate;
-  showsPlayers: boolean;
+  showsPlayerName: boolean;
   onPress: () => void;
 }
 
-export function ScheduleRow({ items, today, showsPlayers, onPress }: ScheduleRowProps): ReactNode {
+export function ScheduleRow({
+  items,
+  today,
+  showsPlayerName,
+  onPress,
+}: ScheduleRowProps): ReactNode {
   const [item] = items;
   const { colors } = useTheme();
   const database = useDatabase();
   const startDrill = useStartDrill();
   const isOwn = item.playerId === useUser().id;
-  const playersTitle = usePlayersTitle(items.map(({ playerId }) => playerId));
+  const playerNames = usePlayerNames();
+  const playerName = showsPlayerName && playerNames.get(item.playerId);
+  const hasLargeText = useHasLargeText();
   const toggle = useMutation({ mutationFn: () => setItemDone(database, item.id, !item.done) });
   const status = describeItemStatus(items, today);
-  const subtitle = showsPlayers ? `${playersTitle} · ${describeDrill(item)}` : describeDrill(item);
   const isStartable = isOwn && !item.done;
   const mark = <CheckCircle isChecked={items.every(({ done }) => done)} />;
+  const statusText = !isStartable && (
+    <Text variant="captionStrong" color={status.color}>
+      {status.text}
+    </Text>
+  );
 
   return (
     <Row style={[styles.row, { borderTopColor: colors.divider }]}>
@@ -56,7 +68,9 @@ export function ScheduleRow({ items, today, showsPlayers, onPress }: ScheduleRow
         <View style={styles.mark}>{mark}</View>
       )}
       <Touchable
-        label={`${item.drill}, ${subtitle}, ${status.text}`}
+        label={[item.drill, playerName, describeDrill(item), status.text]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => onPress()}
         style={styles.body}
       >
@@ -64,21 +78,23 @@ export function ScheduleRow({ items, today, showsPlayers, onPress }: ScheduleRow
           <Text variant="rowTitle" numberOfLines={2}>
             {item.drill}
           </Text>
+          {playerName ? (
+            <Text variant="captionStrong" numberOfLines={1}>
+              {playerName}
+            </Text>
+          ) : null}
           <Text variant="caption" color="textSecondary">
-            {subtitle}
+            {describeDrill(item)}
           </Text>
           {item.notes ? (
             <Text variant="caption" color="secondary" numberOfLines={2}>
               {item.notes}
             </Text>
           ) : null}
+          {hasLargeText && statusText}
           <ErrorText message={getErrorMessage(toggle.error)} />
         </Column>
-        {!isStartable && (
-          <Text variant="captionStrong" color={status.color} maxFontSizeMultiplier={1.5}>
-            {status.text}
-          </Text>
-        )}
+        {!hasLargeText && statusText}
       </Touchable>
       {isStartable && (
         <IconButton

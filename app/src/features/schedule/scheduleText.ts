@@ -17,7 +17,7 @@ export function describeItemStatus(
   const doneCount = items.filter(({ done }) => done).length;
   const isOverdue = items[0].date < today;
   if (doneCount === items.length)
-    return { text: items.length > 1 ? 'All done' : 'Done', color: 'accent' };
+    return { text: items.length > 1 ? `All ${items.length} done` : 'Done', color: 'accent' };
   const color = isOverdue ? 'warningText' : 'textSecondary';
   if (items.length > 1) return { text: `${doneCount} of ${items.length} done`, color };
   return { text: isOverdue ? 'Overdue' : 'To do', color };

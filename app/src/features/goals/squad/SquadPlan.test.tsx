@@ -22,6 +22,14 @@ function storeSharedGoal(fields) {
     fixture.storeGoal({ playerId, coachId, assignmentId, ...fields });
 }
 
+function storeDrills(playerIds, fields) {
+  const date = toLocalDate(Date.now());
+  const items = playerIds.map((playerId) =>
+    createScheduleItem({ playerId, coachId, date, ...fields }),
+  );
+  for (const item of items) fixture.fakes.schedule.table.saveRow(item);
+}
+
 test('shared goals come before those of single players', async () => {
   fixture.storeGoal({ coachId, parameter: 'maxBatSpeed' });
   storeSharedGoal({ parameter: 'backliftAngle' });
@@ -31,6 +39,14 @@ test('shared goals come before those of single players', async () => {
   expect(secondRow).toHaveAccessibleName(/^Arjun Rao/);
 });
 
+test('the drills of single players are in the order of their names', async () => {
+  storeDrills(DEMO_PLAYERS.map(({ id }) => id));
+  await fixture.renderTab(DEMO_COACH);
+  const names = DEMO_PLAYERS.map(({ displayName }) => displayName).sort();
+  const nameTexts = screen.getAllByText(new RegExp(names.join('|')));
+  expect(nameTexts.map(({ props }) => props.children)).toEqual(names);
+});
+
 test('a shared goal that finished without shots is missed', async () => {
   storeSharedGoal({ endDate: '2000-01-31' });
   await fixture.renderTab(DEMO_COACH);
@@ -38,18 +54,10 @@ test('a shared goal that finished without shots is missed', async () => {
 });
 
 describe('the largest squad renders only the visible', () => {
-  const date = toLocalDate(Date.now());
   let playerIds;
   beforeEach(() => {
     playerIds = fixture.addPlayers(MAX_PLAYERS_PER_COACH - DEMO_PLAYERS.length);
   });
-
-  function storeDrills(fields) {
-    for (const playerId of playerIds)
-      fixture.fakes.schedule.table.saveRow(
-        createScheduleItem({ playerId, coachId, date, ...fields }),
-      );
-  }
 
   async function countPlayerRows() {
     return (await screen.findAllByText(/^Player \d+/)).length;
@@ -64,13 +72,13 @@ describe('the largest squad renders only the visible', () => {
   });
 
   test('drills of a day', async () => {
-    storeDrills();
+    storeDrills(playerIds);
     await fixture.renderTab(DEMO_COACH);
     expect(await countPlayerRows()).toBeLessThan(MAX_RENDERED_ROW_COUNT);
   });
 
   test('players of a shared drill', async () => {
-    storeDrills({ seriesId: createUuid() });
+    storeDrills(playerIds, { seriesId: createUuid() });
     await fixture.renderTab(DEMO_COACH);
     await pressControl(/^High-finish drill/);
     expect(await countPlayerRows()).toBeLessThan(MAX_RENDERED_ROW_COUNT);

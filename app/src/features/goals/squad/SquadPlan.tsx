@@ -5,7 +5,8 @@ import { StaleDataBanner } from '../../coaching/StaleDataBanner';
 import { useSquadGoals } from '../goalQueries';
 import { NoGoalsCard } from '../NoGoalsCard';
 import { PlanFallback, PlanList } from '../PlanList';
-import { groupSquadGoals, sortSharedFirst } from './squadGoals';
+import { sortSharedFirst } from '../sortSharedFirst';
+import { groupSquadGoals } from './squadGoals';
 
 /** The goals and the schedule that a coach has set, with one row for all the players who share one. */
 export function SquadPlan({ playerIds }: { playerIds: string[] }): ReactNode {
@@ -14,7 +15,7 @@ export function SquadPlan({ playerIds }: { playerIds: string[] }): ReactNode {
   const groups = useMemo(() => groupSquadGoals(query.data ?? []), [query.data]);
   if (!query.data) return <PlanFallback query={query} />;
 
-  const sortedGroups = sortSharedFirst(groups, playerIds);
+  const sortedGroups = sortSharedFirst(groups, playerIds, ({ goal }) => goal.playerId);
   const currentGroups = sortedGroups.filter(([{ goal }]) => isCurrentGoal(goal, today));
   return (
     <PlanList

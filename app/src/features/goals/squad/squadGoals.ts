@@ -12,14 +12,6 @@ export function groupSquadGoals(goals: JudgedGoal[]): JudgedGoal[][] {
   );
 }
 
-/** Shared goals keep their order. The goals of single players follow, in the order of `playerIds`. */
-export function sortSharedFirst(groups: JudgedGoal[][], playerIds: string[]): JudgedGoal[][] {
-  const indexesById = Object.fromEntries(playerIds.map((id, index) => [id, index]));
-  const getRank = (group: JudgedGoal[]): number =>
-    group.length > 1 ? -1 : indexesById[group[0].goal.playerId];
-  return [...groups].sort((a, b) => getRank(a) - getRank(b));
-}
-
 export function getOnTargetFraction(group: JudgedGoal[]): number {
   return group.filter(isOnTarget).length / group.length;
 }
