@@ -35,7 +35,7 @@ export function GoalLegend(props: GoalLegendProps): ReactNode {
   const { colors } = useTheme();
   const { speedUnit } = useUser();
   return (
-    <Row justify="flex-end" gap={SPACING.sm}>
+    <Row gap={SPACING.sm} style={{ paddingTop: SPACING.xs }}>
       <Svg {...SWATCH}>
         <Line
           x2={SWATCH.width}

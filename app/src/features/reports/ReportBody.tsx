@@ -12,14 +12,13 @@ import { usePeriodSelection } from './usePeriodSelection';
 
 export function ReportBody({ report }: { report: LoadedReport }): ReactNode {
   const progress = measureProgress(report.periods.map(({ average }) => average));
+  const isFiltered = report.query.region !== 'all';
   if (!progress)
     return (
       <EmptyState
         icon={ChartLine}
-        title={
-          report.query.region === 'all' ? 'No shots in these dates' : 'No shots to this region'
-        }
-        message="Try other dates or another region. Each new session adds to the report."
+        title={isFiltered ? 'No shots to this region' : 'No shots in these dates'}
+        message={`Try other dates${isFiltered ? ' or another region' : ''}. Each new session adds to the report.`}
       />
     );
   return (
@@ -40,7 +39,7 @@ function PeriodAverages({
 }): ReactNode {
   const [selectedIndex, selectPeriod] = usePeriodSelection(report.periods, progress.latestIndex);
   return (
-    <View style={{ paddingBottom: SPACING.lg }}>
+    <View style={{ paddingTop: SPACING.sm, paddingBottom: SPACING.lg }}>
       <ReportHeadline report={report} progress={progress} selectedIndex={selectedIndex} />
       <ReportChart report={report} selectedIndex={selectedIndex} onSelect={selectPeriod} />
     </View>

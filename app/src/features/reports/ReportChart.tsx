@@ -20,7 +20,8 @@ import { formatPeriod, formatPeriodAverage, formatPeriodStart } from './reportTe
 import { ShotBars } from './ShotBars';
 
 const DOT_SIZE = 14;
-const READ_OUT = { offset: 32, characterWidth: 12 };
+/** In periods narrower than `minPeriodWidth`, the text would cover the neighbouring points. */
+const READ_OUT = { offset: 32, characterWidth: 12, minPeriodWidth: 20 };
 
 function toChartData({ periods, goals, query }: LoadedReport, speedUnit: SpeedUnit): ChartData {
   const convertValue = (value: number | null): number | null =>
@@ -98,21 +99,23 @@ function ReadOut({ layout, periodIndex, value, text }: ReadOutProps): ReactNode 
           { left: layout.getX(periodIndex), top: y, backgroundColor: colors.accent },
         ]}
       />
-      <PeriodText
-        layout={layout}
-        periodIndex={periodIndex}
-        width={READ_OUT.characterWidth * text.length}
-        variant="button"
-        style={{ top: y - READ_OUT.offset }}
-      >
-        <Text
+      {layout.periodWidth >= READ_OUT.minPeriodWidth && (
+        <PeriodText
+          layout={layout}
+          periodIndex={periodIndex}
+          width={READ_OUT.characterWidth * text.length}
           variant="button"
-          allowFontScaling={false}
-          style={{ backgroundColor: colors.background }}
+          style={{ top: y - READ_OUT.offset }}
         >
-          {text}
-        </Text>
-      </PeriodText>
+          <Text
+            variant="button"
+            allowFontScaling={false}
+            style={{ backgroundColor: colors.background }}
+          >
+            {text}
+          </Text>
+        </PeriodText>
+      )}
     </>
   );
 }

@@ -11,6 +11,7 @@ export function OwnReportButton(): ReactNode {
       variant="secondary"
       title="Report"
       icon={ChartLine}
+      style={{ flexGrow: 1 }}
       onPress={() => navigation.navigate('Report')}
     />
   );

@@ -13,9 +13,9 @@ import { formatWeek, NO_VALUE } from '../../ui/format';
 import { formatGoalAverage } from '../goals/goalText';
 import type { LoadedReport } from './reportQueries';
 
-/** "16 Nov" for a week, "Nov" for a month. */
+/** "16 Nov", which never wraps, for a week. "Nov" for a month. */
 export function formatPeriodStart({ firstDate }: DateRange, interval: ReportInterval): string {
-  return format(parseISO(firstDate), interval === 'week' ? 'd MMM' : 'MMM');
+  return format(parseISO(firstDate), interval === 'week' ? 'd\u00A0MMM' : 'MMM');
 }
 
 /** "This week", "14–20 December" or "November 2026". */

@@ -9,7 +9,7 @@ export const TREND_LABELS: Record<TrendVerdict, string> = {
   rising: 'A real rise',
   falling: 'A real fall',
   withinVariation: 'Within normal variation',
-  tooFewSessions: 'Too few sessions to tell',
+  tooFewSessions: 'Too early for a trend',
 };
 
 /** Only a real trend has an icon. */
