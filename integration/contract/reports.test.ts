@@ -15,12 +15,10 @@ describeBackends((backend) => {
   let player;
   let coach;
 
-  async function signUpPair() {
+  beforeEach(async () => {
     player = await signUpPlayer(backend);
     coach = await backend.linkCoach(player);
-  }
-
-  beforeEach(signUpPair);
+  });
 
   async function pushSession(localDate, speeds, plan) {
     const simulated = createSessionAtSpeeds(localDate, speeds, {

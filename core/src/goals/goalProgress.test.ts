@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { createParams } from '../../test/factories';
 import { createGoal } from '../../test/goalFactories';
 import { getShotVerdicts, toDisplayProgress } from './goalProgress';
+import { meetsTarget } from './judgeGoal';
+import { toDisplayTarget } from './targets';
 
 test.each([
   [95.6, { value: 96, distance: 4 }],
@@ -20,6 +22,25 @@ test('a miss is never shown with a distance of zero', () => {
         0,
       );
     }),
+  );
+});
+
+test('the displayed average meets the displayed target exactly when the goal is met', () => {
+  const goals = fc
+    .record({
+      comparison: fc.constantFrom('atLeast', 'atMost'),
+      target: fc.integer({ min: 2000, max: 20_000 }).map((hundredthCount) => hundredthCount / 100),
+    })
+    .map(createGoal);
+  const offsets = fc.integer({ min: -200, max: 200 }).map((hundredthCount) => hundredthCount / 100);
+  fc.assert(
+    fc.property(goals, offsets, fc.constantFrom('kmh', 'mph'), (goal, offset, speedUnit) => {
+      const average = goal.target + offset;
+      const displayedGoal = { ...goal, target: toDisplayTarget(goal, speedUnit) };
+      const { value } = toDisplayProgress(goal, average, speedUnit);
+      expect(meetsTarget(displayedGoal, value)).toBe(meetsTarget(goal, average));
+    }),
+    { numRuns: 2000 },
   );
 });
 
