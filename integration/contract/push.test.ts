@@ -1,6 +1,7 @@
 import { SYNC_MESSAGES, syncEndpoints } from '@cricket/core/contracts/sync';
 import { toRowChanges } from '@cricket/core/dev/toRowChanges';
 import { summarizeSession } from '@cricket/core/sessions/summarizeSession';
+import { createGoal } from '@cricket/core/test/goalFactories';
 import { describeBackends } from '../test/describeBackends';
 import { signUpPlayer } from '../test/signUpPlayer';
 
@@ -166,6 +167,18 @@ describeBackends((backend) => {
 
     const { changes } = await player.pullChanges({ clientId: player.clientId });
     expect(changes[0].row).toEqual({ ...player.user, speedUnit: 'mph' });
+  });
+
+  test('the pushing client pulls a row whose deletion is rejected', async () => {
+    const goal = createGoal({ playerId: player.user.id });
+    const change = { tableName: 'goals', id: goal.id, row: goal };
+    await player.pushChanges([change]);
+    const { cursor } = await player.pullChanges();
+
+    await player.pushDeletion('goals', goal.id);
+
+    const { changes } = await player.pullChanges({ clientId: player.clientId, cursor });
+    expect(changes).toEqual([change]);
   });
 
   test('refuses a signed-out caller', async () => {

@@ -3,15 +3,12 @@ import { updateShotVideos } from '../../app/src/database/shotWrites';
 import { updateProfile, usersTable } from '../../app/src/database/users';
 import { createUnavailableError } from '../../app/src/services/ApiTransport';
 import { setUpPhones } from '../test/setUpPhones';
+import { syncPhones } from '../test/TestPhone';
 
 let backend;
 let phone;
 let otherPhone;
 setUpPhones((created) => ({ backend, phone, otherPhone } = created));
-
-async function syncPhones(...phones) {
-  for (const { engine } of phones) await engine.requestSync();
-}
 
 /** Makes the next push of `phone` time out. Returns the function that delivers it to the backend. */
 async function delayPush() {

@@ -1,4 +1,3 @@
-import { authEndpoints } from '@cricket/core/contracts/auth';
 import { createRandom } from '@cricket/core/dev/random';
 import { sortShots } from '@cricket/core/sessions/sortShots';
 import { summarizeSession } from '@cricket/core/sessions/summarizeSession';
@@ -14,38 +13,16 @@ import { deleteShot, insertShot, updateShotVideos } from '../../app/src/database
 import { outboxTable } from '../../app/src/database/syncTables';
 import { getShots, getShotsWithMotions } from '../../server/src/sessions/queries';
 import { sessions as serverSessions } from '../../server/src/sessions/tables';
-import { TEST_PASSWORD } from '../../server/test/testServer';
 import { FAULTS, FaultyServer } from '../test/FaultyServer';
-import { sortById, TestPhone } from '../test/TestPhone';
+import { sortById } from '../test/TestPhone';
 
 const STEP_COUNT = 200;
 const FAULT_PROBABILITY = 0.3;
 
 const server = new FaultyServer();
-const signedInPhones = [];
 beforeAll(() => server.startServer());
 afterEach(() => (server.selectFault = () => null));
-afterAll(() => {
-  for (const phone of signedInPhones) phone.engine.stopSync();
-  return server.destroyServer();
-});
-
-function signInPhone(user) {
-  const phone = new TestPhone(server);
-  signedInPhones.push(phone);
-  return phone.signIn(user);
-}
-
-async function signUpUser(name) {
-  const body = {
-    email: `${name}@example.com`,
-    password: TEST_PASSWORD,
-    displayName: name,
-    role: 'player',
-    battingHand: 'right',
-  };
-  return (await server.sendRequest(authEndpoints.signUp, { body })).user;
-}
+afterAll(() => server.destroyServer());
 
 /** Operates phones at random, and records which rows must exist in the end. */
 class Scenario {
@@ -171,8 +148,8 @@ function getPhoneRows(phone) {
 
 test.each([1, 2])('two phones converge with the server despite faults, seed %i', async (seed) => {
   const random = createRandom(seed);
-  const user = await signUpUser(`player${seed}`);
-  const phones = [await signInPhone(user), await signInPhone(user)];
+  const { user } = await server.signUpUser();
+  const phones = [await server.signInPhone(user), await server.signInPhone(user)];
   const scenario = new Scenario(random);
   let faultCount = 0;
   server.selectFault = () =>
@@ -197,7 +174,7 @@ describe('when the server loses its database connections during a push', () => {
   let session;
 
   beforeAll(async () => {
-    phone = await signInPhone(await signUpUser('interrupted'));
+    phone = await server.signInPhone((await server.signUpUser()).user);
     ({ session } = await phone.recordSession());
     server.selectFault = jest.fn().mockReturnValueOnce('lostConnections');
     await phone.requestSync();

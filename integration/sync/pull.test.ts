@@ -8,17 +8,12 @@ import { tombstonesTable } from '../../app/src/database/syncTables';
 import { updateProfile, usersTable } from '../../app/src/database/users';
 import { createUnavailableError } from '../../app/src/services/ApiTransport';
 import { setUpPhones } from '../test/setUpPhones';
-import { sortById } from '../test/TestPhone';
+import { sortById, syncPhones } from '../test/TestPhone';
 
 let backend;
 let phone;
 let otherPhone;
 setUpPhones((created) => ({ backend, phone, otherPhone } = created));
-
-async function syncBothPhones() {
-  await otherPhone.requestSync();
-  await phone.requestSync();
-}
 
 function runDuringNextRequest(operation) {
   phone.sendRequest.mockImplementationOnce(async (...request) => {
@@ -30,7 +25,7 @@ function runDuringNextRequest(operation) {
 test('restores a session as synced, with its summary', async () => {
   const { session } = await otherPhone.recordSession();
 
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
 
   expect(await phone.findSession(session)).toEqual({ ...session, state: 'synced' });
 });
@@ -38,7 +33,7 @@ test('restores a session as synced, with its summary', async () => {
 test('restores the motions', async () => {
   const { shots } = await otherPhone.recordSession();
 
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
 
   expect(await phone.getRows(shotMotionsTable)).toEqual(sortById(shots.map(toMotionRow)));
 });
@@ -46,7 +41,7 @@ test('restores the motions', async () => {
 test('stores a session that another phone is recording as live', async () => {
   const { session } = await otherPhone.startSession();
 
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
 
   expect((await phone.findSession(session)).state).toBe('live');
 });
@@ -60,8 +55,10 @@ describe('a session that the server has marked as interrupted', () => {
     await phone.requestSync();
     const row = toSyncedSession({ ...session, state: 'interrupted', endedAt: null });
     const changes = [{ tableName: 'sessions', id: row.id, row }];
-    jest.spyOn(backend, 'sendRequest').mockResolvedValue({ changes, cursor: INITIAL_PULL_CURSOR });
-    await syncBothPhones();
+    jest
+      .spyOn(backend, 'sendRequest')
+      .mockResolvedValue({ changes, version: 1, cursor: INITIAL_PULL_CURSOR });
+    await syncPhones(otherPhone, phone);
   });
 
   test('stays live on the recording phone', async () => {
@@ -75,7 +72,7 @@ describe('a session that the server has marked as interrupted', () => {
 
 test('does not push pulled rows back', async () => {
   await otherPhone.recordSession();
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
 
   await phone.requestSync();
 
@@ -95,7 +92,7 @@ test('does not download its own upload after a restart', async () => {
 test('receives a profile edit', async () => {
   await updateProfile(otherPhone.database, { speedUnit: 'mph' });
 
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
 
   expect(await phone.getRows(usersTable)).toMatchObject([{ speedUnit: 'mph' }]);
 });
@@ -104,28 +101,28 @@ test('does not overwrite an unsent local edit', async () => {
   await updateProfile(otherPhone.database, { displayName: 'Remote' });
   runDuringNextRequest(() => updateProfile(phone.database, { displayName: 'Local' }));
 
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
 
   expect(await phone.getRows(usersTable)).toMatchObject([{ displayName: 'Local' }]);
 });
 
 test('does not restore shots of a session that was deleted during the pull', async () => {
   const { session, shots } = await otherPhone.startSession();
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
   await insertShot(otherPhone.database, shots[0]);
   runDuringNextRequest(() => deleteSession(phone.database, session.id));
 
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
 
   expect(await phone.getRows(shotsTable)).toEqual([]);
 });
 
 test('writes a tombstone for a pulled deletion', async () => {
   const { session } = await otherPhone.recordSession();
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
   await deleteSession(otherPhone.database, session.id);
 
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
 
   expect(await phone.getRows(tombstonesTable)).toEqual([{ id: session.id, tableName: 'sessions' }]);
 });
@@ -133,10 +130,10 @@ test('writes a tombstone for a pulled deletion', async () => {
 test('corrects the summary for a pulled deletion of a shot', async () => {
   const { session, shots } = await otherPhone.recordSession();
   const [deleted, ...remaining] = shots.map(({ shot }) => shot);
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
   await deleteShot(otherPhone.database, deleted);
 
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
 
   expect((await phone.findSession(session)).summary).toEqual(summarizeSession(remaining));
 });
@@ -144,7 +141,7 @@ test('corrects the summary for a pulled deletion of a shot', async () => {
 test('counts no shot twice when a page is pulled again', async () => {
   const { session } = await otherPhone.recordSession();
   jest.spyOn(phone.database.localStorage, 'set').mockRejectedValueOnce(new Error('disk full'));
-  await syncBothPhones();
+  await syncPhones(otherPhone, phone);
 
   await phone.requestSync();
 
@@ -157,7 +154,7 @@ describe('a restore that is interrupted after its first page', () => {
     phone.sendRequest
       .mockImplementationOnce((...request) => backend.sendRequest(...request))
       .mockRejectedValueOnce(createUnavailableError());
-    await syncBothPhones();
+    await syncPhones(otherPhone, phone);
   });
 
   test('is still reported as restoring', () => {

@@ -1,10 +1,12 @@
 import { ApiError } from '@cricket/core/contracts/ApiError';
-import { ACCESS_TOKEN_LIFETIME_MS } from '@cricket/core/contracts/auth';
+import { ACCESS_TOKEN_LIFETIME_MS, authEndpoints } from '@cricket/core/contracts/auth';
 import { Client } from 'pg';
 import { createHttpTransport } from '../../app/src/adapters/httpTransport';
 import { createUnavailableError } from '../../app/src/services/ApiTransport';
 import { createTemporaryDatabase } from '../../server/dev/devDatabase';
 import { startDevServer } from '../../server/dev/startDevServer';
+import { createSignUpBody } from './createSignUpBody';
+import { TestPhone } from './TestPhone';
 
 export const FAULTS = [
   'droppedRequest',
@@ -19,6 +21,7 @@ export const FAULTS = [
 export class FaultyServer {
   time = Date.UTC(2027, 0, 8);
   selectFault = () => null;
+  phones = [];
 
   async startServer() {
     this.temporaryDatabase ??= await createTemporaryDatabase();
@@ -32,8 +35,20 @@ export class FaultyServer {
   }
 
   async destroyServer() {
+    for (const phone of this.phones) phone.engine.stopSync();
     await this.devServer.stopServer();
     await this.temporaryDatabase.dropDatabase();
+  }
+
+  /** Returns the credentials of a new account. */
+  signUpUser(fields) {
+    return this.sendRequest(authEndpoints.signUp, { body: createSignUpBody(fields) });
+  }
+
+  signInPhone(user) {
+    const phone = new TestPhone(this);
+    this.phones.push(phone);
+    return phone.signIn(user);
   }
 
   async sendRequest(...request) {

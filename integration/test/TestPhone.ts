@@ -24,6 +24,11 @@ export function sortById(rows) {
   return [...rows].sort((a, b) => a.id.localeCompare(b.id));
 }
 
+/** Syncs one phone after the other. */
+export async function syncPhones(...phones) {
+  for (const phone of phones) await phone.requestSync();
+}
+
 /** The app without its screens: database, sign-in and sync. It syncs only on request until `engine.startSync()`. */
 export class TestPhone {
   database = createTestDatabase();

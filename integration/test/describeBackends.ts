@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { authEndpoints } from '@cricket/core/contracts/auth';
 import { WebSocket } from 'ws';
 import { createFakes } from '../../app/dev/backend/createFakeBackend';
@@ -10,7 +9,7 @@ import { createApi } from '../../app/src/services/createApi';
 import { startTemporaryServer } from '../../server/dev/startDevServer';
 import { coachLinks } from '../../server/src/access/tables';
 import { createCoachLink } from '../../server/test/coachLinks';
-import { TEST_PASSWORD } from '../../server/test/testServer';
+import { createSignUpBody } from './createSignUpBody';
 
 const START_TIME = Date.UTC(2027, 0, 8, 12);
 
@@ -53,17 +52,8 @@ function createTestBackend() {
       ),
 
     /** Returns the credentials of a new account. */
-    signUpUser: (fields = {}) =>
-      backend.createApi(authEndpoints).signUp({
-        body: {
-          email: `${randomUUID()}@example.com`,
-          password: TEST_PASSWORD,
-          displayName: 'Priya Shah',
-          role: 'player',
-          battingHand: 'right',
-          ...fields,
-        },
-      }),
+    signUpUser: (fields) =>
+      backend.createApi(authEndpoints).signUp({ body: createSignUpBody(fields) }),
 
     /** Returns the credentials of a new coach who has a link in `state` to `player`. */
     async linkCoach(player, state = 'active') {

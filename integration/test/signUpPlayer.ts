@@ -15,9 +15,11 @@ export async function signUpPlayer(backend) {
 
     createSession: (plan) => createSessionWithShots({ playerId: credentials.user.id, ...plan }),
 
-    /** By default, pushes as a client that has received every version. */
-    sendPush: (changes, baseVersion = Number.MAX_SAFE_INTEGER) =>
-      api.pushChanges({ body: { clientId: player.clientId, baseVersion, changes } }),
+    /** By default, `baseVersion` is that of a client that has received every version. */
+    async sendPush(changes, baseVersion) {
+      baseVersion ??= (await player.sendPush([], 0)).version;
+      return api.pushChanges({ body: { clientId: player.clientId, baseVersion, changes } });
+    },
 
     /** Returns the rejections. */
     pushChanges: async (changes) => (await player.sendPush(changes)).rejections,

@@ -1,10 +1,11 @@
 import type { HandlersOf } from '@cricket/core/contracts/endpoint';
-import type {
-  PullPage,
-  PullRequest,
-  Rejection,
-  RowChange,
-  syncEndpoints,
+import {
+  createRollbackError,
+  type PullPage,
+  type PullRequest,
+  type Rejection,
+  type RowChange,
+  type syncEndpoints,
 } from '@cricket/core/contracts/sync';
 import { advanceCursor } from '@cricket/core/sync/advanceCursor';
 import {
@@ -61,6 +62,7 @@ export class FakeSync {
 
   readonly handlers: HandlersOf<typeof syncEndpoints> = {
     pushChanges: ({ userId, body: { clientId, baseVersion, changes } }) => {
+      this.requireBaseVersion(baseVersion);
       const staleIds = changes
         .filter((change) => this.isStale(userId, change, baseVersion))
         .map(({ id }) => id);
@@ -68,7 +70,16 @@ export class FakeSync {
       const rejections = this.pushChanges({ playerId: userId, clientId }, currentChanges);
       return { rejections, staleIds, version: this.version };
     },
-    pullChanges: ({ userId, body }) => this.pullChanges(userId, body),
+    pullChanges: ({ userId, body }) => {
+      this.requireBaseVersion(body.baseVersion);
+      return this.pullChanges(userId, body);
+    },
+    getRollback: ({ userId, body: { baseVersion } }) => ({
+      retainedVersion: Math.min(baseVersion, this.version),
+      rewrittenIds: [...this.getChangeLog(userId).values()]
+        .filter(({ version }) => version > baseVersion)
+        .map(({ rowId }) => rowId),
+    }),
   };
 
   pushChanges(write: FakeWrite, changes: RowChange[]): Rejection[] {
@@ -76,7 +87,7 @@ export class FakeSync {
       const { rows, deletedIds, rejections } = parseChanges(table, changes);
       return [
         ...rejections,
-        ...deletedIds.map((id) => ({ id, message: table.deleteRow(write, id) })),
+        ...deletedIds.map((id) => ({ id, message: this.deleteRow(write, table, id) })),
         ...rows
           .filter(({ id }) => !this.isDeleted(write, id))
           .map((row) => ({ id: row.id, message: table.upsertRow(write, row) })),
@@ -102,6 +113,18 @@ export class FakeSync {
 
   deleteUserRows(userId: string): void {
     this.changeLogsByPlayerId.delete(userId);
+  }
+
+  private deleteRow(write: FakeWrite, table: FakeSyncedTable, id: string): string | null {
+    const rejectionMessage = table.deleteRow(write, id);
+    const entry = this.getChangeLog(write.playerId).get(id);
+    if (rejectionMessage && entry) this.upsertEntry({ ...entry, clientId: undefined });
+    return rejectionMessage;
+  }
+
+  /** Versions here are consecutive, so only a later one can be unknown. */
+  private requireBaseVersion(baseVersion: number): void {
+    if (baseVersion > this.version) throw createRollbackError();
   }
 
   private getChangeLog(playerId: string): Map<string, ChangeLogEntry> {
@@ -144,6 +167,7 @@ export class FakeSync {
     }));
     return {
       changes: changes.filter(({ row }) => row !== undefined),
+      version: Math.max(0, ...entries.map(({ version }) => version)),
       cursor: advanceCursor(request, entries, this.version),
     };
   }

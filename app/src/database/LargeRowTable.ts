@@ -5,7 +5,8 @@ import { Table, type Change } from './Table';
 
 /**
  * A table of large rows that never change. WatermelonDB keeps every record that it has read or
- * written until the app exits, so a long upload or restore would fill the memory.
+ * written until the app exits, so a long upload or restore would fill the memory. Rows are read raw,
+ * so a boolean column would come back from SQLite as a number.
  */
 export class LargeRowTable<Row extends { id: string }> extends Table<Row> {
   /** Bypasses the record cache. */
@@ -28,10 +29,9 @@ export class LargeRowTable<Row extends { id: string }> extends Table<Row> {
     return changes.map((change) => ({ ...change, afterCommit: clearCachedRecord }));
   }
 
-  /** Reads only the ids. */
-  override async prepareDelete(database: Database, ...clauses: Q.Clause[]): Promise<Change[]> {
+  /** Reads nothing. On SQLite even a query for ids selects every column. */
+  async prepareDeleteByIds(database: Database, ids: string[]): Promise<Change[]> {
     const collection = this.getCollection(database);
-    const ids = await collection.query(clauses).fetchIds();
     return ids
       .map((id) => new this.modelClass(collection, sanitizedRaw({ id }, this.schema)))
       .map((record) => ({ prepareRecord: () => record.prepareDestroyPermanently() }));

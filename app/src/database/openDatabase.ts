@@ -1,7 +1,7 @@
 import { appSchema, Database } from '@nozbe/watermelondb';
 import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
 import type { DatabaseAdapterFactory } from '../services/DatabaseAdapterFactory';
-import { ACCOUNT_MIGRATIONS, ACCOUNT_SCHEMA_VERSION, ACCOUNT_TABLES } from './schema';
+import { ACCOUNT_MIGRATIONS, ACCOUNT_SCHEMA, ACCOUNT_TABLES } from './schema';
 
 /** Each account has a database of its own, so the next account on the phone sees none of its rows. */
 export function openAccountDatabase(
@@ -11,10 +11,7 @@ export function openAccountDatabase(
   return new Database({
     adapter: createAdapter({
       dbName: `account-${userId}`,
-      schema: appSchema({
-        version: ACCOUNT_SCHEMA_VERSION,
-        tables: ACCOUNT_TABLES.map(({ schema }) => schema),
-      }),
+      schema: ACCOUNT_SCHEMA,
       migrations: ACCOUNT_MIGRATIONS,
     }),
     modelClasses: ACCOUNT_TABLES.map(({ modelClass }) => modelClass),

@@ -8,7 +8,7 @@ export type OutboxOptions = Partial<Pick<OutboxEntry, 'sessionId' | 'priority' |
 
 const DEFAULT_OPTIONS = { sessionId: null, priority: TOP_PRIORITY, fieldNames: null };
 
-function prepareOutboxEntries(
+export function prepareOutboxEntries(
   database: Database,
   tableName: string,
   ids: string[],

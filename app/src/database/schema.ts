@@ -1,4 +1,5 @@
-import { schemaMigrations } from '@nozbe/watermelondb/Schema/migrations';
+import { appSchema } from '@nozbe/watermelondb';
+import { createTable, schemaMigrations, unsafeExecuteSql } from '@nozbe/watermelondb/Schema/migrations';
 import { coachTable } from './coach';
 import { goalsTable } from './goals';
 import { scheduleItemsTable } from './scheduleItems';
@@ -23,7 +24,34 @@ export const ACCOUNT_TABLES = [
   sharesTable,
 ];
 
-export const ACCOUNT_MIGRATIONS = schemaMigrations({ migrations: [] });
+/** WatermelonDB indexes single columns only, and SQLite would sort every match to take the latest. */
+const COMPOUND_INDEXES_V2 =
+  'create index "shots_in_order" on "shots" ("sessionId", "timestamp", "seq");' +
+  'create index "sessions_on_field" on "sessions" ("fieldSetupId", "startedAt");';
 
-/** Derived from the migrations, because WatermelonDB erases a database whose version has none. */
-export const ACCOUNT_SCHEMA_VERSION = ACCOUNT_MIGRATIONS.maxVersion;
+export const ACCOUNT_MIGRATIONS = schemaMigrations({
+  migrations: [
+    {
+      toVersion: 2,
+      steps: [
+        createTable({
+          name: 'syncLog',
+          columns: [
+            { name: 'direction', type: 'string' },
+            { name: 'version', type: 'number', isIndexed: true },
+            { name: 'rowIds', type: 'string' },
+          ],
+        }),
+        unsafeExecuteSql(COMPOUND_INDEXES_V2),
+      ],
+    },
+  ],
+});
+
+export const ACCOUNT_SCHEMA = appSchema({
+  // Derived from the migrations, because WatermelonDB erases a database whose version has none.
+  version: ACCOUNT_MIGRATIONS.maxVersion,
+  tables: ACCOUNT_TABLES.map(({ schema }) => schema),
+  // The other kinds drop and rebuild every index around a batch of 1,000 operations.
+  unsafeSql: (sql, kind) => (kind === 'setup' ? sql + COMPOUND_INDEXES_V2 : ''),
+});

@@ -6,12 +6,18 @@ import { sessionsTable, shotMotionsTable, shotsTable } from './sessionTables';
 import { outboxTable } from './syncTables';
 import { combineChanges, commitChanges, type Change } from './Table';
 
-function commitSession(database: Database, session: Session): Promise<void> {
+/** A session that has an outbox entry is not `synced`. */
+export function toUnsyncedSession(session: Session): Session {
+  return session.state === 'synced' ? { ...session, state: 'ended' } : session;
+}
+
+export function prepareSessionUpsert(database: Database, session: Session): Promise<Change[]> {
   const outboxOptions = { sessionId: session.id, priority: getSessionPriority(session) };
-  return commitChanges(
-    database,
-    prepareSyncedUpsert(database, sessionsTable, [session], outboxOptions),
-  );
+  return prepareSyncedUpsert(database, sessionsTable, [toUnsyncedSession(session)], outboxOptions);
+}
+
+function commitSession(database: Database, session: Session): Promise<void> {
+  return commitChanges(database, prepareSessionUpsert(database, session));
 }
 
 export function insertSession(database: Database, session: Session): Promise<void> {
@@ -35,7 +41,7 @@ export function extendSession(
   return database.write(async () => {
     const session = await sessionsTable.findRow(database, sessionId);
     if (!session || session.endedAt === null || session.endedAt >= endedAt) return;
-    await commitSession(database, { ...session, state: 'ended', endedAt });
+    await commitSession(database, { ...session, endedAt });
   });
 }
 
@@ -50,11 +56,15 @@ export function deleteSession(database: Database, sessionId: string): Promise<vo
 }
 
 /** Prepares the deletion of the sessions' shots, with their motions and outbox entries. */
-export function prepareSessionCascade(database: Database, sessionIds: string[]): Promise<Change[]> {
+export async function prepareSessionCascade(
+  database: Database,
+  sessionIds: string[],
+): Promise<Change[]> {
   const isInSessions = Q.where('sessionId', Q.oneOf(sessionIds));
+  const shotIds = (await shotsTable.getRows(database, isInSessions)).map(({ id }) => id);
   return combineChanges(
     shotsTable.prepareDelete(database, isInSessions),
-    shotMotionsTable.prepareDelete(database, isInSessions),
+    shotMotionsTable.prepareDeleteByIds(database, shotIds),
     outboxTable.prepareDelete(database, isInSessions, Q.where('tableName', 'shots')),
   );
 }

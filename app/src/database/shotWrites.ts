@@ -8,8 +8,9 @@ import { prepareSyncedDelete, prepareSyncedUpsert, type OutboxOptions } from './
 import { getSessionsOfShots } from './sessionReads';
 import { summarizeWithoutShots, summarizeWithShots } from './sessionSummaries';
 import { sessionsTable, shotMotionsTable, shotsTable, toMotionRow } from './sessionTables';
+import { toUnsyncedSession } from './sessionWrites';
 import { tombstonesTable } from './syncTables';
-import { commitChanges, matchIds, type Change } from './Table';
+import { combineChanges, commitChanges, matchIds, type Change } from './Table';
 
 type InsertShotResult = 'inserted' | 'duplicate' | 'deleted' | 'sessionFull';
 
@@ -17,14 +18,12 @@ function getOutboxOptions(session: Session): OutboxOptions {
   return { sessionId: session.id, priority: getShotPriority(session) };
 }
 
-/** A change to its shots takes a synced session back to ended. */
 function prepareSessionUpdate(
   database: Database,
   session: Session,
   summary: SessionSummary,
 ): Promise<Change[]> {
-  const state = session.state === 'synced' ? 'ended' : session.state;
-  return sessionsTable.prepareUpsert(database, [{ ...session, state, summary }]);
+  return sessionsTable.prepareUpsert(database, [toUnsyncedSession({ ...session, summary })]);
 }
 
 /** Stores the shot, its outbox entry and its session's new summary in one transaction. */
@@ -59,10 +58,23 @@ export function deleteShot(
     await commitChanges(
       database,
       prepareSyncedDelete(database, shotsTable, [id], getOutboxOptions(session)),
-      shotMotionsTable.prepareDelete(database, matchIds([id])),
+      shotMotionsTable.prepareDeleteByIds(database, [id]),
       prepareSessionUpdate(database, session, summary),
     );
   });
+}
+
+/** Prepares stored `shots` with their outbox entries. Summaries do not change. */
+export async function prepareShotUpdates(database: Database, shots: Shot[]): Promise<Change[]> {
+  const sessions = await getSessionsOfShots(database, shots);
+  const changes = sessions.flatMap((session) => {
+    const sessionShots = shots.filter(({ sessionId }) => sessionId === session.id);
+    return [
+      prepareSyncedUpsert(database, shotsTable, sessionShots, getOutboxOptions(session)),
+      prepareSessionUpdate(database, session, session.summary),
+    ];
+  });
+  return combineChanges(...changes);
 }
 
 export function updateShotVideos(
@@ -73,14 +85,6 @@ export function updateShotVideos(
     const linksById = new Map(links.map((link) => [link.id, link]));
     const storedShots = await shotsTable.getRows(database, matchIds([...linksById.keys()]));
     const shots = storedShots.map((shot) => ({ ...shot, ...linksById.get(shot.id) }));
-    const sessions = await getSessionsOfShots(database, shots);
-    const changes = sessions.flatMap((session) => {
-      const sessionShots = shots.filter(({ sessionId }) => sessionId === session.id);
-      return [
-        prepareSyncedUpsert(database, shotsTable, sessionShots, getOutboxOptions(session)),
-        prepareSessionUpdate(database, session, session.summary),
-      ];
-    });
-    await commitChanges(database, ...changes);
+    await commitChanges(database, prepareShotUpdates(database, shots));
   });
 }

@@ -1,3 +1,4 @@
+import { LargeRowTable } from './LargeRowTable';
 import { Table } from './Table';
 
 /** The ids of rows deleted on any phone, so that a late copy never restores one. */
@@ -30,4 +31,18 @@ export const outboxTable = new Table<OutboxEntry>('outbox', {
   rejectionMessage: { type: 'string', isOptional: true },
 });
 
-export const SYNC_TABLES = [tombstonesTable, outboxTable];
+/** One push or one pulled page. It tells which rows to send again if the server loses `version`. */
+export interface SyncLogEntry {
+  id: string;
+  direction: 'push' | 'pull';
+  version: number;
+  rowIds: string[];
+}
+
+export const syncLogTable = new LargeRowTable<SyncLogEntry>('syncLog', {
+  direction: { type: 'string' },
+  version: { type: 'number', isIndexed: true },
+  rowIds: { type: 'json' },
+});
+
+export const SYNC_TABLES = [tombstonesTable, outboxTable, syncLogTable];

@@ -1,4 +1,4 @@
-import { ApiError } from '@cricket/core/contracts/ApiError';
+import { ApiError, hasErrorCode } from '@cricket/core/contracts/ApiError';
 import {
   INITIAL_PULL_CURSOR,
   type PullCursor,
@@ -11,6 +11,8 @@ import type { Database } from '@nozbe/watermelondb';
 import type { DataApi } from '../services/DataApi';
 import { readPullCursor, storePullPage } from './pullQueries';
 import { acknowledgePush, readPushBatch } from './pushQueries';
+import { recoverFromRollback } from './recoverFromRollback';
+import { readLatestVersion } from './syncLog';
 
 interface ExchangeResult {
   cursor: PullCursor;
@@ -22,8 +24,6 @@ interface ExchangeResult {
 export class SyncClient {
   /** Shrinks after a failure, so that a batch fits the request timeout on a slow network. */
   private maxRowCount = MAX_BATCH_ROW_COUNT;
-  /** The latest version received. With it the server detects a push that arrives out of order. */
-  private baseVersion = 0;
 
   constructor(
     private readonly database: Database,
@@ -40,25 +40,33 @@ export class SyncClient {
       this.maxRowCount = Math.min(2 * this.maxRowCount, MAX_BATCH_ROW_COUNT);
       return { cursor, hasMore };
     } catch (error) {
+      if (hasErrorCode(error, 'conflict')) return this.exchangeAfterRollback(signal);
       this.maxRowCount = Math.ceil(this.maxRowCount / 4);
       throw error;
     }
+  }
+
+  private async exchangeAfterRollback(signal: AbortSignal): Promise<ExchangeResult> {
+    const baseVersion = await readLatestVersion(this.database);
+    const rollback = await this.dataApi.getRollback({ body: { baseVersion } });
+    throwIfAborted(signal);
+    await recoverFromRollback(this.database, rollback);
+    return this.exchangeBatch(signal);
   }
 
   /** Returns true when the outbox may hold another batch. Stale entries stay in it. */
   private async pushBatch(signal: AbortSignal): Promise<boolean> {
     const { entries, changes } = await readPushBatch(this.database, this.maxRowCount);
     if (entries.length === 0) return false;
-    const { rejections, staleIds, version } = await this.sendChanges(changes);
+    const result = await this.sendChanges(changes);
     throwIfAborted(signal);
-    this.baseVersion = version;
-    const settledEntries = entries.filter(({ id }) => !staleIds.includes(id));
-    await acknowledgePush(this.database, settledEntries, rejections);
-    return entries.length === this.maxRowCount || staleIds.length > 0;
+    await acknowledgePush(this.database, entries, result);
+    return entries.length === this.maxRowCount || result.staleIds.length > 0;
   }
 
   private async sendChanges(changes: RowChange[]): Promise<PushResult> {
-    const { clientId, baseVersion } = this;
+    const { clientId } = this;
+    const baseVersion = await readLatestVersion(this.database);
     try {
       return await this.dataApi.pushChanges({ body: { clientId, baseVersion, changes } });
     } catch (error) {
@@ -71,9 +79,11 @@ export class SyncClient {
   private async pullPage(signal: AbortSignal): Promise<PullCursor> {
     const { clientId, maxRowCount } = this;
     const cursor = (await readPullCursor(this.database)) ?? INITIAL_PULL_CURSOR;
-    const page = await this.dataApi.pullChanges({ body: { clientId, cursor, maxRowCount } });
+    const baseVersion = await readLatestVersion(this.database);
+    const page = await this.dataApi.pullChanges({
+      body: { clientId, baseVersion, cursor, maxRowCount },
+    });
     throwIfAborted(signal);
-    this.baseVersion = Math.max(this.baseVersion, page.cursor.version);
     await storePullPage(this.database, page);
     return page.cursor;
   }

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Banner } from '../ui/Banner';
+import { Spinner } from '../ui/Spinner';
 import { MIN_TARGET_SIZE, useTheme } from '../ui/theme';
 import { useSyncEngine } from './SyncProvider';
 
@@ -18,7 +19,7 @@ export function SyncFailureBanner({ message }: { message: string }): ReactNode {
       action={retry.isPending ? undefined : { title: 'Retry', onPress: retry.mutate }}
     >
       {retry.isPending && (
-        <ActivityIndicator aria-label="Retrying" color={colors.onWarning} style={styles.spinner} />
+        <Spinner label="Retrying" size="small" color={colors.onWarning} style={styles.spinner} />
       )}
     </Banner>
   );

@@ -6,6 +6,7 @@ import { outboxTable, tombstonesTable } from '../database/syncTables';
 import { commitChanges, matchIds } from '../database/Table';
 import type { SyncedTable } from './SyncedTable';
 import { SYNCED_TABLES } from './syncedTables';
+import { prepareSyncLogEntry } from './syncLog';
 
 const CURSOR_KEY = 'pullCursor';
 
@@ -14,10 +15,26 @@ export async function readPullCursor(database: Database): Promise<PullCursor | n
   return (await database.localStorage.get<PullCursor>(CURSOR_KEY)) ?? null;
 }
 
+/** Makes the next pull start at `maxVersion` or before it. */
+export async function rewindPullCursor(database: Database, maxVersion: number): Promise<void> {
+  const version = Math.min((await readPullCursor(database))?.version ?? 0, maxVersion);
+  await database.localStorage.set(CURSOR_KEY, { version, scan: null } satisfies PullCursor);
+}
+
 /** Saves the cursor last. After an interruption the page is pulled again, which changes no row twice. */
-export function storePullPage(database: Database, { changes, cursor }: PullPage): Promise<void> {
+export function storePullPage(
+  database: Database,
+  { changes, version, cursor }: PullPage,
+): Promise<void> {
   return database.write(async () => {
     for (const table of SYNCED_TABLES) await storeTableChanges(database, table, changes);
+    if (changes.length > 0) {
+      const rowIds = changes.map(({ id }) => id);
+      await commitChanges(
+        database,
+        prepareSyncLogEntry(database, { direction: 'pull', version, rowIds }),
+      );
+    }
     await database.localStorage.set(CURSOR_KEY, cursor);
   });
 }

@@ -1,11 +1,12 @@
 import type { Session } from '@cricket/core/contracts/session';
-import type { Rejection, RowChange } from '@cricket/core/contracts/sync';
+import { SYNC_MESSAGES, type PushResult, type RowChange } from '@cricket/core/contracts/sync';
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import { sessionsTable } from '../database/sessionTables';
 import { outboxTable, tombstonesTable, type OutboxEntry } from '../database/syncTables';
 import { commitChanges, matchIds } from '../database/Table';
 import { SYNCED_TABLES } from './syncedTables';
+import { prepareSyncLogEntry } from './syncLog';
 
 interface PushBatch {
   entries: OutboxEntry[];
@@ -50,28 +51,49 @@ export function readPushBatch(database: Database, maxRowCount: number): Promise<
   });
 }
 
-/** Removes the acknowledged entries and marks the rejected ones. An entry rewritten since the read stays. */
+/**
+ * Removes the acknowledged entries, marks the rejected ones and leaves the stale ones. A deletion
+ * that the player may not make is undone: without its tombstone, the next pull returns the row.
+ */
 export function acknowledgePush(
   database: Database,
   sentEntries: OutboxEntry[],
-  rejections: Rejection[],
+  { rejections, staleIds, version }: PushResult,
 ): Promise<void> {
   return database.write(async () => {
-    const sentRevisions = new Map(sentEntries.map(({ id, revision }) => [id, revision]));
+    const entries = await getUnchangedEntries(
+      database,
+      sentEntries.filter(({ id }) => !staleIds.includes(id)),
+    );
     const messagesById = new Map(rejections.map(({ id, message }) => [id, message]));
-    const entries = (await outboxTable.getRows(database, matchIds([...sentRevisions.keys()])))
-      .filter(({ id, revision }) => revision === sentRevisions.get(id))
+    const isKeptByServer = (id: string): boolean =>
+      messagesById.get(id) === SYNC_MESSAGES.notDeletable;
+    const isRejected = (id: string): boolean => messagesById.has(id) && !isKeptByServer(id);
+    const rejected = entries
+      .filter(({ id }) => isRejected(id))
       .map((entry) => ({ ...entry, rejectionMessage: messagesById.get(entry.id) ?? null }));
-    const rejected = entries.filter(({ id }) => messagesById.has(id));
-    const acknowledged = entries.filter(({ id }) => !messagesById.has(id));
+    const acknowledged = entries.filter(({ id }) => !isRejected(id));
+    const rowIds = acknowledged.map(({ id }) => id);
     const syncedSessions = await getNewlySyncedSessions(database, acknowledged);
     await commitChanges(
       database,
       outboxTable.prepareUpsert(database, rejected),
-      outboxTable.prepareDelete(database, matchIds(acknowledged.map(({ id }) => id))),
+      outboxTable.prepareDelete(database, matchIds(rowIds)),
+      tombstonesTable.prepareDelete(database, matchIds(rowIds.filter(isKeptByServer))),
+      prepareSyncLogEntry(database, { direction: 'push', version, rowIds }),
       sessionsTable.prepareUpsert(database, syncedSessions),
     );
   });
+}
+
+/** Returns those of `sentEntries` that were not rewritten during their push. */
+async function getUnchangedEntries(
+  database: Database,
+  sentEntries: OutboxEntry[],
+): Promise<OutboxEntry[]> {
+  const sentRevisions = new Map(sentEntries.map(({ id, revision }) => [id, revision]));
+  const entries = await outboxTable.getRows(database, matchIds([...sentRevisions.keys()]));
+  return entries.filter(({ id, revision }) => revision === sentRevisions.get(id));
 }
 
 /** Returns, as `synced`, each ended session that has no outbox entry besides `acknowledged`. */

@@ -8,7 +8,7 @@ import { EMPTY_SUMMARY } from '@cricket/core/sessions/summarizeSession';
 import { Q, type Database } from '@nozbe/watermelondb';
 import { recordingsTable } from '../database/recordings';
 import { sessionsTable } from '../database/sessionTables';
-import { prepareSessionCascade } from '../database/sessionWrites';
+import { prepareSessionCascade, prepareSessionUpsert } from '../database/sessionWrites';
 import { outboxTable } from '../database/syncTables';
 import { combineChanges, matchIds } from '../database/Table';
 import type { SyncedTable } from './SyncedTable';
@@ -47,4 +47,9 @@ export const syncedSessions: SyncedTable<SyncedSession> = {
       sessionsTable.prepareDelete(database, matchIds(ids)),
       prepareSessionCascade(database, ids),
     ),
+
+  async prepareRequeuedRows(database, ids) {
+    const sessions = await sessionsTable.getRows(database, matchIds(ids));
+    return combineChanges(...sessions.map((session) => prepareSessionUpsert(database, session)));
+  },
 };

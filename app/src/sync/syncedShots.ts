@@ -15,6 +15,7 @@ import {
   shotsTable,
   toMotionRow,
 } from '../database/sessionTables';
+import { prepareShotUpdates } from '../database/shotWrites';
 import { combineChanges, matchIds, type Change } from '../database/Table';
 import type { SyncedTable } from './SyncedTable';
 
@@ -72,8 +73,12 @@ export const syncedShots: SyncedTable<SyncedShot> = {
     });
     return combineChanges(
       shotsTable.prepareDelete(database, matchIds(ids)),
-      shotMotionsTable.prepareDelete(database, matchIds(ids)),
+      shotMotionsTable.prepareDeleteByIds(database, ids),
       ...sessionUpdates,
     );
+  },
+
+  async prepareRequeuedRows(database, ids) {
+    return prepareShotUpdates(database, await shotsTable.getRows(database, matchIds(ids)));
   },
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { MAX_BATCH_ROW_COUNT, MAX_SHOTS_PER_SESSION } from '../limits';
+import { ApiError } from './ApiError';
 import type { EndpointMap } from './endpoint';
 import { idSchema } from './fields';
 import { sessionSchema, type Session } from './session';
@@ -16,6 +17,11 @@ export const SYNC_MESSAGES = {
   notDeletable: 'This can’t be deleted from here.',
   unknownTable: 'The server can’t store this kind of change yet.',
 };
+
+/** The answer to a `baseVersion` that the server has lost, as it does when a backup is restored. */
+export function createRollbackError(): ApiError {
+  return new ApiError('conflict', 'The server has lost recent changes, and needs them again.');
+}
 
 /** Has no summary, because each side computes it from its own shots. */
 export const syncedSessionSchema = sessionSchema
@@ -58,12 +64,16 @@ const rejectionSchema = z.object({ id: idSchema, message: z.string() });
 
 const versionSchema = z.int().min(0);
 
+const baseVersionSchema = versionSchema
+  .default(0)
+  .describe('The latest version that the client has received from a push or a pull.');
+
 const pushResultSchema = z.object({
   rejections: z.array(rejectionSchema),
   staleIds: z
     .array(idSchema)
     .describe('Rows that changed after baseVersion and were not stored. Push them again.'),
-  version: versionSchema.describe('The baseVersion of the next push.'),
+  version: versionSchema.describe('The version of this write.'),
 });
 
 const pullCursorSchema = z.object({
@@ -80,7 +90,16 @@ const pullRequestSchema = z.object({
   maxRowCount: z.int().min(1).max(MAX_BATCH_ROW_COUNT),
 });
 
-const pullPageSchema = z.object({ changes: z.array(rowChangeSchema), cursor: pullCursorSchema });
+const pullPageSchema = z.object({
+  changes: z.array(rowChangeSchema),
+  version: versionSchema.describe('The version of the latest of the changes, or 0.'),
+  cursor: pullCursorSchema,
+});
+
+const rollbackSchema = z.object({
+  retainedVersion: versionSchema.describe('The latest version up to baseVersion that is not lost.'),
+  rewrittenIds: z.array(idSchema).describe('The rows that the server has written since then.'),
+});
 
 export type RowChange = z.infer<typeof rowChangeSchema>;
 export type Rejection = z.infer<typeof rejectionSchema>;
@@ -88,6 +107,7 @@ export type PushResult = z.infer<typeof pushResultSchema>;
 export type PullCursor = z.infer<typeof pullCursorSchema>;
 export type PullRequest = z.infer<typeof pullRequestSchema>;
 export type PullPage = z.infer<typeof pullPageSchema>;
+export type Rollback = z.infer<typeof rollbackSchema>;
 
 export const INITIAL_PULL_CURSOR: PullCursor = { version: 0, scan: null };
 
@@ -99,9 +119,7 @@ export const syncEndpoints = {
       'Store a batch of the caller’s changes, acknowledging each one that is neither rejected nor stale',
     body: z.object({
       clientId: idSchema,
-      baseVersion: versionSchema
-        .default(0)
-        .describe('The latest version that the client has received from a push or a pull.'),
+      baseVersion: baseVersionSchema,
       changes: z
         .array(rowChangeSchema)
         .max(MAX_BATCH_ROW_COUNT, `A batch can hold at most ${MAX_BATCH_ROW_COUNT} rows.`)
@@ -116,7 +134,14 @@ export const syncEndpoints = {
     method: 'POST',
     path: '/sync/pull',
     summary: 'Get one page of the changes to the caller’s data, newest session first',
-    body: pullRequestSchema,
+    body: pullRequestSchema.extend({ baseVersion: baseVersionSchema }),
     response: pullPageSchema,
+  },
+  getRollback: {
+    method: 'POST',
+    path: '/sync/rollback',
+    summary: 'Get what the server has lost, after a push or a pull was refused with 409',
+    body: z.object({ baseVersion: baseVersionSchema }),
+    response: rollbackSchema,
   },
 } satisfies EndpointMap;

@@ -84,7 +84,7 @@ export function recordDeletions(
   );
 }
 
-/** For pushed rows that equal the stored ones: makes an earlier push stale, and notifies no coach. */
+/** For rows that a push left unchanged: records the write, and notifies no coach. */
 export async function raiseVersions(
   { transaction, playerId, version, clientId }: PlayerWrite,
   ids: string[],

@@ -55,6 +55,7 @@ export async function pullChanges(
   const entries = await getEntries(database, playerId, request);
   return {
     changes: await loadChanges(database, entries),
+    version: Math.max(0, ...entries.map(({ version }) => version)),
     cursor: advanceCursor(request, entries, playerVersion),
   };
 }

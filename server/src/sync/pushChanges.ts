@@ -1,8 +1,21 @@
 import type { Rejection, RowChange } from '@cricket/core/contracts/sync';
 import { parseChanges, rejectUnknownTables } from '@cricket/core/sync/parseChanges';
-import { omitDeletedRows } from './changeLog';
+import { omitDeletedRows, raiseVersions } from './changeLog';
+import type { SyncedTable } from './SyncedTable';
 import { SYNCED_TABLES } from './syncedTables';
 import type { PlayerWrite } from './writePlayerData';
+
+/** The phone has already deleted its copy of a row that the server keeps, so it pulls the row again. */
+async function deleteRows(
+  write: PlayerWrite,
+  table: SyncedTable,
+  ids: string[],
+): Promise<Rejection[]> {
+  const rejections = await table.deleteRows(write, ids);
+  const keptIds = rejections.map(({ id }) => id);
+  await raiseVersions({ ...write, clientId: null }, keptIds);
+  return rejections;
+}
 
 /** A late copy of a deleted row is acknowledged without being stored. */
 export async function pushChanges(write: PlayerWrite, changes: RowChange[]): Promise<Rejection[]> {
@@ -11,7 +24,7 @@ export async function pushChanges(write: PlayerWrite, changes: RowChange[]): Pro
     const parsed = parseChanges(table, changes);
     rejections.push(...parsed.rejections);
     if (parsed.deletedIds.length > 0) {
-      rejections.push(...(await table.deleteRows(write, parsed.deletedIds)));
+      rejections.push(...(await deleteRows(write, table, parsed.deletedIds)));
     }
     const rows = await omitDeletedRows(write, parsed.rows);
     if (rows.length > 0) rejections.push(...(await table.upsertRows(write, rows)));

@@ -5,6 +5,7 @@ import { registerEndpoints } from '../http/registerEndpoints';
 import { getStaleIds } from './getStaleIds';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
+import { getRollback, requireBaseVersion } from './rollback';
 import { writePlayerData } from './writePlayerData';
 
 export async function registerSyncRoutes(
@@ -22,13 +23,19 @@ export async function registerSyncRoutes(
     registerEndpoints(scope, dependencies, syncEndpoints, {
       pushChanges: ({ userId, body: { clientId, baseVersion, changes } }) =>
         writePlayerData(database, { playerId: userId, clientId }, async (write) => {
+          await requireBaseVersion(write.transaction, userId, baseVersion);
           const staleIds = await getStaleIds(write, changes, baseVersion);
           const currentChanges = changes.filter(({ id }) => !staleIds.includes(id));
           const rejections = await pushChanges(write, currentChanges);
           return { rejections, staleIds, version: write.version };
         }),
 
-      pullChanges: ({ userId, body }) => pullChanges(database, userId, body),
+      async pullChanges({ userId, body }) {
+        await requireBaseVersion(database, userId, body.baseVersion);
+        return pullChanges(database, userId, body);
+      },
+
+      getRollback: ({ userId, body }) => getRollback(database, userId, body.baseVersion),
     });
   });
 }

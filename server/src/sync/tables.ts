@@ -9,6 +9,18 @@ export const playerVersions = pgTable('player_versions', {
   version: bigint({ mode: 'number' }).notNull(),
 });
 
+/** The version of every write, so that a version which a restored backup lacks can be recognised. */
+export const versionHistory = pgTable(
+  'version_history',
+  {
+    playerId: uuid()
+      .notNull()
+      .references(() => playerVersions.playerId, { onDelete: 'cascade' }),
+    version: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.playerId, table.version] })],
+);
+
 /** The latest change of each synced row. The entry of a deleted row is its tombstone. */
 export const changeLog = pgTable(
   'change_log',

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
 import { defineQuery } from '../database/defineQuery';
-import { playerVersions } from './tables';
+import { playerVersions, versionHistory } from './tables';
 
 /** One transaction on the synced rows of one player. */
 export interface PlayerWrite {
@@ -14,7 +14,7 @@ export interface PlayerWrite {
   shouldNotifyCoach?: boolean;
 }
 
-/** Versions follow the clock, so they still exceed the clients' cursors after a backup is restored. */
+/** Versions follow the clock, so that one lost in the restore of a backup is not issued again. */
 export const CLOCK_VERSION = sql`(extract(epoch FROM clock_timestamp()) * 1000)::bigint`;
 
 const selectVersion = defineQuery('select_player_version', (database) =>
@@ -30,16 +30,23 @@ export async function getPlayerVersion(database: QueryExecutor, playerId: string
   return row?.version ?? 0;
 }
 
-const advanceVersion = defineQuery('advance_player_version', (database) =>
-  database
-    .insert(playerVersions)
-    .values({ playerId: sql.placeholder('playerId'), version: CLOCK_VERSION })
-    .onConflictDoUpdate({
-      target: playerVersions.playerId,
-      set: { version: sql`greatest(${playerVersions.version} + 1, ${CLOCK_VERSION})` },
-    })
-    .returning(),
-);
+const advanceVersion = defineQuery('advance_player_version', (database) => {
+  const advanced = database.$with('advanced').as(
+    database
+      .insert(playerVersions)
+      .values({ playerId: sql.placeholder('playerId'), version: CLOCK_VERSION })
+      .onConflictDoUpdate({
+        target: playerVersions.playerId,
+        set: { version: sql`greatest(${playerVersions.version} + 1, ${CLOCK_VERSION})` },
+      })
+      .returning(),
+  );
+  return database
+    .with(advanced)
+    .insert(versionHistory)
+    .select(database.select().from(advanced))
+    .returning();
+});
 
 /**
  * Runs `writeRows` in a transaction that holds the lock on the player's version row. Writers of one
