@@ -10,6 +10,11 @@ const SERVER_ERROR = {
   },
 };
 
+function captureSessionRow(phone, name, syncLabel) {
+  const scrollTarget = phone.getByRole('button', new RegExp(`, ${syncLabel}$`));
+  return captureScreen(phone, name, { scrollTarget });
+}
+
 test('a restore on a new phone', async ({ phone }) => {
   const heldPulls = [];
   await phone.page.route('**/sync/pull', (route) => heldPulls.push(route));
@@ -22,6 +27,19 @@ test('a restore on a new phone', async ({ phone }) => {
   await heldPulls[0].continue();
   await expect(phone.getByText('Restoring older sessions…')).toBeVisible();
   await captureScreen(phone, 'sync-restoring-older');
+  await captureSessionRow(phone, 'sync-restoring-session', 'Restoring…');
+  await phone.setOnline(false);
+  await captureScreen(phone, 'sync-restore-paused', {
+    scrollTarget: phone.getByText('Older sessions will appear when you’re online.').locator('..'),
+  });
+});
+
+test('a restore that fails', async ({ phone }) => {
+  await phone.page.route('**/sync/pull', (route) => route.fulfill(SERVER_ERROR));
+  await phone.signIn(DEMO_PLAYER.email);
+  await followSystemTheme(phone);
+  await expect(phone.getByRole('button', 'Retry')).toBeVisible();
+  await captureScreen(phone, 'sync-restore-failed');
 });
 
 test('a session that waits, then fails', async ({ phone }) => {
@@ -41,16 +59,23 @@ test('a session that waits, then fails', async ({ phone }) => {
   await phone.setOnline(true);
   await expect(phone.getByRole('button', 'Retry')).toBeVisible();
   await captureScreen(phone, 'sync-failed');
+  await phone.page.route('**/sync/push', () => undefined);
+  await phone.pressButton('Retry');
+  await expect(phone.getByText('Syncing…')).toBeVisible();
+  await captureScreen(phone, 'sync-retrying');
 });
 
-test('a session that its recording phone never ended', async ({ phone }) => {
+test('sessions that another phone has not ended', async ({ phone }) => {
   await phone.page.route(
     '**/sync/pull',
     async (route) => {
       const response = await route.fetch();
       const page = await response.json();
-      const { row } = page.changes.find(({ tableName }) => tableName === 'sessions');
-      Object.assign(row, { state: 'interrupted', endedAt: null });
+      const [newest, previous] = page.changes
+        .filter(({ tableName }) => tableName === 'sessions')
+        .sort((a, b) => b.row.startedAt - a.row.startedAt);
+      Object.assign(newest.row, { state: 'live', endedAt: null });
+      Object.assign(previous.row, { state: 'interrupted', endedAt: null });
       await route.fulfill({ response, json: page });
     },
     { times: 1 },
@@ -59,5 +84,5 @@ test('a session that its recording phone never ended', async ({ phone }) => {
   await followSystemTheme(phone);
   await expect(phone.getByText('Not finished')).toBeVisible();
   await expect(phone.getByText('Restoring older sessions…')).toBeHidden();
-  await captureScreen(phone, 'sync-interrupted');
+  await captureSessionRow(phone, 'sync-interrupted', 'In progress');
 });
