@@ -8,6 +8,7 @@ import { observeRecording } from '../../database/recordings';
 import { observePairedSensor } from '../../database/sensors';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
 import { Banner } from '../../ui/Banner';
+import { Notice } from '../../ui/Notice';
 import { Column } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
 import { BluetoothBanner } from './BluetoothBanner';
@@ -36,8 +37,12 @@ export function RecordingNotices({ session }: { session: Session }): ReactNode {
       {isAwaitingSensor && (
         <BluetoothBanner fallback={<AwaitingSensorBanner hasTimedOut={hasTimedOut} />} />
       )}
-      {hasSensorRebooted && <Banner icon={TriangleAlert} {...PROBLEM_TEXTS.sensorRebooted} />}
-      {lostShotCount > 0 && <Banner icon={TriangleAlert} {...describeLostShots(lostShotCount)} />}
+      {hasSensorRebooted && (
+        <Notice icon={TriangleAlert} isHighlighted={false} {...PROBLEM_TEXTS.sensorRebooted} />
+      )}
+      {lostShotCount > 0 && (
+        <Notice icon={TriangleAlert} isHighlighted={false} {...describeLostShots(lostShotCount)} />
+      )}
     </Column>
   );
 }
