@@ -15,6 +15,8 @@ import { useChaseAnnouncement } from './useChaseAnnouncement';
 
 const mockLink = { store: createStore(() => ({ status: 'connected' })) };
 jest.mock('../recording/RecordingProvider', () => ({ useSensorLink: () => mockLink }));
+const mockSyncEngine = { store: createStore(() => ({ isRestoring: false })) };
+jest.mock('../../sync/SyncProvider', () => ({ useSyncEngine: () => mockSyncEngine }));
 
 const NOW = Date.UTC(2027, 0, 5, 12);
 const { session } = createSessionWithShots({ shotCount: 0 });
@@ -36,7 +38,9 @@ async function renderAnnouncer({
   initialShots = [],
   Announcer = HandsFree,
   database = createTestDatabase(),
+  isRestoring = false,
 } = {}) {
+  mockSyncEngine.store.setState({ isRestoring });
   const speech = { speakText: jest.fn(), stopSpeaking: jest.fn() };
   const device = {
     speechSetting: await loadDeviceSetting(
@@ -117,6 +121,15 @@ test('only a shot faster than every earlier session is a personal best', async (
   await showShots([createShot(99, 400), createShot(104, 300)]);
 
   expect(speech.speakText.mock.calls).toEqual([['Four. 99.'], ['Four. 104. Personal best!']]);
+});
+
+test('no shot is a personal best while older sessions are being restored', async () => {
+  const initialShots = Array(20).fill(createShot(90));
+  const { speech, showShots } = await renderAnnouncer({ initialShots, isRestoring: true });
+
+  await showShots([...initialShots, createShot(104, 300)]);
+
+  expect(speech.speakText.mock.calls).toEqual([['Four. 104.']]);
 });
 
 test('a coach hears only the chase', async () => {

@@ -5,8 +5,10 @@ import {
 import { formatShotAnnouncement } from '@cricket/core/announcements/shotAnnouncement';
 import { EMPTY_STATISTICS, mergeStatistics } from '@cricket/core/sessions/statistics';
 import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { observeFastestSummaries } from '../../database/sessionHistory';
 import { useDatabaseQuery } from '../../database/useDatabaseQuery';
+import { useSyncEngine } from '../../sync/SyncProvider';
 import { useUser } from '../profile/useUser';
 import type { SessionWithShots } from '../sessions/useSessionWithShots';
 import { PersonalBestBanner } from './PersonalBestBanner';
@@ -25,7 +27,9 @@ export function HandsFree({ session, shots }: SessionWithShots): ReactNode {
     session.id,
     MIN_SHOTS_BEFORE_PERSONAL_BEST,
   );
+  const isRestoring = useStore(useSyncEngine().store, (state) => state.isRestoring);
   const isPersonalBest =
+    !isRestoring &&
     history !== undefined &&
     isLatestShotPersonalBest(shots, history.reduce(mergeStatistics, EMPTY_STATISTICS));
 

@@ -87,6 +87,27 @@ test('does not call a partly restored session synced', async () => {
   expect(await screen.findByRole('button', { name: /^Nets, .*Restoring…$/ })).toBeOnTheScreen();
 });
 
+describe('with the fastest session in this week', () => {
+  beforeEach(() => {
+    const fields = { playerId: DEMO_PLAYER.id, shotCount: 1, startedAt: Date.now() };
+    return insertSession(database, createSessionWithShots(fields).session);
+  });
+
+  test('claims a personal best', async () => {
+    renderScreen();
+
+    expect(await screen.findByText('New personal best')).toBeOnTheScreen();
+  });
+
+  test('claims no personal best until older sessions are restored', async () => {
+    sendRequest.mockReturnValue(new Promise(() => undefined));
+
+    renderScreen();
+
+    expect(await screen.findByLabelText(/^Best speed: \d/)).toBeOnTheScreen();
+  });
+});
+
 test('marks an offline session as waiting', async () => {
   network.setState({ isOnline: false });
   await insertSession(database, simulated.session);

@@ -65,7 +65,7 @@ export function SessionsScreen(): ReactNode {
           <Column gap={SPACING.lg}>
             {failureMessage ? <SyncFailureBanner message={failureMessage} /> : null}
             {isRestoring && !failureMessage && <RestoreNotice isOnline={isOnline} />}
-            <WeekOverview />
+            <WeekOverview isRestoring={isRestoring} />
             <Row isWrapping gap={SPACING.sm}>
               <Button {...mainAction} style={{ flexGrow: 10 }} />
               <OwnReportButton />

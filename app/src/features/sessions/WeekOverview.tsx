@@ -20,7 +20,8 @@ function sumStatistics(sessions: Session[]): ShotStatistics {
   return sessions.reduce((total, { summary }) => mergeStatistics(total, summary), EMPTY_STATISTICS);
 }
 
-export function WeekOverview(): ReactNode {
+/** While `isRestoring`, an older and faster session may still arrive. */
+export function WeekOverview({ isRestoring }: { isRestoring: boolean }): ReactNode {
   const { speedUnit } = useUser();
   const today = useToday();
   const weekDates = getWeekDates(today);
@@ -36,7 +37,7 @@ export function WeekOverview(): ReactNode {
   const shotCounts = weekDates.map(
     (date) => sumStatistics(sessions.filter(({ localDate }) => localDate === date)).shotCount,
   );
-  const hasPersonalBest = sessions.some(({ id }) => id === fastestSession?.id);
+  const hasPersonalBest = !isRestoring && sessions.some(({ id }) => id === fastestSession?.id);
   const unit = SPEED_UNIT_LABELS[speedUnit];
 
   return (
