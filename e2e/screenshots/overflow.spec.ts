@@ -8,6 +8,8 @@ const LONG_PLAYER_NAME = 'वेंकटराघवन Warnakulasuriya Pataben
 const LONG_SESSION_NAME = 'रविवार का अभ्यास against the bowling machine, lane 4';
 const SIX_SHAPE = { speedKmh: 105, faceAngleDeg: 13, impactArcDeg: 20 };
 const CATCH_SHAPE = { speedKmh: 57, faceAngleDeg: 13, impactArcDeg: 34 };
+/** The usable area of a 360 × 640 display, under the taller insets that `captureScreen` leaves set. */
+const SMALL_VIEWPORT = { width: 360, height: 697 };
 
 function playLeftHandedDrives(phone, shotCount, shape) {
   return phone.operateServices(
@@ -62,7 +64,7 @@ test('a live session with every option on', async ({ openPhone }) => {
   await watchPlayer(coachPhone);
   await sendMessage(coachPhone, 'That’s it. Now finish higher.');
   await captureScreen(phone, 'live-every-option');
-  await phone.page.setViewportSize({ width: 360, height: 640 });
+  await phone.page.setViewportSize(SMALL_VIEWPORT);
   await expect(phone.getByText('Duration')).toBeInViewport({ ratio: 1 });
   await phone.operateServices(({ bluetooth }) => bluetooth.setSensorsInRange(false));
   await captureScreen(phone, 'live-every-option-reconnecting');
