@@ -5,6 +5,7 @@ import { prepareSyncedDelete, prepareSyncedUpsert } from './outbox';
 import { sessionsTable, shotMotionsTable, shotsTable } from './sessionTables';
 import { outboxTable } from './syncTables';
 import { combineChanges, commitChanges, type Change } from './Table';
+import { deleteUnsentChat } from './unsentChat';
 
 /** A session that has an outbox entry is not `synced`. */
 export function toUnsyncedSession(session: Session): Session {
@@ -55,11 +56,15 @@ export function deleteSession(database: Database, sessionId: string): Promise<vo
   );
 }
 
-/** Prepares the deletion of the sessions' shots, with their motions and outbox entries. */
+/**
+ * Prepares the deletion of the sessions' shots, with their motions and outbox entries. Deletes their
+ * unsent chat at once, because local storage cannot join a batch.
+ */
 export async function prepareSessionCascade(
   database: Database,
   sessionIds: string[],
 ): Promise<Change[]> {
+  await Promise.all(sessionIds.map((sessionId) => deleteUnsentChat(database, sessionId)));
   const isInSessions = Q.where('sessionId', Q.oneOf(sessionIds));
   const shotIds = (await shotsTable.getRows(database, isInSessions)).map(({ id }) => id);
   return combineChanges(

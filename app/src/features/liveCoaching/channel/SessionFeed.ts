@@ -11,6 +11,7 @@ import type { Shot, ShotWithMotion } from '@cricket/core/contracts/shot';
 import { sortShots } from '@cricket/core/sessions/sortShots';
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
+import type { UnsentChat } from '../../../database/unsentChat';
 import { ChannelClient, type ChannelDependencies } from './ChannelClient';
 
 export const SEND_TIMEOUT_MS = 8000;
@@ -124,6 +125,22 @@ export class SessionFeed {
     this.store.setState(({ outgoingMessages }) => ({
       outgoingMessages: outgoingMessages.filter((message) => message.id !== id),
     }));
+  }
+
+  /** Adds the messages of an earlier feed as failed ones, unless the history already has them. */
+  restoreUnsentChat(chat: UnsentChat): void {
+    const { messages, outgoingMessages, draft } = this.store.getState();
+    const failedMessages = chat.outgoingMessages
+      .filter(({ id }) => !messages?.some((message) => message.id === id))
+      .map(({ id, text }): OutgoingMessage => ({ id, text, state: 'failed' }));
+    this.store.setState({
+      outgoingMessages: [...failedMessages, ...outgoingMessages],
+      draft: chat.draft + draft,
+    });
+  }
+
+  discardUnsentChat(): void {
+    this.store.setState({ outgoingMessages: [], draft: '' });
   }
 
   private handleEvent(event: ServerEvent): void {

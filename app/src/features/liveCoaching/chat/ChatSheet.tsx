@@ -7,7 +7,6 @@ import { CUE_TITLE, CueComparison } from '../../insights/CueSheet';
 interface ChatSheetProps {
   title: string;
   shots: Shot[];
-  isScrollable?: boolean;
   onClose: () => void;
   children: (openCue: (message: Message) => void) => ReactNode;
 }
@@ -15,7 +14,12 @@ interface ChatSheetProps {
 /** Shows a cue in place of the messages, because iOS can leave a modal on screen that unmounts with a nested one. */
 export function ChatSheet({ shots, children, ...sheetProps }: ChatSheetProps): ReactNode {
   const [cue, setCue] = useState<Message | null>(null);
-  if (!cue) return <Sheet {...sheetProps}>{children(setCue)}</Sheet>;
+  if (!cue)
+    return (
+      <Sheet {...sheetProps} isScrollable={false}>
+        {children(setCue)}
+      </Sheet>
+    );
   return (
     <Sheet title={CUE_TITLE} onClose={() => setCue(null)}>
       <CueComparison text={cue.text} sentAt={cue.sentAt} shots={shots} />

@@ -6,13 +6,13 @@ import { ListRow } from '../../../ui/ListRow';
 import type { SessionWithShots } from '../../sessions/useSessionWithShots';
 import { useConversation } from '../liveQueries';
 import { ConversationSheet } from './ConversationSheet';
-import { useRetainedMessages } from './unsentMessages';
+import { useUnsentMessages } from './unsentMessages';
 
 /** Opens the chat of a session that was shared live. Renders nothing if nobody wrote. */
 export function ConversationRow({ session, shots }: SessionWithShots): ReactNode {
   const query = useConversation(session);
   const [isOpen, setIsOpen] = useState(false);
-  const unsentMessages = useRetainedMessages(session.id, query.data ?? []);
+  const unsentMessages = useUnsentMessages(session.id, query.data ?? []);
   const isEmpty = !query.isFetched || query.data?.length === 0;
   if (isEmpty && unsentMessages.length === 0) return null;
 

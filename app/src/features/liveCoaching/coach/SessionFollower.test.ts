@@ -1,5 +1,6 @@
 import { createMessagesEvent, createScriptedChannel } from '../../../../test/scriptedLiveChannel';
 import { MAX_REJOIN_DELAY_MS } from '../channel/ChannelClient';
+import { SessionFeed } from '../channel/SessionFeed';
 import { MAX_FOLLOWED_SESSION_COUNT, SessionFollower } from './SessionFollower';
 
 jest.useFakeTimers();
@@ -9,7 +10,7 @@ const createTarget = (index) => ({ playerId: `player-${index}`, sessionId: `sess
 
 function followSessions(count) {
   const channel = createScriptedChannel();
-  const follower = new SessionFollower(channel, createTarget(0));
+  const follower = new SessionFollower((id) => new SessionFeed(channel, id), createTarget(0));
   follower.joinChannels();
   for (let index = 1; index < count; index++) follower.selectSession(createTarget(index));
   return { follower, sockets: channel.sockets };
@@ -47,4 +48,30 @@ test('a session that is no longer shared is not rejoined', async () => {
   await jest.advanceTimersByTimeAsync(MAX_REJOIN_DELAY_MS);
 
   expect(sockets).toHaveLength(1);
+});
+
+describe('a draft to a player who is no longer selected', () => {
+  let follower, sockets;
+  beforeEach(() => {
+    ({ follower, sockets } = followSessions(1));
+    follower.store.getState().selected.feed.setDraft('Head still');
+    follower.selectSession(createTarget(1));
+  });
+
+  test('is reported as unsent', () => {
+    expect(follower.store.getState().unsentRecipientId).toBe('player-0');
+  });
+
+  test('can be discarded', () => {
+    follower.discardUnsentChats();
+
+    expect(follower.store.getState().unsentRecipientId).toBeUndefined();
+  });
+
+  test('is discarded when the session is no longer shared', async () => {
+    sockets[0].emitEvents({ type: 'closed', code: 'notFound', message: '' });
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(follower.store.getState().unsentRecipientId).toBeUndefined();
+  });
 });

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ChannelDependencies } from '../channel/ChannelClient';
-import { SessionFeed } from '../channel/SessionFeed';
+import type { SessionFeed } from '../channel/SessionFeed';
+import { getUnsentMessages } from '../chat/unsentMessages';
 
 export const MAX_FOLLOWED_SESSION_COUNT = 12;
 
@@ -17,6 +17,8 @@ export interface FollowerState {
   selected: FollowedSession;
   /** The sessions whose player has written since the coach last had them selected. */
   unreadSessionIds: string[];
+  /** A followed player to whom the coach has written something that has not been sent. */
+  unsentRecipientId?: string;
 }
 
 /** Stays in the channel of each session that a coach has selected, so that switching back is instant. */
@@ -26,7 +28,7 @@ export class SessionFollower {
   private followedSessions: FollowedSession[];
 
   constructor(
-    private readonly dependencies: ChannelDependencies,
+    private readonly createFeed: (sessionId: string) => SessionFeed,
     firstTarget: SessionTarget,
   ) {
     const selected = this.createFollowedSession(firstTarget);
@@ -40,6 +42,10 @@ export class SessionFollower {
 
   leaveChannels(): void {
     for (const { feed } of this.followedSessions) feed.leaveChannel();
+  }
+
+  discardUnsentChats(): void {
+    for (const { feed } of this.followedSessions) feed.discardUnsentChat();
   }
 
   selectSession(target: SessionTarget): void {
@@ -60,14 +66,26 @@ export class SessionFollower {
   }
 
   private createFollowedSession({ playerId, sessionId }: SessionTarget): FollowedSession {
-    const feed = new SessionFeed(this.dependencies, sessionId);
+    const feed = this.createFeed(sessionId);
     feed.store.subscribe(({ refusal, messages }, previous) => {
       // The session was deleted or the link was revoked, so rejoining cannot succeed.
-      if (refusal?.code === 'notFound' && refusal !== previous.refusal) feed.leaveChannel();
+      if (refusal?.code === 'notFound' && refusal !== previous.refusal) {
+        feed.leaveChannel();
+        feed.discardUnsentChat();
+      }
+      this.updateUnsentRecipient();
       const newMessages = messages?.slice(previous.messages?.length) ?? [];
       if (newMessages.some(({ senderId }) => senderId === playerId)) this.markUnread(sessionId);
     });
     return { playerId, sessionId, feed };
+  }
+
+  private updateUnsentRecipient(): void {
+    const unsentRecipientId = this.followedSessions.find(
+      ({ feed }) => getUnsentMessages(feed.store.getState()).length > 0,
+    )?.playerId;
+    if (unsentRecipientId !== this.store.getState().unsentRecipientId)
+      this.store.setState({ unsentRecipientId });
   }
 
   private markUnread(sessionId: string): void {

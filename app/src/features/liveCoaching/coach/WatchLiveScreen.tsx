@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { DiscardGuard } from '../../../navigation/DiscardGuard';
 import type { ScreenProps } from '../../../navigation/routes';
 import { useTheme } from '../../../ui/theme';
 import { getFirstName } from '../../coaching/coachingText';
-import { usePlayers } from '../../coaching/playerQueries';
+import { usePlayerNames } from '../../goals/players/usePlayerNames';
 import { useKeepAwake } from '../../handsFree/useKeepAwake';
 import { JoinStatus } from './JoinStatus';
 import { LivePlayerTabs } from './LivePlayerTabs';
-import { UnsentMessageGuard } from './UnsentMessageGuard';
 import { useFollowedSessions } from './useFollowedSessions';
 import { WatchedSession } from './WatchedSession';
 import { WatchHeader } from './WatchHeader';
@@ -22,7 +22,9 @@ export function WatchLiveScreen({ route }: ScreenProps<'WatchLive'>): ReactNode 
   const followedSessions = useFollowedSessions(route.params);
   const { playerId, feed } = followedSessions.selected;
   const session = useStore(feed.store, (state) => state.session);
-  const displayName = usePlayers().data?.find(({ id }) => id === playerId)?.displayName ?? 'Player';
+  const { unsentRecipientId, discardUnsentChats } = followedSessions;
+  const playerNames = usePlayerNames();
+  const getName = (id: string): string => playerNames.get(id) ?? 'Player';
   useKeepAwake();
   return (
     <KeyboardAvoidingView
@@ -31,19 +33,24 @@ export function WatchLiveScreen({ route }: ScreenProps<'WatchLive'>): ReactNode 
       keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
-      <WatchHeader feed={feed} title={displayName} />
+      <WatchHeader feed={feed} title={getName(playerId)} />
       <LivePlayerTabs {...followedSessions} />
       {session ? (
         <WatchedSession
           key={session.id}
           feed={feed}
           session={session}
-          name={getFirstName(displayName)}
+          name={getFirstName(getName(playerId))}
         />
       ) : (
         <JoinStatus feed={feed} />
       )}
-      <UnsentMessageGuard selected={followedSessions.selected} />
+      <DiscardGuard
+        isEnabled={unsentRecipientId !== undefined}
+        title="Discard your message?"
+        message={`What you wrote to ${getFirstName(getName(unsentRecipientId ?? playerId))} hasn’t been sent.`}
+        onDiscard={discardUnsentChats}
+      />
     </KeyboardAvoidingView>
   );
 }

@@ -1,22 +1,27 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useIsInBackground } from '../../videos/useIsInBackground';
-import { useChannelDependencies } from '../channel/useChannelDependencies';
+import { useFeedFactory } from '../channel/useFeedFactory';
 import { SessionFollower, type FollowerState, type SessionTarget } from './SessionFollower';
 
 export interface FollowedSessions extends FollowerState {
   selectSession: (target: SessionTarget) => void;
+  discardUnsentChats: () => void;
 }
 
 /** Leaves every channel in the background, so a player is never told that a pocketed phone is watching. */
 export function useFollowedSessions(firstTarget: SessionTarget): FollowedSessions {
-  const dependencies = useChannelDependencies();
-  const [follower] = useState(() => new SessionFollower(dependencies, firstTarget));
+  const createFeed = useFeedFactory();
+  const [follower] = useState(() => new SessionFollower(createFeed, firstTarget));
   const isInBackground = useIsInBackground();
   useEffect(() => {
     if (isInBackground) return undefined;
     follower.joinChannels();
     return () => follower.leaveChannels();
   }, [follower, isInBackground]);
-  return { ...useStore(follower.store), selectSession: (target) => follower.selectSession(target) };
+  return {
+    ...useStore(follower.store),
+    selectSession: (target) => follower.selectSession(target),
+    discardUnsentChats: () => follower.discardUnsentChats(),
+  };
 }

@@ -12,7 +12,6 @@ import { useCoach } from '../../coaching/coachQueries';
 import type { SessionWithShots } from '../../sessions/useSessionWithShots';
 import { Chat } from '../chat/Chat';
 import { ChatSheet } from '../chat/ChatSheet';
-import { useRetainUnsentMessages } from '../chat/unsentMessages';
 import { CoachStrip } from './CoachStrip';
 import { useBroadcast } from './useBroadcast';
 import { useMessageAnnouncements } from './useMessageAnnouncements';
@@ -35,7 +34,6 @@ export function LiveSharing(props: SessionWithShots): ReactNode {
 function Broadcast({ coach, session, shots }: SessionWithShots & { coach: Coach }): ReactNode {
   const feed = useBroadcast(session.id);
   useMessageAnnouncements(feed);
-  useRetainUnsentMessages(feed, session.id);
   const { isOnline } = useStore(useServices().network);
   const [isChatOpen, setIsChatOpen] = useState(false);
   const firstName = getFirstName(coach.displayName);
@@ -54,12 +52,7 @@ function Broadcast({ coach, session, shots }: SessionWithShots & { coach: Coach 
         offlineBanner
       )}
       {isChatOpen && (
-        <ChatSheet
-          title={coach.displayName}
-          shots={shots}
-          isScrollable={false}
-          onClose={() => setIsChatOpen(false)}
-        >
+        <ChatSheet title={coach.displayName} shots={shots} onClose={() => setIsChatOpen(false)}>
           {(openCue) => (
             <>
               {!isOnline && <View style={{ paddingHorizontal: GUTTER }}>{offlineBanner}</View>}

@@ -5,15 +5,15 @@ import { useDatabase, useDatabaseQuery } from '../../../database/useDatabaseQuer
 import { useSyncEngine } from '../../../sync/SyncProvider';
 import { useCoachRefresh } from '../../coaching/coachQueries';
 import { useSensorLink } from '../../recording/RecordingProvider';
-import { SessionFeed } from '../channel/SessionFeed';
-import { useChannelDependencies } from '../channel/useChannelDependencies';
+import type { SessionFeed } from '../channel/SessionFeed';
+import { useFeedFactory } from '../channel/useFeedFactory';
 import { createShotRelay } from './createShotRelay';
 import { isSyncRequired } from './isSyncRequired';
 
 /** Keeps the session live for the coach while the calling component is mounted. */
 export function useBroadcast(sessionId: string): SessionFeed {
-  const dependencies = useChannelDependencies();
-  const [feed] = useState(() => new SessionFeed(dependencies, sessionId));
+  const createFeed = useFeedFactory();
+  const [feed] = useState(() => createFeed(sessionId));
   useEffect(() => {
     feed.joinChannel();
     return () => feed.leaveChannel();
