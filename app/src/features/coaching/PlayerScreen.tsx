@@ -8,7 +8,7 @@ import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { useToday } from '../../ui/useToday';
 import { PlayerPlanRow } from '../goals/PlayerPlanRow';
-import { LiveNowList } from '../liveCoaching/coach/LiveNowList';
+import { LiveNowCard } from '../liveCoaching/coach/LiveNowCard';
 import { useLivePlayers } from '../liveCoaching/liveQueries';
 import { PlayerReportRow } from '../reports/ReportLinks';
 import { SessionList } from '../sessions/SessionList';
@@ -45,7 +45,9 @@ function LinkedPlayerScreen({ player }: { player: Player }): ReactNode {
   const overview = (
     <>
       <StaleDataBanner query={query} />
-      <LiveNowList livePlayers={livePlayers} />
+      {livePlayers.map((livePlayer) => (
+        <LiveNowCard key={livePlayer.session.id} {...livePlayer} />
+      ))}
       <RecentForm sessions={query.data ?? []} />
       <PlayerPlanRow playerId={player.id} />
       <PlayerReportRow playerId={player.id} />

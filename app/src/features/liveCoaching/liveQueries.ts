@@ -3,8 +3,9 @@ import type { Session } from '@cricket/core/contracts/session';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useServices } from '../../services/Services';
-import { getPlayerQueryKey, usePlayers } from '../coaching/playerQueries';
+import { getPlayerQueryKey } from '../coaching/playerQueries';
 import { useCoachingApi } from '../coaching/useCoachingApi';
+import { usePlayerNames } from '../goals/players/usePlayerNames';
 import { useUser } from '../profile/useUser';
 
 export const LIVE_SESSIONS_QUERY_KEY = ['liveSessions'];
@@ -13,11 +14,20 @@ export interface LivePlayer extends LiveSession {
   displayName: string;
 }
 
+export interface SessionTarget {
+  playerId: string;
+  sessionId: string;
+}
+
+export function toSessionTarget({ id, playerId }: Session): SessionTarget {
+  return { playerId, sessionId: id };
+}
+
 /** The coach's players who are batting now, earliest starter first. Empty while that is unknown. */
 export function useLivePlayers(): LivePlayer[] {
   const api = useCoachingApi();
   const { isOnline } = useStore(useServices().network);
-  const { data: players } = usePlayers();
+  const playerNames = usePlayerNames();
   const query = useQuery({
     queryKey: LIVE_SESSIONS_QUERY_KEY,
     queryFn: async () => (await api.listLiveSessions()).liveSessions,
@@ -26,8 +36,8 @@ export function useLivePlayers(): LivePlayer[] {
   });
   if (!isOnline || !query.isSuccess) return [];
   return query.data.flatMap((liveSession) => {
-    const player = players?.find(({ id }) => id === liveSession.session.playerId);
-    return player ? [{ ...liveSession, displayName: player.displayName }] : [];
+    const displayName = playerNames.get(liveSession.session.playerId);
+    return displayName ? [{ ...liveSession, displayName }] : [];
   });
 }
 

@@ -4,6 +4,7 @@ import { SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/Button';
 import { StumpsIllustration } from '../../../ui/illustrations/StumpsIllustration';
 import { LiveBadge } from '../../../ui/LiveBadge';
@@ -14,12 +15,13 @@ import { RADII, SPACING, useTheme } from '../../../ui/theme';
 import { useUser } from '../../profile/useUser';
 import { describeTotal, formatAverage, formatScore } from '../../sessions/sessionText';
 import { SmallSwing } from '../../swing/SmallSwing';
-import type { LivePlayer } from '../liveQueries';
+import { toSessionTarget, type LivePlayer } from '../liveQueries';
 import { describeProgress } from './describeProgress';
 import { useSwing } from './useSwing';
 
-export function LiveNowCard(props: LivePlayer & { onWatch: () => void }): ReactNode {
-  const { displayName, session, latestShot, onWatch } = props;
+export function LiveNowCard(props: LivePlayer): ReactNode {
+  const { displayName, session, latestShot } = props;
+  const navigation = useStackNavigation();
   const { colors } = useTheme();
   const { speedUnit } = useUser();
   const { summary } = session;
@@ -58,7 +60,7 @@ export function LiveNowCard(props: LivePlayer & { onWatch: () => void }): ReactN
         title="Watch live"
         label={`Watch ${displayName} live`}
         icon={Eye}
-        onPress={onWatch}
+        onPress={() => navigation.navigate('WatchLive', toSessionTarget(session))}
         style={styles.button}
       />
     </View>

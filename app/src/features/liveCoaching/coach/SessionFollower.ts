@@ -1,13 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { SessionFeed } from '../channel/SessionFeed';
 import { getUnsentMessages } from '../chat/unsentMessages';
+import type { SessionTarget } from '../liveQueries';
 
 export const MAX_FOLLOWED_SESSION_COUNT = 12;
-
-export interface SessionTarget {
-  playerId: string;
-  sessionId: string;
-}
 
 interface FollowedSession extends SessionTarget {
   feed: SessionFeed;

@@ -7,5 +7,5 @@ import { formatCount } from '../../../ui/format';
 export function describeProgress({ session, latestShot }: LiveSession, unit: SpeedUnit): string {
   if (!latestShot) return 'Taking guard';
   const speed = formatValue('maxBatSpeed', latestShot.params.maxBatSpeed, unit);
-  return `${formatCount(session.summary.shotCount, 'shot')} · last ${speed} ${SPEED_UNIT_LABELS[unit]}`;
+  return `${formatCount(session.summary.shotCount, 'shot')} · last\u00a0${speed}\u00a0${SPEED_UNIT_LABELS[unit]}`;
 }

@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { useIsInBackground } from '../../videos/useIsInBackground';
 import { useFeedFactory } from '../channel/useFeedFactory';
-import { SessionFollower, type FollowerState, type SessionTarget } from './SessionFollower';
+import type { SessionTarget } from '../liveQueries';
+import { SessionFollower, type FollowerState } from './SessionFollower';
 
 export interface FollowedSessions extends FollowerState {
   selectSession: (target: SessionTarget) => void;
