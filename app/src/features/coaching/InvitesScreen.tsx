@@ -40,6 +40,8 @@ export function InvitesScreen(): ReactNode {
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
       <List
+        // Returns to the top, where a new code appears.
+        key={creation.submittedAt}
         data={query.data}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={

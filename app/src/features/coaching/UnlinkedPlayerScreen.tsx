@@ -1,10 +1,10 @@
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
-import { useStackNavigation } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
 import { StackHeader } from '../../ui/Header';
 import { QueryView, type QueryState } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
+import { BackToPlayersButton } from './BackToPlayersButton';
 
 /** Stands in for a screen whose player is not among the players of `playersQuery`. */
 export function UnlinkedPlayerScreen({
@@ -12,7 +12,6 @@ export function UnlinkedPlayerScreen({
 }: {
   playersQuery: QueryState<unknown>;
 }): ReactNode {
-  const navigation = useStackNavigation();
   return (
     <Screen header={<StackHeader title="Player" />}>
       <QueryView query={playersQuery}>
@@ -21,12 +20,9 @@ export function UnlinkedPlayerScreen({
             icon={Unlink}
             title="No longer linked"
             message="This player’s sessions aren’t shared with you any more. Send a new code to link again."
-            action={{
-              title: 'Back to players',
-              variant: 'secondary',
-              onPress: navigation.popToTop,
-            }}
-          />
+          >
+            <BackToPlayersButton />
+          </EmptyState>
         )}
       </QueryView>
     </Screen>

@@ -28,20 +28,26 @@ export function OutgoingMessageRow({ feed, message }: OutgoingMessageRowProps): 
     );
 
   return (
-    <Row justify="flex-end">
-      <Column style={styles.reason}>
-        <ErrorText message={reason ?? 'Not sent'} />
-      </Column>
-      <IconButton
-        icon={Trash}
-        label="Discard message"
-        color="textSecondary"
-        onPress={() => feed.discardMessage(id)}
-      />
-      <IconButton icon={RotateCw} label="Send again" onPress={() => feed.sendMessage(text, id)} />
+    <Row isWrapping style={styles.failedRow}>
       <ChatBubble text={text} isOwn />
+      <Row style={styles.shrinking}>
+        <Column style={styles.shrinking}>
+          <ErrorText message={reason ?? 'Not sent'} />
+        </Column>
+        <IconButton
+          icon={Trash}
+          label="Discard message"
+          color="textSecondary"
+          onPress={() => feed.discardMessage(id)}
+        />
+        <IconButton icon={RotateCw} label="Send again" onPress={() => feed.sendMessage(text, id)} />
+      </Row>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({ reason: { maxWidth: '40%' } });
+const styles = StyleSheet.create({
+  // The controls sit before a short message and under a long one.
+  failedRow: { flexDirection: 'row-reverse' },
+  shrinking: { flexShrink: 1 },
+});

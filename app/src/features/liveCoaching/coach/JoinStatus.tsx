@@ -1,40 +1,29 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
-import { useStackNavigation } from '../../../navigation/routes';
 import { useServices } from '../../../services/Services';
 import { EmptyState } from '../../../ui/EmptyState';
-import { GUTTER, useTheme } from '../../../ui/theme';
+import { Spinner } from '../../../ui/Spinner';
+import { GUTTER } from '../../../ui/theme';
+import { BackToPlayersButton } from '../../coaching/BackToPlayersButton';
 import { OFFLINE_TITLE } from '../../coaching/coachingText';
 import type { SessionFeed } from '../channel/SessionFeed';
 
 /** Stands in for a session that has not arrived, or that the server has refused. */
 export function JoinStatus({ feed }: { feed: SessionFeed }): ReactNode {
-  const { colors } = useTheme();
-  const navigation = useStackNavigation();
   const { isOnline } = useStore(useServices().network);
   const { connection, refusal } = useStore(feed.store);
   if (!refusal && isOnline && connection !== 'rejoining')
-    return (
-      <ActivityIndicator
-        aria-label="Joining"
-        size="large"
-        color={colors.accent}
-        style={styles.content}
-      />
-    );
+    return <Spinner label="Joining" style={styles.content} />;
 
   return (
     <ScrollView contentContainerStyle={styles.content}>
       {refusal ? (
-        <EmptyState
-          icon={EyeOff}
-          title="Live view closed"
-          message={refusal.message}
-          action={{ title: 'Back to players', variant: 'secondary', onPress: navigation.popToTop }}
-        />
+        <EmptyState icon={EyeOff} title="Live view closed" message={refusal.message}>
+          <BackToPlayersButton />
+        </EmptyState>
       ) : (
         <EmptyState
           icon={WifiOff}

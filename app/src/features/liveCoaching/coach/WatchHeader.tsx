@@ -1,9 +1,13 @@
 import type { Session } from '@cricket/core/contracts/session';
+import Flag from 'lucide-react-native/icons/flag';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { formatClock } from '../../../ui/format';
 import { StackHeader } from '../../../ui/Header';
 import { LiveBadge } from '../../../ui/LiveBadge';
+import { StatusPill } from '../../../ui/StatusPill';
+import { SPACING } from '../../../ui/theme';
 import { useCurrentTime } from '../../../ui/useCurrentTime';
 import { MuteButton } from '../../handsFree/MuteButton';
 import { getSessionTitle } from '../../sessions/sessionText';
@@ -20,7 +24,14 @@ export function WatchHeader({ feed, title }: { feed: SessionFeed; title: string 
   return (
     <StackHeader title={title} subtitle={session ? formatSubtitle(session, time) : undefined}>
       {session?.chase && <MuteButton />}
-      {session?.state === 'live' && presence?.sensorStatus && <LiveBadge />}
+      <View style={styles.status}>
+        {session?.state === 'live' && presence?.sensorStatus && <LiveBadge />}
+        {session && session.state !== 'live' && (
+          <StatusPill icon={Flag} text="Ended" color="textPrimary" />
+        )}
+      </View>
     </StackHeader>
   );
 }
+
+const styles = StyleSheet.create({ status: { marginRight: SPACING.xs } });

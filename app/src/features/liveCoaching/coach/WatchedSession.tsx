@@ -1,6 +1,5 @@
 import type { Message } from '@cricket/core/contracts/live';
 import type { Session } from '@cricket/core/contracts/session';
-import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +16,7 @@ import { CueSheet } from '../../insights/CueSheet';
 import { SensorPill } from '../../pairing/SensorStatusPill';
 import type { SessionFeed } from '../channel/SessionFeed';
 import { Chat } from '../chat/Chat';
+import { toSessionTarget } from '../liveQueries';
 import { WatchBanner } from './WatchBanner';
 import { WatchedShot } from './WatchedShot';
 
@@ -88,14 +88,13 @@ export function WatchedSession({ feed, session, name }: WatchedSessionProps): Re
   );
 }
 
-function SummaryButton({ session: { id, playerId } }: { session: Session }): ReactNode {
+function SummaryButton({ session }: { session: Session }): ReactNode {
   const navigation = useStackNavigation();
   return (
     <Button
       isCompact
-      title="Session over – see summary"
-      icon={Flag}
-      onPress={() => navigation.navigate('SessionSummary', { sessionId: id, playerId })}
+      title="See session summary"
+      onPress={() => navigation.navigate('SessionSummary', toSessionTarget(session))}
     />
   );
 }

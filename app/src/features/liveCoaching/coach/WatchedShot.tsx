@@ -58,7 +58,8 @@ export function WatchedShot(props: WatchedShotProps): ReactNode {
           ) : (
             <Button
               isCompact
-              title="Latest shot"
+              title="Latest"
+              label="Latest shot"
               icon={SkipForward}
               onPress={() => setSelectedShotId(null)}
             />
