@@ -3,12 +3,8 @@ import { DEMO_COACH } from '@cricket/core/dev/demo/demoUsers';
 import { eq } from 'drizzle-orm';
 import { coachLinks } from '../../server/src/access/tables';
 import { connectDatabase } from '../../server/src/database/database';
-import { createAccount, openSignedInPhone } from '../support/coaching';
+import { createAccount, createInvite, openSignedInPhone } from '../support/coaching';
 import { expect, test } from '../support/fixtures';
-
-function readInviteCode(coachPhone) {
-  return coachPhone.getByLabel(/^Invite code /).textContent();
-}
 
 async function expireInvite(inviteCode) {
   const database = connectDatabase(process.env.E2E_DATABASE_URL);
@@ -24,32 +20,38 @@ async function enterInviteCode(playerPhone, text) {
   await playerPhone.pressButton('Find my coach');
 }
 
-test('check 9: an invite code links player and coach, unless it has expired', async ({
-  openPhone,
-}) => {
-  const coach = await openSignedInPhone(openPhone, await createAccount('Meera Nair', 'coach'));
+async function openCoachTab(openPhone) {
   const player = await openSignedInPhone(openPhone, await createAccount('Arjun Rao', 'player'));
   await player.openTab('Coach');
+  return player;
+}
+
+test('check 9: an invite code links a player to a coach', async ({ openPhone }) => {
+  const coach = await openSignedInPhone(openPhone, await createAccount('Meera Nair', 'coach'));
+  const player = await openCoachTab(openPhone);
   await coach.openTab('Players');
   await coach.pressButton('Invite a player');
-
   await coach.pressButton('New code');
-  const expiredCode = await readInviteCode(coach);
-  await expireInvite(expiredCode);
-  await enterInviteCode(player, expiredCode);
-  await expect(player.getByText(INVITE_MESSAGES.expiredCode)).toBeVisible();
+  const inviteCode = await coach.getByLabel(/^Invite code /).textContent();
 
-  await coach.pressButton('New code');
-  await expect(coach.getByText(expiredCode)).toBeHidden();
-  const code = await readInviteCode(coach);
-  await enterInviteCode(player, ` ${code.toLowerCase()} `);
+  await enterInviteCode(player, ` ${inviteCode.toLowerCase()} `);
   await expect(player.getByText('Meera Nair')).toBeVisible();
   await player.pressButton('Link coach');
-  await expect(player.getByText('Link active')).toBeVisible();
 
+  await expect(player.getByText('Link active')).toBeVisible();
   await coach.pressButton('Back');
   await coach.pressButton(/^Arjun Rao, No sessions yet/);
   await expect(coach.getByRole('heading', 'No sessions yet')).toBeVisible();
+});
+
+test('check 9: an expired invite code is refused', async ({ openPhone }) => {
+  const { inviteCode } = await createInvite(await createAccount('Meera Nair', 'coach'));
+  await expireInvite(inviteCode);
+  const player = await openCoachTab(openPhone);
+
+  await enterInviteCode(player, inviteCode);
+
+  await expect(player.getByText(INVITE_MESSAGES.expiredCode)).toBeVisible();
 });
 
 test('a player’s session is read-only for their coach', async ({ phone }) => {

@@ -4,7 +4,7 @@ import { setSpeedGoal } from '../support/goals';
 import { sendMessage, startSharedSession, watchPlayer } from '../support/liveCoaching';
 import { playDrives } from '../support/playDrives';
 
-test('check 10: a coach watches a shared session and chats with the player', async ({
+test('check 10: a coach watches a shared session for as long as it is live', async ({
   openPhone,
 }) => {
   const { coachPhone, playerPhone } = await openLinkedPhones(openPhone);
@@ -20,20 +20,26 @@ test('check 10: a coach watches a shared session and chats with the player', asy
   const speedLabel = await playerPhone.getByLabel(/^Max bat speed/).getAttribute('aria-label');
   await expect(coachPhone.getByLabel(speedLabel)).toBeVisible();
 
+  await coachPhone.pressButton('Back');
+  await expect(coachPhone.getByText('Live now')).toBeVisible();
+  await playerPhone.stopSession();
+  await expect(coachPhone.getByText('Live now')).toBeHidden();
+});
+
+test('check 10: chat messages reach the other phone', async ({ openPhone }) => {
+  const { coachPhone, playerPhone } = await openLinkedPhones(openPhone);
+  await startSharedSession(playerPhone);
+  await watchPlayer(coachPhone);
+
   await sendMessage(coachPhone, 'Head over the front knee.');
   await expect(playerPhone.getByText('Head over the front knee.')).toBeVisible();
   expect(await playerPhone.operateServices(({ speech }) => speech.spokenTexts)).toContain(
     'Coach says: Head over the front knee.',
   );
+
   await playerPhone.pressButton(/^Open chat/);
   await playerPhone.pressButton('Send “Got it”');
   await expect(coachPhone.getByLabel('Arjun Rao: Got it')).toBeVisible();
-
-  await coachPhone.pressButton('Back');
-  await expect(coachPhone.getByText('Live now')).toBeVisible();
-  await playerPhone.pressButton('Close');
-  await playerPhone.stopSession();
-  await expect(coachPhone.getByText('Live now')).toBeHidden();
 });
 
 test('a session started offline goes live when the network returns', async ({ openPhone }) => {

@@ -17,10 +17,14 @@ export function createAccount(displayName, role) {
   return sendRequest(authEndpoints.signUp, { body });
 }
 
+export function createInvite(coach) {
+  return sendRequest(coachingEndpoints.createInvite, {}, coach);
+}
+
 /** Returns the credentials, with `linkId`, of a new player who is linked to `coach`. */
 export async function createLinkedPlayer(coach, displayName) {
   const player = await createAccount(displayName, 'player');
-  const { inviteCode } = await sendRequest(coachingEndpoints.createInvite, {}, coach);
+  const { inviteCode } = await createInvite(coach);
   const body = { inviteCode };
   const { linkId } = await sendRequest(coachingEndpoints.acceptInvite, { body }, player);
   return { ...player, linkId };

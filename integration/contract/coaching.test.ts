@@ -70,6 +70,12 @@ describeBackends((backend) => {
       );
     });
 
+    test('is not listed after 7 days', async () => {
+      backend.advanceTime(INVITE_LIFETIME_MS);
+      const tokens = await backend.createApi(authEndpoints).refreshTokens({ body: coach });
+      expect(await getApi(tokens).listInvites()).toEqual({ invites: [] });
+    });
+
     test('is refused to its own coach', () =>
       expect(acceptInvite(coach, invite)).rejects.toThrow(INVITE_MESSAGES.ownCode));
 
