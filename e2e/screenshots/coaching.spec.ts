@@ -9,12 +9,18 @@ test('linking a coach', async ({ openPhone }) => {
   await followSystemTheme(coach);
   await coach.openTab('Players');
   await captureScreen(coach, 'players-empty');
+  await coach.pressButton(/^Your own coach/);
+  await captureScreen(coach, 'coach-own');
+  await coach.pressButton('Back');
   await coach.pressButton('Invite a player');
   await captureScreen(coach, 'invites-empty');
   await coach.pressButton('New code');
   const inviteCode = await coach.getByLabel(/^Invite code /).textContent();
   await coach.pressButton('New code');
   await captureScreen(coach, 'invites');
+  await coach.pressButton(`Withdraw ${inviteCode}`);
+  await captureScreen(coach, 'invites-withdraw');
+  await coach.pressButton('Cancel');
 
   const player = await openSignedInPhone(openPhone, await createAccount('Arjun Rao', 'player'));
   await followSystemTheme(player);
@@ -32,6 +38,9 @@ test('linking a coach', async ({ openPhone }) => {
   await coach.pressButton('Back');
   await coach.pressButton(/^Arjun Rao/);
   await captureScreen(coach, 'player-empty');
+  await coach.pressButton('Unlink player');
+  await captureScreen(coach, 'player-unlink');
+  await coach.pressButton('Cancel');
   await player.pressButton('Unlink coach');
   await captureScreen(player, 'coach-unlink');
   await player.pressButton('Unlink now');

@@ -1,6 +1,6 @@
 import { openSignedInPhone } from '../support/coaching';
-import { test } from '../support/fixtures';
-import { createLargeSquad, LONG_NAME } from '../support/largeSquad';
+import { expect, test } from '../support/fixtures';
+import { createLargeSquad, LONG_NAME, startLiveSessions } from '../support/largeSquad';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
 
 async function scrollToEnd({ page }) {
@@ -16,15 +16,6 @@ test('a squad of 30, with long and non-Latin names', async ({ openPhone }) => {
   await phone.fillField('Target', '90');
   await captureScreen(phone, 'large-squad-goal-form');
   await phone.pressButton('Save goal');
-  await phone.pressButton('Plan a drill');
-  await phone.fillField('Drill', 'Front-foot drives against the swinging new ball');
-  await phone.pressButton('Save drill');
-  await phone.pressButton(/^Front-foot drives/);
-  await captureScreen(phone, 'large-squad-drill');
-  await phone.pressButton('Close');
-  await phone.pressButton(/^Max bat speed/);
-  await captureScreen(phone, 'large-squad-goal');
-  await phone.pressButton('Back');
 
   await phone.openTab('Players');
   await phone.pressButton('Compare squad');
@@ -41,4 +32,27 @@ test('a squad of 30, with long and non-Latin names', async ({ openPhone }) => {
   await phone.pressButton('Back');
   await scrollToEnd(phone);
   await captureScreen(phone, 'large-squad-players');
+});
+
+test('a squad of 30 who are all live', async ({ openPhone }) => {
+  const squad = await createLargeSquad();
+  const connections = await startLiveSessions(squad.players);
+  const phone = await openSignedInPhone(openPhone, squad);
+  await followSystemTheme(phone);
+  await phone.openTab('Players');
+  await expect(phone.getByText('Also batting · 29')).toBeVisible();
+  await captureScreen(phone, 'players-many-live');
+
+  await phone.pressButton('Search players');
+  await phone.fillField('Player’s name', 'imran');
+  await captureScreen(phone, 'players-search-live');
+  await phone.pressButton(/^Imran Mahlangu, Live now/);
+  await captureScreen(phone, 'player-live');
+
+  await phone.pressButton('Watch Imran Mahlangu live');
+  await phone.openTab('Imran Ali');
+  connections.at(-1).sendMessage('Better on that one?');
+  await expect(phone.getByRole('tab', 'Imran Mahlangu, new message')).toBeVisible();
+  await captureScreen(phone, 'watch-many-live');
+  for (const connection of connections) connection.closeSocket();
 });

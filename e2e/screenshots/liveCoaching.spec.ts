@@ -43,10 +43,12 @@ test('a coached session', async ({ openPhone }) => {
   await watchPlayer(coachPhone);
   await playerPhone.stopSession();
   await captureScreen(coachPhone, 'watch-ended');
-  await coachPhone.pressButton(/see summary$/);
+  await coachPhone.pressButton('See session summary');
   await coachPhone.pressButton(/^Coaching chat/);
   await captureScreen(coachPhone, 'summary-chat');
-  await playerPhone.pressButton(/^Coaching chat/);
+  await playerPhone.relaunchApp();
+  await playerPhone.pressButton(/^Cover drive nets/);
+  await playerPhone.pressButton(/^Coaching chat.*not sent$/);
   await captureScreen(playerPhone, 'summary-chat-unsent');
 });
 
@@ -83,4 +85,35 @@ test('two live players', async ({ openPhone }) => {
   await revokeLink(otherPlayer);
   await coachPhone.setOnline(true);
   await captureScreen(coachPhone, 'watch-revoked');
+});
+
+test('a live channel that cannot be reached', async ({ openPhone }) => {
+  const { player, coachPhone, playerPhone } = await openLinkedPhones(openPhone);
+  await Promise.all([coachPhone, playerPhone].map(followSystemTheme));
+  await startSharedSession(playerPhone);
+  await captureScreen(playerPhone, 'live-unwatched');
+
+  await coachPhone.page.routeWebSocket(/live\/sessions/, () => undefined);
+  await coachPhone.relaunchApp();
+  await coachPhone.openTab('Players');
+  await coachPhone.pressButton('Watch Arjun Rao live');
+  await captureScreen(coachPhone, 'watch-loading');
+  await coachPhone.setOnline(false);
+  await captureScreen(coachPhone, 'watch-failed');
+
+  await playerPhone.pressButton(/^Open chat/);
+  await playerPhone.fillField('Message', 'Too long. '.repeat(51));
+  await captureScreen(playerPhone, 'live-chat-too-long');
+  await playerPhone.setOnline(false);
+  await playerPhone.fillField('Message', 'My top hand keeps slipping. Should I change my grip?');
+  await playerPhone.pressButton('Send message');
+  await playerPhone.relaunchApp();
+  await expect(playerPhone.getByText('Your message wasn’t sent')).toBeVisible();
+  await captureScreen(playerPhone, 'live-unsent');
+  await playerPhone.pressButton(/^Open chat/);
+  await captureScreen(playerPhone, 'live-chat-unsent');
+
+  await revokeLink(player);
+  await expect(playerPhone.getByText('No longer linked to a coach')).toBeVisible();
+  await captureScreen(playerPhone, 'live-unlinked');
 });
