@@ -83,7 +83,7 @@ export async function startLiveSessions(players) {
       state: 'live',
       endedAt: null,
       sharedLive: true,
-      scoringOn: index % 4 !== 0,
+      scoringOn: index % 2 === 1,
       swings: SHOT_STROKE_NAMES.slice(index % 5).map((stroke) => ({ stroke })),
     });
     return copySession(simulated, user.id);

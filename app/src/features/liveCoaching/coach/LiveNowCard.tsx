@@ -1,6 +1,5 @@
 import type { Session } from '@cricket/core/contracts/session';
 import type { Shot } from '@cricket/core/contracts/shot';
-import { SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { Numeral } from '../../../ui/Numeral';
 import { Column } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { RADII, SPACING, useTheme } from '../../../ui/theme';
+import { useHasLargeText } from '../../../ui/useHasLargeText';
 import { useUser } from '../../profile/useUser';
 import { describeTotal, formatAverage, formatScore } from '../../sessions/sessionText';
 import { SmallSwing } from '../../swing/SmallSwing';
@@ -24,14 +24,23 @@ export function LiveNowCard(props: LivePlayer): ReactNode {
   const navigation = useStackNavigation();
   const { colors } = useTheme();
   const { speedUnit } = useUser();
+  const canShowSwing = !useHasLargeText();
   const { summary } = session;
   return (
     <View style={[styles.card, { backgroundColor: colors.surface }]}>
-      <View style={styles.swing}>
-        {latestShot ? <LatestSwing session={session} shot={latestShot} /> : <StumpsIllustration />}
-      </View>
-      <Column align="flex-start" gap={SPACING.sm} style={styles.text}>
-        <LiveBadge text="Live now" />
+      {canShowSwing && (
+        <View style={styles.swing}>
+          {latestShot ? (
+            <LatestSwing session={session} shot={latestShot} />
+          ) : (
+            <StumpsIllustration />
+          )}
+        </View>
+      )}
+      <Column gap={SPACING.sm} style={canShowSwing && styles.besideSwing}>
+        <View style={styles.atStart}>
+          <LiveBadge text="Live now" />
+        </View>
         <Column>
           <Text variant="rowTitle" numberOfLines={2}>
             {displayName}
@@ -47,7 +56,7 @@ export function LiveNowCard(props: LivePlayer): ReactNode {
             <Numeral
               size="card"
               value={formatAverage(summary, 'maxBatSpeed', speedUnit)}
-              unit={`avg ${SPEED_UNIT_LABELS[speedUnit]}`}
+              unit="avg"
             />
           )}
           <Text variant="caption" color="textSecondary">
@@ -61,7 +70,7 @@ export function LiveNowCard(props: LivePlayer): ReactNode {
         label={`Watch ${displayName} live`}
         icon={Eye}
         onPress={() => navigation.navigate('WatchLive', toSessionTarget(session))}
-        style={styles.button}
+        style={styles.atStart}
       />
     </View>
   );
@@ -80,7 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.card,
     overflow: 'hidden',
   },
-  swing: { position: 'absolute', top: SPACING.lg, bottom: 0, right: 0, width: '54%' },
-  text: { width: '52%' },
-  button: { alignSelf: 'flex-start' },
+  swing: { position: 'absolute', top: SPACING.lg, bottom: 0, right: 0, width: '52%' },
+  besideSwing: { width: '48%' },
+  atStart: { alignSelf: 'flex-start' },
 });

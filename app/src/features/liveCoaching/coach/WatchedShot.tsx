@@ -17,7 +17,7 @@ import { RecentShots } from '../../live/RecentShots';
 import { RunningTotal } from '../../live/RunningTotal';
 import { useCountUp } from '../../live/useCountUp';
 import { useUser } from '../../profile/useUser';
-import { formatAverage } from '../../sessions/sessionText';
+import { formatAverage, formatBest } from '../../sessions/sessionText';
 import type { SessionWithShots } from '../../sessions/useSessionWithShots';
 import { ParameterGrid } from '../../shots/ParameterGrid';
 import { RotatableSwing } from '../../swing/RotatableSwing';
@@ -91,7 +91,10 @@ interface ShotSpeedProps {
 function ShotSpeed({ session, shot, shotNumber }: ShotSpeedProps): ReactNode {
   const { speedUnit } = useUser();
   const speed = formatValue('maxBatSpeed', useCountUp(shot.params.maxBatSpeed), speedUnit);
-  const average = formatAverage(session.summary, 'maxBatSpeed', speedUnit);
+  // With the score game off, the running total is the average.
+  const reference = session.scoringOn
+    ? `Session average ${formatAverage(session.summary, 'maxBatSpeed', speedUnit)}`
+    : `Session best ${formatBest(session.summary, 'maxBatSpeed', speedUnit)}`;
   return (
     <Column>
       <Text variant="overline" color="textSecondary" role="heading">
@@ -99,7 +102,7 @@ function ShotSpeed({ session, shot, shotNumber }: ShotSpeedProps): ReactNode {
       </Text>
       <Numeral size="lead" color="accent" value={speed} style={styles.speed} />
       <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
-        {shot.hasContact ? `Session average ${average}` : 'No contact'}
+        {shot.hasContact ? reference : 'No contact'}
       </Text>
     </Column>
   );
