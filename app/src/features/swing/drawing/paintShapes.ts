@@ -1,5 +1,5 @@
-// Every Skia object is disposed as soon as it is recorded: a frame creates hundreds, and the garbage
-// collector cannot see their native memory.
+// Each Skia object costs a native allocation and a JavaScript wrapper. One paint, matrix and path
+// builder serve all shapes, and every other object is disposed as soon as it is recorded.
 import {
   BlendMode,
   BlurStyle,
@@ -11,6 +11,7 @@ import {
   VertexMode,
   type SkCanvas,
   type SkColor,
+  type SkMatrix,
   type SkPaint,
   type SkPathBuilder,
   type SkShader,
@@ -23,7 +24,10 @@ const LINEAR_END = { x: 1, y: 0 };
 
 interface PaintContext {
   canvas: SkCanvas;
+  /** The state to which `paint` returns before each shape. */
   basePaint: SkPaint;
+  paint: SkPaint;
+  matrix: SkMatrix;
   pathBuilder: SkPathBuilder;
   colorCache: Record<string, SkColor | undefined>;
 }
@@ -37,8 +41,8 @@ function createShader(context: PaintContext, gradient: Gradient): SkShader {
   'worklet';
   const { focus, offsets } = gradient;
   const colors = gradient.colors.map((color) => getColor(context, color));
-  const matrix = Skia.Matrix(gradient.matrix);
-  const shader = focus
+  const matrix = context.matrix.identity().concat(gradient.matrix);
+  return focus
     ? Skia.Shader.MakeTwoPointConicalGradient(
         focus,
         0,
@@ -57,16 +61,15 @@ function createShader(context: PaintContext, gradient: Gradient): SkShader {
         TileMode.Clamp,
         matrix,
       );
-  matrix.dispose();
-  return shader;
 }
 
-function createPaint(
+function configurePaint(
   context: PaintContext,
   { fill, strokeWidth, opacity, blurSigma, dashIntervals }: ShapeStyle,
-): SkPaint {
+): void {
   'worklet';
-  const paint = context.basePaint.copy();
+  const { paint, basePaint } = context;
+  paint.assign(basePaint);
   if (typeof fill === 'string') {
     paint.setColor(getColor(context, fill));
   } else {
@@ -89,24 +92,24 @@ function createPaint(
     paint.setPathEffect(dash);
     dash.dispose();
   }
-  return paint;
 }
 
 function paintOutline(context: PaintContext, shape: PathShape | CircleShape): void {
   'worklet';
-  const { canvas, pathBuilder } = context;
-  const paint = createPaint(context, shape);
+  const { canvas, paint, pathBuilder } = context;
+  configurePaint(context, shape);
   if (shape.kind === 'circle') {
     canvas.drawCircle(shape.center.x, shape.center.y, shape.radius, paint);
   } else {
     for (const contour of shape.contours) {
       if (contour.length > 1) pathBuilder.addPoly(contour, false);
     }
+    // Skia would otherwise keep each frame's blurred mask in its GPU cache, and never reuse it.
+    if (shape.blurSigma) pathBuilder.setIsVolatile(true);
     const path = pathBuilder.detach();
     canvas.drawPath(path, paint);
     path.dispose();
   }
-  paint.dispose();
 }
 
 /** Returns two triangles for each cell of a row-major grid. */
@@ -143,11 +146,13 @@ export function paintShapes(canvas: SkCanvas, shapes: Shape[]): void {
   const basePaint = Skia.Paint();
   basePaint.setStrokeCap(StrokeCap.Round);
   basePaint.setStrokeJoin(StrokeJoin.Round);
-  const context = { canvas, basePaint, pathBuilder: Skia.PathBuilder.Make(), colorCache: {} };
+  const paint = Skia.Paint();
+  const matrix = Skia.Matrix();
+  const pathBuilder = Skia.PathBuilder.Make();
+  const context = { canvas, basePaint, paint, matrix, pathBuilder, colorCache: {} };
   for (const shape of shapes) {
     if (shape.kind === 'mesh') paintMesh(context, shape);
     else paintOutline(context, shape);
   }
-  context.pathBuilder.dispose();
-  basePaint.dispose();
+  [basePaint, paint, matrix, pathBuilder].forEach((skiaObject) => skiaObject.dispose());
 }
