@@ -29,14 +29,13 @@ function getBallCenter(impactBat: Frame, timeMs: number): Vector {
 /** `batDepth` is the depth at which the bat is sorted. The ball is sorted relative to the blade. */
 export function composeBall(
   camera: Camera,
-  scene: Scene,
+  { impactBat, hasContact }: Scene,
   timeMs: number,
   batDepth: number,
 ): Part[] {
   'worklet';
   const opacity = smoothStep(FADE.toMs, FADE.fromMs, Math.abs(timeMs));
-  if (!scene.hasContact || opacity === 0) return [];
-  const impactBat = scene.markedBats[1];
+  if (!hasContact || opacity === 0) return [];
   const center = getBallCenter(impactBat, timeMs);
   const circle = projectSphere(camera, center, RADIUS);
   const fill = createSphereGradient(circle, MATERIALS.ball);

@@ -62,9 +62,9 @@ interface ProjectedPoint extends Point {
   scale: number;
 }
 
-export function getDefaultPreset({ markedBats, bat, finishMs }: Scene): CameraPreset {
+export function getDefaultPreset({ impactBat, bat, finishMs }: Scene): CameraPreset {
   if (getPostureWeights(bat, finishMs).pull > 0.5) return 'bowler';
-  return markedBats[1].x.y < OFF_SIDE_FACE_Y ? 'side' : 'cover';
+  return impactBat.x.y < OFF_SIDE_FACE_Y ? 'side' : 'cover';
 }
 
 export function getDepth({ eye, forward }: Camera, { x, y, z }: Vector): number {

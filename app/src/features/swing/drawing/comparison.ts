@@ -18,7 +18,7 @@ const BAT_SPACING = 12;
 /** The horizontal translation that brings the two handles together at impact. */
 function getAlignment(scene: Scene, comparison: Scene): Vector {
   'worklet';
-  const { x, y } = subtractVectors(scene.markedBats[1].origin, comparison.markedBats[1].origin);
+  const { x, y } = subtractVectors(scene.impactBat.origin, comparison.impactBat.origin);
   return { x, y, z: 0 };
 }
 

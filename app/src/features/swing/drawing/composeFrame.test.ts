@@ -21,7 +21,7 @@ function composeImpactFrame(scene, orbit = CAMERA_PRESETS.cover, comparison = un
 function projectImpactToe(scene) {
   return projectPoint(
     createCamera(scene, CAMERA_PRESETS.cover, TEST_VIEWPORT),
-    getToe(scene.markedBats[1]),
+    getToe(scene.impactBat),
   );
 }
 

@@ -61,6 +61,7 @@ export interface Scene extends Animation {
   /** Speed of the sweet spot from `startMs` to `endMs`, as a share of its maximum. */
   speedShares: Track<number>;
   ribbon: RibbonSample[];
+  impactBat: Frame;
   /** The bat at the top of the backlift, at impact and at the finish. */
   markedBats: Frame[];
   /** The camera orbits this point: the pelvis at impact. */
@@ -140,6 +141,7 @@ export function createScene({ motion, battingHand, calibration, hasContact }: Sw
   const speedShares = createSpeedTrack(swing.bat, startMs, endMs);
   const ribbon = createRibbon(animation, speedShares);
   const markedPoses = [swing.topMs, 0, swing.finishMs].map((timeMs) => getPose(animation, timeMs));
+  const [, impactPose] = markedPoses;
   return {
     ...animation,
     startMs,
@@ -149,8 +151,9 @@ export function createScene({ motion, battingHand, calibration, hasContact }: Sw
     worldScale,
     speedShares,
     ribbon,
+    impactBat: impactPose.bat,
     markedBats: markedPoses.map(({ bat }) => bat),
-    center: markedPoses[1].waist.origin,
+    center: impactPose.waist.origin,
     boundingPoints: [
       getToe(getPose(animation, startMs).bat),
       ...ribbon.map(({ toe }) => toe),
