@@ -1,12 +1,11 @@
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useDerivedValue, type DerivedValue, type SharedValue } from 'react-native-reanimated';
-import { useTheme } from '../../ui/theme';
-import { createCamera, type Orbit, type Size, type Viewport } from './drawing/camera';
-import { getPalette } from './drawing/palette';
+import type { DerivedValue, SharedValue } from 'react-native-reanimated';
+import type { Orbit, Size, Viewport } from './drawing/camera';
 import type { Scene } from './model/scene';
 import { SwingCanvas } from './SwingCanvas';
 import { useLayoutSize } from './useLayoutSize';
+import { useSceneView } from './useSceneView';
 
 interface FittedSwingProps extends Pick<Viewport, 'padding'> {
   scene: Scene;
@@ -35,10 +34,6 @@ function SizedSwing({
   height,
   padding,
 }: FittedSwingProps & Size): ReactNode {
-  const palette = getPalette(useTheme());
-  const content = useMemo(() => ({ scene, palette, hasStadium }), [scene, palette, hasStadium]);
-  const camera = useDerivedValue(() =>
-    createCamera(scene, orbit.get(), { width, height, padding }),
-  );
-  return <SwingCanvas content={content} camera={camera} timeMs={timeMs} />;
+  const view = useSceneView({ scene, hasStadium }, orbit, { width, height, padding });
+  return <SwingCanvas {...view} timeMs={timeMs} />;
 }

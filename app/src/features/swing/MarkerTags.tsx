@@ -10,9 +10,8 @@ import Animated, {
 import { FONTS, Text } from '../../ui/Text';
 import { RADII, useTheme } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
-import type { Camera } from './drawing/camera';
 import { layOutTags, TAG_HEIGHT, type TagLayout } from './layOutTags';
-import type { Scene } from './model/scene';
+import type { SceneView } from './useSceneView';
 
 const MARKER_RADIUS = 7;
 /** In the order of `Scene.markedBats`. The widths are fixed, so that the UI thread can lay the tags out. */
@@ -23,19 +22,25 @@ const TAGS = [
 ] as const;
 const TAG_WIDTHS = TAGS.map(({ width }) => width);
 
-interface MarkerTagsProps {
-  scene: Scene;
-  camera: DerivedValue<Camera>;
+interface MarkerTagsProps extends SceneView {
   params: ShotParameters;
+  hasContact: boolean;
   /** The vertical range that the tags may cover. */
   minY: number;
   maxY: number;
 }
 
-export function MarkerTags({ scene, camera, params, minY, maxY }: MarkerTagsProps): ReactNode {
+export function MarkerTags({
+  content,
+  camera,
+  params,
+  hasContact,
+  minY,
+  maxY,
+}: MarkerTagsProps): ReactNode {
   const { speedUnit } = useUser();
   const layouts = useDerivedValue(() =>
-    layOutTags(camera.get(), scene, TAG_WIDTHS, { minY, maxY }),
+    layOutTags(camera.get(), content.get().scene, TAG_WIDTHS, { minY, maxY }),
   );
   return (
     <>
@@ -49,7 +54,7 @@ export function MarkerTags({ scene, camera, params, minY, maxY }: MarkerTagsProp
             key={name}
             layouts={layouts}
             index={index}
-            label={isImpact && !scene.hasContact ? 'Fastest' : label}
+            label={isImpact && !hasContact ? 'Fastest' : label}
             value={formatValueWithUnit(name, params[name], speedUnit)}
             isEmphasized={isImpact}
           />

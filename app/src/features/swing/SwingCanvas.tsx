@@ -3,14 +3,15 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   useAnimatedReaction,
+  useDerivedValue,
   useSharedValue,
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import type { Camera } from './drawing/camera';
-import { composeBackground, composeForeground, type SceneContent } from './drawing/composeFrame';
+import { composeBackground, composeForeground } from './drawing/composeFrame';
 import { paintShapes } from './drawing/paintShapes';
 import type { Shape } from './drawing/shapes';
+import type { SceneView } from './useSceneView';
 
 function recordPicture(shapes: Shape[]): SkPicture {
   'worklet';
@@ -21,24 +22,27 @@ function recordPicture(shapes: Shape[]): SkPicture {
   return picture;
 }
 
-/** Records a picture on the UI thread whenever a value that the worklet `composeShapes` captures changes. */
-function usePicture(composeShapes: () => Shape[]): SharedValue<SkPicture> {
-  const picture = useSharedValue(() => recordPicture([]));
-  // Disposal lags by one frame, because the canvas may still read the picture that was just replaced.
+/**
+ * Disposes each picture once two newer ones exist. A mounting canvas reads the current one from the
+ * JavaScript thread, and throws if the UI thread has disposed it in the meantime.
+ */
+function usePictureDisposal(picture: DerivedValue<SkPicture>): void {
   const replacedPicture = useSharedValue<SkPicture | null>(null);
-  useAnimatedReaction(composeShapes, (shapes) => {
-    replacedPicture.get()?.dispose();
-    replacedPicture.set(picture.get());
-    picture.set(recordPicture(shapes));
-  });
-  return picture;
+  useAnimatedReaction(
+    () => picture.get(),
+    (current, previous) => {
+      if (current === previous) return;
+      replacedPicture.get()?.dispose();
+      replacedPicture.set(previous);
+    },
+  );
 }
 
 /** Memoized, because each render makes Skia record its tree again on the JavaScript thread. */
 const PictureLayers = memo(function PictureLayers({
   background,
   foreground,
-}: Record<'background' | 'foreground', SharedValue<SkPicture>>): ReactNode {
+}: Record<'background' | 'foreground', DerivedValue<SkPicture>>): ReactNode {
   return (
     // sRGB, so that the faded edges match the colour of the views around the canvas.
     <Canvas colorSpace="srgb" style={styles.canvas}>
@@ -48,23 +52,23 @@ const PictureLayers = memo(function PictureLayers({
   );
 });
 
-interface SwingCanvasProps {
-  content: SceneContent;
-  camera: DerivedValue<Camera>;
+interface SwingCanvasProps extends SceneView {
   /** Counted from impact. */
   timeMs: SharedValue<number>;
 }
 
 /** Fills its parent. It draws only when the content, the camera or the time changes. */
 export function SwingCanvas({ content, camera, timeMs }: SwingCanvasProps): ReactNode {
-  const background = usePicture(() => {
-    'worklet';
-    return composeBackground(content, camera.get());
-  });
-  const foreground = usePicture(() => {
-    'worklet';
-    return composeForeground(content, camera.get(), timeMs.get());
-  });
+  // An animation notifies on every frame of a delay. A derived value passes on only the changes.
+  const distinctTimeMs = useDerivedValue(() => timeMs.get());
+  const background = useDerivedValue(() =>
+    recordPicture(composeBackground(content.get(), camera.get())),
+  );
+  const foreground = useDerivedValue(() =>
+    recordPicture(composeForeground(content.get(), camera.get(), distinctTimeMs.get())),
+  );
+  usePictureDisposal(background);
+  usePictureDisposal(foreground);
   return <PictureLayers background={background} foreground={foreground} />;
 }
 

@@ -1,18 +1,17 @@
 import type { ShotParameters } from '@cricket/core/swing/parameters';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useDerivedValue, type SharedValue } from 'react-native-reanimated';
-import { GUTTER, useTheme } from '../../ui/theme';
+import type { SharedValue } from 'react-native-reanimated';
+import { GUTTER } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
 import { describeSwing } from './describeSwing';
-import { createCamera, type Size } from './drawing/camera';
-import { includeComparisonBounds } from './drawing/comparison';
-import { getPalette } from './drawing/palette';
+import type { Size } from './drawing/camera';
 import { MarkerTags } from './MarkerTags';
 import type { Scene } from './model/scene';
 import { SwingCanvas } from './SwingCanvas';
 import type { OrbitControl } from './useOrbit';
+import { useSceneView } from './useSceneView';
 
 /** Keeps room for a tag above and below the swing. */
 const TAG_CLEARANCE = 38;
@@ -33,23 +32,15 @@ export function SwingViewer(props: SwingViewerProps): ReactNode {
   const { scene, comparison, params, timeMs, width, height, topInset, bottomInset } = props;
   const { orbit, gesture } = props.orbitControl;
   const { speedUnit } = useUser();
-  const palette = getPalette(useTheme());
-  const content = useMemo(
-    () => ({
-      scene: comparison ? includeComparisonBounds(scene, comparison) : scene,
-      comparison,
-      palette,
-      hasStadium: true,
-    }),
-    [scene, comparison, palette],
-  );
-  const camera = useDerivedValue(() => {
-    const padding = {
-      top: topInset + TAG_CLEARANCE,
-      bottom: bottomInset + TAG_CLEARANCE,
-      horizontal: GUTTER,
-    };
-    return createCamera(content.scene, orbit.get(), { width, height, padding });
+  const padding = {
+    top: topInset + TAG_CLEARANCE,
+    bottom: bottomInset + TAG_CLEARANCE,
+    horizontal: GUTTER,
+  };
+  const view = useSceneView({ scene, comparison, hasStadium: true }, orbit, {
+    width,
+    height,
+    padding,
   });
   return (
     <GestureDetector gesture={gesture}>
@@ -60,11 +51,11 @@ export function SwingViewer(props: SwingViewerProps): ReactNode {
         collapsable={false}
         style={[styles.viewer, { width, height }]}
       >
-        <SwingCanvas content={content} camera={camera} timeMs={timeMs} />
+        <SwingCanvas {...view} timeMs={timeMs} />
         <MarkerTags
-          scene={scene}
-          camera={camera}
+          {...view}
           params={params}
+          hasContact={scene.hasContact}
           minY={topInset}
           maxY={height - bottomInset}
         />
