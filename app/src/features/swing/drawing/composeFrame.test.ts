@@ -8,6 +8,7 @@ import { CAMERA_PRESETS, createCamera, projectPoint } from './camera';
 import { composeBackground, composeForeground } from './composeFrame';
 import { paintShapes } from './paintShapes';
 import { getPalette, MATERIALS } from './palette';
+import { composeStands } from './stands';
 
 const ORBITS = Object.values(CAMERA_PRESETS);
 const scenes = SHOT_STROKE_NAMES.map((stroke) => simulateScene(stroke));
@@ -42,6 +43,37 @@ test('every preset keeps the whole arc in view', () => {
 
   const { width, height } = TEST_VIEWPORT;
   expect(points.filter(({ x, y }) => !(x > 0 && x < width && y > 0 && y < height))).toEqual([]);
+});
+
+test('the stands span a zoomed-out view', () => {
+  const camera = createCamera(
+    scenes[0],
+    { ...CAMERA_PRESETS.side, zoom: 0.7 },
+    { ...TEST_VIEWPORT, height: 250 },
+  );
+
+  const [tiers] = composeStands(camera, getPalette({ isDark: true }));
+
+  const xs = tiers.contours.flat().map(({ x }) => x);
+  expect(Math.min(...xs)).toBeLessThan(0);
+  expect(Math.max(...xs)).toBeGreaterThan(TEST_VIEWPORT.width);
+});
+
+test('no shadow reaches the bottom edge of a view without the stadium', () => {
+  const viewport = { width: 240, height: 240, padding: { top: 6, bottom: 16, horizontal: 8 } };
+  const scene = simulateScene('loftedDrive');
+  const content = { scene, palette: getPalette({ isDark: false }), hasStadium: false };
+  const camera = createCamera(scene, CAMERA_PRESETS.cover, viewport);
+  const surface = Skia.Surface.Make(viewport.width, viewport.height);
+
+  paintShapes(surface.getCanvas(), composeForeground(content, camera, 0));
+
+  const bottomRow = surface
+    .makeImageSnapshot()
+    .readPixels()
+    .slice(-4 * viewport.width);
+  const alphas = bottomRow.filter((_, index) => index % 4 === 3);
+  expect(Math.max(...alphas)).toBeLessThan(3);
 });
 
 test('a left-hander is the mirror image of a right-hander', () => {

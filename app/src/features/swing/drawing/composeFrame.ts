@@ -3,13 +3,20 @@ import { composeGhostBats } from './bat';
 import { composeBatter } from './batter';
 import type { Camera } from './camera';
 import { composeComparisonArc, composeComparisonBat } from './comparison';
-import { composeEdgeFades, composePitchPatch, composeStadium, composeStumps } from './ground';
+import {
+  composeEdgeFades,
+  composePitchPatch,
+  composeStadium,
+  composeStumps,
+  getPatchEllipse,
+} from './ground';
 import type { Palette } from './palette';
 import { composeGlow, composeMarkers, composeRibbon } from './ribbon';
 import { composeShadows } from './shadows';
-import { sortByDepth, type Shape } from './shapes';
+import { createFadingEllipse, sortByDepth, type Fill, type Shape } from './shapes';
 
 const GHOST_BAT_OPACITY = 0.4;
+const SOLID_SHADOW_SHARE = 0.5;
 const EDGE_WIDTH = { metres: 0.006, maxPoints: 1 };
 
 /** Everything that a frame shows, apart from the camera and the time. */
@@ -30,6 +37,13 @@ function composeEdge(camera: Camera, shapes: Shape[], color: string): Shape[] {
       ? [{ ...shape, fill: color, strokeWidth: (shape.strokeWidth ?? 0) + 2 * edgeWidth }]
       : [],
   );
+}
+
+/** Fades with the patch of pitch, so that the edge of the canvas never cuts a shadow. */
+function createPatchShadowFill(camera: Camera, scene: Scene, palette: Palette): Fill {
+  'worklet';
+  const { center, radii } = getPatchEllipse(camera, scene);
+  return createFadingEllipse(center, radii, palette.shadow, SOLID_SHADOW_SHARE);
 }
 
 /** The shapes that do not change while the camera is still. */
@@ -61,7 +75,8 @@ export function composeForeground(
     ...composeMarkers(camera, scene, palette),
     ...(hasStadium ? [composeStumps(camera, scene)] : []),
   ]);
-  return composeShadows(camera, pose, palette).concat(
+  const shadowFill = hasStadium ? palette.shadow : createPatchShadowFill(camera, scene, palette);
+  return composeShadows(camera, pose, palette, shadowFill).concat(
     parts.flatMap(({ shapes, hasEdge }) =>
       hasEdge && palette.edge ? composeEdge(camera, shapes, palette.edge).concat(shapes) : shapes,
     ),

@@ -140,8 +140,8 @@ export function composeStadium(camera: Camera, scene: Scene, palette: Palette): 
   ];
 }
 
-/** The pitch around the batter alone, faded to an ellipse inside the viewport. */
-export function composePitchPatch(camera: Camera, scene: Scene, palette: Palette): Shape[] {
+/** The ground that a view without the stadium shows. It lies inside the viewport. */
+export function getPatchEllipse(camera: Camera, scene: Scene): { center: Point; radii: Point } {
   'worklet';
   const center = { x: camera.width / 2, y: projectStandingPoint(camera, scene).y };
   const radii = {
@@ -151,6 +151,12 @@ export function composePitchPatch(camera: Camera, scene: Scene, palette: Palette
       FLOODLIGHT.minAspectRatio * FLOODLIGHT.radius * camera.scale,
     ),
   };
+  return { center, radii };
+}
+
+export function composePitchPatch(camera: Camera, scene: Scene, palette: Palette): Shape[] {
+  'worklet';
+  const { center, radii } = getPatchEllipse(camera, scene);
   return [
     fillBand(
       camera,

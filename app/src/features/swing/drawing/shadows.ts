@@ -4,7 +4,7 @@ import { createPolarVector, getAxisPoint } from '../model/geometry';
 import type { Pose } from '../model/skeleton';
 import { projectPoint, type Camera } from './camera';
 import type { Palette } from './palette';
-import { fillContours, type Point, type Shape } from './shapes';
+import { fillContours, type Fill, type Point, type Shape } from './shapes';
 import { createArc } from './solids';
 
 /** For each floodlight, how far the shadow of a point moves per metre of its height. */
@@ -40,10 +40,12 @@ function projectShadow(
   return projectCap(end, alongX, alongY).concat(projectCap(start, -alongX, -alongY));
 }
 
+/** `castFill` replaces the palette's colour in the long shadows. */
 export function composeShadows(
   camera: Camera,
   { bat, waist, head, arms, legs }: Pose,
   palette: Palette,
+  castFill?: Fill,
 ): Shape[] {
   'worklet';
   const limbs = [
@@ -69,7 +71,11 @@ export function composeShadows(
   );
   const blurSigma = BLUR_SIGMA * camera.scale;
   return [
-    { ...fillContours(castShadows, palette.shadow), opacity: palette.shadowOpacity, blurSigma },
+    {
+      ...fillContours(castShadows, castFill ?? palette.shadow),
+      opacity: palette.shadowOpacity,
+      blurSigma,
+    },
     {
       ...fillContours(contactShadows, palette.shadow),
       opacity: 2 * palette.shadowOpacity,

@@ -1,6 +1,6 @@
-import { getDistance, type Vector } from '@cricket/core/math/vector';
+import type { Vector } from '@cricket/core/math/vector';
 import { createPolarVector, createRange } from '../model/geometry';
-import { getDepth, projectPoints, type Camera } from './camera';
+import { getDepth, projectPoint, projectPoints, type Camera } from './camera';
 import type { Palette } from './palette';
 import { fillContours, strokeContours, type Point, type Shape } from './shapes';
 
@@ -14,8 +14,8 @@ const TIERS = [
   { fromZ: 4.2, toZ: 8 },
 ];
 const SEATS = { rowCount: 5, rowMargin: 0.35, width: 2, dashIntervals: [0.5, 4, 0.5, 7, 0.5, 4] };
-/** Bays further than this cosine from the view direction are off screen. */
-const MIN_VIEW_COSINE = 0.82;
+/** In metres. Seen from the pitch, a bay extends less than this from its corner. */
+const BAY_EXTENT = 6;
 
 function createRow(yawDeg: number, z: number): Vector[] {
   return [yawDeg, yawDeg + BAY.widthDeg - BAY.aisleDeg].map((endYawDeg) =>
@@ -39,11 +39,16 @@ const BAYS = createRange(BAY.widthDeg, 360, BAY.count).map((yawDeg) => ({
 
 export const BOUNDARY = BAYS.map(({ corner }) => corner);
 
+function isBayInView(camera: Camera, corner: Vector): boolean {
+  'worklet';
+  if (getDepth(camera, corner) < 2 * BAY_EXTENT) return false;
+  const { x, scale } = projectPoint(camera, corner);
+  return x > -BAY_EXTENT * scale && x < camera.width + BAY_EXTENT * scale;
+}
+
 export function composeStands(camera: Camera, palette: Palette): Shape[] {
   'worklet';
-  const bays = BAYS.filter(
-    ({ corner }) => getDepth(camera, corner) > MIN_VIEW_COSINE * getDistance(camera.eye, corner),
-  );
+  const bays = BAYS.filter(({ corner }) => isBayInView(camera, corner));
   const projectContour = (points: Vector[]): Point[] => projectPoints(camera, points);
   const seatRows = bays.flatMap((bay) => bay.seatRows.map(projectContour));
   return [
