@@ -8,6 +8,7 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { SLIDER_PROPS } from '../../ui/accessibilityProps';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { RADII, useTheme } from '../../ui/theme';
@@ -22,7 +23,6 @@ const DRAG_THRESHOLD = { x: 4, y: 10 };
 const IMPACT_SNAP_MS = 8;
 /** The playhead's step for each screen reader adjustment. */
 const STEP_MS = 50;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 function describeTime(timeMs: number): string {
   if (timeMs === 0) return 'Impact';
@@ -33,7 +33,7 @@ export function SpeedScrubber({
   timeMs,
   ...curveProps
 }: SpeedCurveProps & { timeMs: SharedValue<number> }): ReactNode {
-  const { startMs, endMs } = curveProps.scene;
+  const { startMs, endMs, hasContact } = curveProps.scene;
   const { colors } = useTheme();
   const [size, onLayout] = useLayoutSize();
   const [announcedTimeMs, setAnnouncedTimeMs] = useState(0);
@@ -68,17 +68,15 @@ export function SpeedScrubber({
   return (
     <GestureDetector gesture={gesture}>
       <View
-        role="slider"
-        accessible
+        {...SLIDER_PROPS}
         aria-label="Swing position"
         aria-valuetext={describeTime(announcedTimeMs)}
-        accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={stepPlayhead}
         collapsable={false}
         onLayout={onLayout}
       >
         <SpeedCurve {...curveProps} width={width} height={CURVE_HEIGHT} />
-        <PhaseLabels width={width} impactX={-startMs * pointsPerMs} />
+        <PhaseLabels width={width} impactX={-startMs * pointsPerMs} hasContact={hasContact} />
         <Animated.View style={[styles.playhead, playheadStyle]}>
           <View style={[styles.line, { backgroundColor: colors.textPrimary }]} />
           <View
@@ -93,8 +91,14 @@ export function SpeedScrubber({
   );
 }
 
-/** An end label is omitted where it would collide with "Impact". */
-function PhaseLabels({ width, impactX }: { width: number; impactX: number }): ReactNode {
+interface PhaseLabelsProps {
+  width: number;
+  impactX: number;
+  hasContact: boolean;
+}
+
+/** An end label is omitted where it would collide with the middle one. */
+function PhaseLabels({ width, impactX, hasContact }: PhaseLabelsProps): ReactNode {
   const endProps = { variant: 'label', color: 'textSecondary', allowFontScaling: false } as const;
   return (
     <Row justify="space-between" style={styles.labels}>
@@ -105,7 +109,7 @@ function PhaseLabels({ width, impactX }: { width: number; impactX: number }): Re
         allowFontScaling={false}
         style={[styles.impactLabel, { left: impactX - LABEL_WIDTH / 2 }]}
       >
-        Impact
+        {hasContact ? 'Impact' : 'Fastest'}
       </Text>
       <Text {...endProps}>{width - impactX > 1.25 * LABEL_WIDTH && 'Finish'}</Text>
     </Row>

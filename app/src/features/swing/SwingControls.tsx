@@ -1,13 +1,14 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton } from '../../ui/IconButton';
 import { SegmentedControl, type SegmentOption } from '../../ui/SegmentedControl';
 import { Column, Row } from '../../ui/Stack';
 import { SPACING } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/useHasLargeText';
 import type { CameraPreset } from './drawing/camera';
 import type { SpeedCurveProps } from './SpeedCurve';
 import { SpeedScrubber } from './SpeedScrubber';
@@ -22,7 +23,7 @@ const PRESET_OPTIONS: SegmentOption<CameraPreset>[] = [
   { value: 'above', title: 'Above' },
 ];
 const RATE_OPTIONS = PLAYBACK_RATES.map((value) => ({ value, title: `${value}×` }));
-const RATE_CONTROL_WIDTH = 108;
+const RATE_CONTROL_WIDTH = { regular: 108, large: 120 };
 
 interface SwingControlsProps extends SpeedCurveProps {
   orbitControl: OrbitControl;
@@ -34,7 +35,9 @@ export function SwingControls({
   playback,
   ...curveProps
 }: SwingControlsProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
+  const rateControlWidth = useHasLargeText()
+    ? RATE_CONTROL_WIDTH.large
+    : RATE_CONTROL_WIDTH.regular;
   return (
     <Column gap={SPACING.sm} style={styles.controls}>
       <SegmentedControl
@@ -43,12 +46,12 @@ export function SwingControls({
         value={orbitControl.preset}
         onChange={orbitControl.selectPreset}
       />
-      <Row isWrapping justify="center" gap={SPACING.md}>
+      <Row gap={SPACING.md}>
         <PlayButton {...playback} />
         <View style={styles.scrubber}>
           <SpeedScrubber {...curveProps} timeMs={playback.timeMs} />
         </View>
-        <View style={{ width: RATE_CONTROL_WIDTH * Math.max(1, fontScale), maxWidth: '100%' }}>
+        <View style={{ width: rateControlWidth }}>
           <SegmentedControl
             label="Playback speed"
             options={RATE_OPTIONS}
@@ -61,7 +64,7 @@ export function SwingControls({
   );
 }
 
-function PlayButton({ isPlaying, togglePlayback }: Playback): ReactNode {
+function PlayButton({ isPlaying, startPlayback, pausePlayback }: Playback): ReactNode {
   const [canPause, setCanPause] = useState(false);
   useAnimatedReaction(
     () => isPlaying.get(),
@@ -76,12 +79,12 @@ function PlayButton({ isPlaying, togglePlayback }: Playback): ReactNode {
       color="onAccent"
       background="accent"
       isFilled
-      onPress={togglePlayback}
+      onPress={canPause ? pausePlayback : startPlayback}
     />
   );
 }
 
 const styles = StyleSheet.create({
   controls: { paddingBottom: SPACING.md },
-  scrubber: { flexGrow: 1, flexBasis: 130, minWidth: 0 },
+  scrubber: { flex: 1 },
 });

@@ -24,7 +24,8 @@ export interface Playback {
   isPlaying: SharedValue<boolean>;
   rate: number;
   changeRate: (rate: number) => void;
-  togglePlayback: () => void;
+  startPlayback: () => void;
+  pausePlayback: () => void;
 }
 
 /**
@@ -37,6 +38,7 @@ export function usePlayback(scene: Scene): Playback {
   const shouldAutoplay = !useReducedMotion() && isFocused;
   const timeMs = useSharedValue(shouldAutoplay ? startMs : IMPACT_MS);
   const isPlaying = useSharedValue(false);
+  const isReturningToImpact = useSharedValue(false);
   const [rate, setRate] = useState(DEFAULT_RATE);
 
   function playFrom(fromMs: number, playbackRate: number): void {
@@ -46,19 +48,29 @@ export function usePlayback(scene: Scene): Playback {
     timeMs.set(
       withSequence(
         ReduceMotion.Never,
-        withTiming(endMs, timing, () => isPlaying.set(false)),
+        withTiming(endMs, timing, (isFinished) => {
+          isPlaying.set(false);
+          isReturningToImpact.set(Boolean(isFinished));
+        }),
         withDelay(
           RETURN_TO_IMPACT.delayMs,
-          withTiming(IMPACT_MS, { duration: RETURN_TO_IMPACT.durationMs }),
+          withTiming(IMPACT_MS, { duration: RETURN_TO_IMPACT.durationMs }, () =>
+            isReturningToImpact.set(false),
+          ),
         ),
       ),
     );
   }
 
-  function togglePlayback(): void {
+  function startPlayback(): void {
     const currentMs = timeMs.get();
-    if (isPlaying.get()) cancelAnimation(timeMs);
-    else playFrom(currentMs === IMPACT_MS || currentMs >= endMs ? startMs : currentMs, rate);
+    const shouldRestart =
+      isReturningToImpact.get() || currentMs === IMPACT_MS || currentMs >= endMs;
+    playFrom(shouldRestart ? startMs : currentMs, rate);
+  }
+
+  function pausePlayback(): void {
+    cancelAnimation(timeMs);
   }
 
   function changeRate(newRate: number): void {
@@ -72,5 +84,5 @@ export function usePlayback(scene: Scene): Playback {
   });
   useEffect(() => resetPlayhead(), [scene, isFocused]);
 
-  return { timeMs, isPlaying, rate, changeRate, togglePlayback };
+  return { timeMs, isPlaying, rate, changeRate, startPlayback, pausePlayback };
 }
