@@ -1,4 +1,8 @@
+import { openLinkedPhones } from '../support/coaching';
 import { test } from '../support/fixtures';
+import { setSpeedGoal } from '../support/goals';
+import { startSharedSession, watchPlayer } from '../support/liveCoaching';
+import { captureRequestStates } from '../support/requestStates';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
 
 async function startBatting(phone, account) {
@@ -13,6 +17,13 @@ test('a right-hander’s shots', async ({ phone }) => {
   await phone.playStrokes('loftedDrive', 'pull', 'coverDrive', 'straightDrive');
   await phone.pressButton('Open the 3D swing of shot 4');
   await captureScreen(phone, 'shot');
+  await phone.pressButton('More details');
+  await captureScreen(phone, 'shot-details', { scrollTarget: phone.getByText('Downswing') });
+  await phone.pressButton('Show swing');
+  for (const camera of ['Keeper', 'Above']) {
+    await phone.selectOption(camera);
+    await captureScreen(phone, `shot-${camera.toLowerCase()}`);
+  }
   await phone.toggleSwitch('Compare with best swing');
   await phone.selectOption('Side');
   await captureScreen(phone, 'shot-best');
@@ -36,4 +47,25 @@ test('a left-hander’s shadow swing', async ({ phone }) => {
   );
   await phone.pressButton('Open the 3D swing of shot 1');
   await captureScreen(phone, 'shot-left-handed');
+});
+
+test('a coach’s view of a shot', async ({ openPhone }) => {
+  test.slow();
+  const { coachPhone, playerPhone } = await openLinkedPhones(openPhone);
+  await followSystemTheme(coachPhone);
+  await setSpeedGoal(coachPhone, 70);
+  await startSharedSession(playerPhone);
+  await watchPlayer(coachPhone);
+  await playerPhone.playStrokes('sweep', 'defence', 'cut');
+  await coachPhone.waitForShot(3);
+  await captureRequestStates(coachPhone, 'shot', /\/motion$/, () =>
+    coachPhone.pressButton('Open shot 3'),
+  );
+  await coachPhone.pressButton(/^Max bat speed: /);
+  await captureScreen(coachPhone, 'parameter-goal');
+  await coachPhone.pressButton('Close');
+  await coachPhone.setOnline(false);
+  await coachPhone.pressButton('Compare with another shot');
+  await coachPhone.pressButton(/^Shot 1,/);
+  await captureScreen(coachPhone, 'shot-compare-offline');
 });

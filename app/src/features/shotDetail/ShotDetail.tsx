@@ -1,6 +1,10 @@
 import type { ShotMotion } from '@cricket/core/contracts/shot';
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { GUTTER, SPACING } from '../../ui/theme';
@@ -12,12 +16,16 @@ import { useOrbit } from '../swing/useOrbit';
 import { usePlayback } from '../swing/usePlayback';
 import { useScene } from '../swing/useScene';
 import { CompareShotRow } from './CompareShotRow';
+import { CONTROLS_HEIGHT, getSceneHeight } from './getSceneHeight';
 import { OtherFields } from './OtherFields';
 import { ShotHeader } from './ShotHeader';
-import { ShotPager } from './ShotPager';
 import { ShotScene } from './ShotScene';
+import { ShotToolbar } from './ShotToolbar';
 import { TimingRow } from './TimingRow';
 import { useComparison, type ComparisonSource } from './useComparison';
+
+/** Beyond this offset the toolbar offers the way back. The shortest content scrolls further. */
+const SCROLLED_OFFSET = 48;
 
 interface ShotDetailProps extends ComparisonSource {
   motion: ShotMotion;
@@ -32,13 +40,28 @@ export function ShotDetail(props: ShotDetailProps): ReactNode {
   const scene = useScene({ ...session, motion, hasContact: shot.hasContact });
   const playback = usePlayback(scene);
   const orbitControl = useOrbit(scene);
-  const { comparison, compareWith } = useComparison(props);
+  const { comparison, compareWith, comparisonQuery } = useComparison(props);
   const verdicts = useGoalVerdicts(session, shot);
+  const { width, height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const sceneHeight = getSceneHeight({
+    safeHeight: height - insets.top - insets.bottom,
+    fontScale,
+    hasComparison: Boolean(comparison),
+  });
+  const gridOffset = sceneHeight + CONTROLS_HEIGHT - SPACING.sm;
   const scrollViewRef = useRef<ScrollView>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const isMotionReduced = useReducedMotion();
+
+  function scrollToOffset(y: number): void {
+    scrollViewRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
 
   function showComparison(shotId: string): void {
     compareWith(shotId);
-    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+    // Waits for the list to close, which returns the focus to its row.
+    requestAnimationFrame(() => scrollToOffset(0));
   }
 
   return (
@@ -55,8 +78,23 @@ export function ShotDetail(props: ShotDetailProps): ReactNode {
         />
       }
     >
-      <ScrollView ref={scrollViewRef}>
+      {comparisonQuery.error && (
+        <View style={styles.banner}>
+          <Banner
+            icon={CloudOff}
+            title="Couldn’t load the other shot"
+            action={{ title: 'Retry', onPress: comparisonQuery.refetch }}
+          />
+        </View>
+      )}
+      <ScrollView
+        ref={scrollViewRef}
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
+      >
         <ShotScene
+          width={width}
+          height={sceneHeight}
           scene={scene}
           params={shot.params}
           comparison={comparison}
@@ -98,14 +136,19 @@ export function ShotDetail(props: ShotDetailProps): ReactNode {
           {children}
         </View>
       </ScrollView>
-      {shots.length > 1 && (
-        <ShotPager shots={shots} shotIndex={shotIndex} onSelectShot={onSelectShot} />
-      )}
+      <ShotToolbar
+        isScrolled={isScrolled}
+        onToggleScroll={() => scrollToOffset(isScrolled ? 0 : gridOffset)}
+        shots={shots}
+        shotIndex={shotIndex}
+        onSelectShot={onSelectShot}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  banner: { paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
   content: { paddingHorizontal: GUTTER, paddingBottom: SPACING.lg },
   note: { paddingVertical: SPACING.sm },
 });

@@ -1,3 +1,4 @@
+import { ApiError } from '@cricket/core/contracts/ApiError';
 import { createParams, createSessionWithShots } from '@cricket/core/test/factories';
 import { summarizeSession } from '@cricket/core/sessions/summarizeSession';
 import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
@@ -17,7 +18,6 @@ const SHOT_OVERRIDES = [
   { params: createParams({ maxBatSpeed: 90 }), hasContact: false },
 ];
 const BEST_SHOT_OVERRIDES = [{ params: createParams({ maxBatSpeed: 112 }) }];
-const device = { auth: { createRequestSender: () => jest.fn() } };
 
 async function storeSession(database, shotOverrides) {
   const { session, shots } = createSessionWithShots({ shotCount: shotOverrides.length });
@@ -32,11 +32,8 @@ async function pressControl(label) {
   await fireEventAsync.press(await screen.findByLabelText(label));
 }
 
-async function openShot(shotIndex, { user = {}, routeParams = {} } = {}) {
-  const database = createTestDatabase();
-  await storeSession(database, BEST_SHOT_OVERRIDES);
-  const shots = await storeSession(database, SHOT_OVERRIDES);
-  const params = { sessionId: shots[0].sessionId, shotId: shots[shotIndex].id, ...routeParams };
+async function openScreen(params, { database, user, sendRequest = jest.fn() }) {
+  const device = { auth: { createRequestSender: () => sendRequest } };
   renderComponent(
     <DeviceContext value={device}>
       <GestureHandlerRootView>
@@ -53,6 +50,14 @@ async function openShot(shotIndex, { user = {}, routeParams = {} } = {}) {
     { database, user },
   );
   await pressControl('Open');
+}
+
+async function openShot(shotIndex, { user, routeParams } = {}) {
+  const database = createTestDatabase();
+  await storeSession(database, BEST_SHOT_OVERRIDES);
+  const shots = await storeSession(database, SHOT_OVERRIDES);
+  const params = { sessionId: shots[0].sessionId, shotId: shots[shotIndex].id, ...routeParams };
+  await openScreen(params, { database, user });
   return { database, shots };
 }
 
@@ -131,6 +136,25 @@ test('a shot is not compared with itself', async () => {
 
   await screen.findByText('2 of 2');
   expect(screen.queryByLabelText('Differences')).toBeNull();
+});
+
+test('a coach is told when the other shot cannot be loaded', async () => {
+  const { session, shots } = createSessionWithShots({ shotCount: 2 });
+  const [{ shot, motion }] = shots;
+  async function sendRequest(_, { params }) {
+    if (params?.sessionId) return { session, shots: shots.map((row) => row.shot) };
+    if (params?.shotId === shot.id) return motion;
+    throw new ApiError('unavailable', 'No connection');
+  }
+  await openScreen(
+    { playerId: session.playerId, sessionId: session.id, shotId: shot.id },
+    { sendRequest },
+  );
+
+  await pressControl('Compare with another shot');
+  await pressControl(/^Shot 2,/);
+
+  expect(await screen.findByRole('alert')).toHaveTextContent('Couldn’t load the other shot');
 });
 
 test('a confirmed deletion removes only this shot', async () => {

@@ -2,7 +2,7 @@ import type { ShotParameters } from '@cricket/core/swing/parameters';
 import { formatValue, formatValueWithUnit, SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
 import Rotate3d from 'lucide-react-native/icons/rotate-3d';
 import { useId, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { Icon } from '../../ui/Icon';
@@ -11,19 +11,19 @@ import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { GUTTER, SPACING, useTheme } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
+import type { Size } from '../swing/drawing/camera';
 import type { Scene } from '../swing/model/scene';
 import { SpeedGradient } from '../swing/SpeedGradient';
 import { SwingViewer } from '../swing/SwingViewer';
 import type { OrbitControl } from '../swing/useOrbit';
 import type { Comparison } from './useComparison';
-import { useSceneHeight } from './useSceneHeight';
 
 const COMPARISON_LEGEND_HEIGHT = 32;
 const SPEED_LEGEND_HEIGHT = 26;
 const COLOR_BAR = { width: 64, height: 4 };
 const LEGEND_TEXT_PROPS = { variant: 'labelStrong', maxFontSizeMultiplier: 1.2 } as const;
 
-interface ShotSceneProps {
+interface ShotSceneProps extends Size {
   scene: Scene;
   params: ShotParameters;
   comparison: Comparison | undefined;
@@ -33,16 +33,12 @@ interface ShotSceneProps {
 
 /** The 3D swing with its legends. */
 export function ShotScene({ comparison, ...viewerProps }: ShotSceneProps): ReactNode {
-  const { width } = useWindowDimensions();
-  const height = useSceneHeight(Boolean(comparison));
   const { maxBatSpeed } = viewerProps.params;
   return (
     <View>
       <SwingViewer
         {...viewerProps}
         comparison={comparison?.scene}
-        width={width}
-        height={height}
         topInset={comparison ? COMPARISON_LEGEND_HEIGHT : 0}
         bottomInset={SPEED_LEGEND_HEIGHT}
       />

@@ -1,6 +1,7 @@
 import type { Shot } from '@cricket/core/contracts/shot';
 import type { ShotParameters } from '@cricket/core/swing/parameters';
 import { useMemo, useState } from 'react';
+import type { QueryState } from '../../ui/QueryView';
 import type { SessionWithShots } from '../sessions/useSessionWithShots';
 import { createScene, type Scene } from '../swing/model/scene';
 import { useShotWithMotion, type SessionShot } from './shotQueries';
@@ -35,9 +36,10 @@ export function useComparison({
   shot,
   personalBest,
   playerId,
-}: ComparisonSource): ComparisonControl {
+}: ComparisonSource): ComparisonControl & { comparisonQuery: QueryState<unknown> } {
   const [shotId, compareWith] = useState<string | null>(null);
-  const { data } = useShotWithMotion({ sessionId: session.id, playerId, shotId });
+  const comparisonQuery = useShotWithMotion({ sessionId: session.id, playerId, shotId });
+  const { data } = comparisonQuery;
   const motion = data?.motion;
   const isBest = personalBest !== null && personalBest.shot.id === shotId;
   const { battingHand, calibration } = isBest ? personalBest.session : session;
@@ -45,12 +47,17 @@ export function useComparison({
     () => motion && createScene({ motion, battingHand, calibration, hasContact: false }),
     [motion, battingHand, calibration],
   );
-  if (!scene || data?.shot.id !== shotId || shotId === shot.id)
-    return { comparison: undefined, compareWith };
+  if (!scene || data?.shot.id !== shotId || shotId === shot.id) {
+    return { comparison: undefined, compareWith, comparisonQuery };
+  }
 
   const shotNumber = shots.findIndex(({ id }) => id === shotId) + 1;
   const names = isBest
     ? { title: 'Best', prefix: 'PB' }
     : { title: `Shot ${shotNumber}`, prefix: 'vs' };
-  return { comparison: { ...names, shotId, params: data.shot.params, scene }, compareWith };
+  return {
+    comparison: { ...names, shotId, params: data.shot.params, scene },
+    compareWith,
+    comparisonQuery,
+  };
 }
