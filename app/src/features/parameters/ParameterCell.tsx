@@ -5,9 +5,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Numeral } from '../../ui/Numeral';
 import { Row } from '../../ui/Stack';
 import { FONTS, Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useUser } from '../profile/useUser';
-import { VerdictMark } from './VerdictMark';
+import { describeVerdict, VerdictMark } from './VerdictMark';
 
 /** In a narrower window, six full-size numerals in one band run into each other. */
 const MIN_FULL_SIZE_WIDTH = 380;
@@ -35,7 +36,7 @@ export function ParameterCell({
   const hasTarget = isOnTarget !== undefined;
   const labelParts = [
     `${PARAMETERS[name].label}: ${formatValueWithUnit(name, value, speedUnit)}`,
-    hasTarget && (isOnTarget ? 'on target' : 'off target'),
+    hasTarget && describeVerdict(isOnTarget),
     comparison && `${comparison.prefix} ${formatValueWithUnit(name, comparison.value, speedUnit)}`,
   ];
   return (
@@ -51,7 +52,7 @@ export function ParameterCell({
         value={formatValue(name, value, speedUnit)}
         unit={getUnitLabel(name, speedUnit)}
       />
-      <Row gap={3}>
+      <Row gap={3} style={styles.label}>
         <Text variant="label" color="textSecondary" numberOfLines={1}>
           {shortLabel}
         </Text>
@@ -67,6 +68,8 @@ export function ParameterCell({
 }
 
 const styles = StyleSheet.create({
-  cell: { flexGrow: 1, paddingRight: 3 },
+  cell: { flexGrow: 1, paddingRight: SPACING.sm },
+  // The mark may enter the cell's padding, so that a goal rarely widens a band.
+  label: { marginRight: -5 },
   comparison: { fontFamily: FONTS.condensedSemiBold, fontSize: 15, lineHeight: 18 },
 });

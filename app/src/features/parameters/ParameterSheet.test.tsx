@@ -38,6 +38,16 @@ test('a left-hander’s off side is on the left for a right-handed viewer', () =
   expect(offSideLabel.props.x).toBeLessThan(DIAGRAM_SIZE.width / 2);
 });
 
+test('explains the goal mark of its cell', () => {
+  renderComponent(
+    <ParameterGrid params={createParams()} battingHand="right" verdicts={{ powerIndex: false }} />,
+  );
+
+  pressParameter('powerIndex');
+
+  expect(screen.getByText('Goal: off target')).toBeOnTheScreen();
+});
+
 test('closes with its Close button', () => {
   renderComponent(<ParameterGrid params={createParams()} battingHand="right" />);
   pressParameter('powerIndex');

@@ -9,12 +9,15 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
 import { EXPLANATIONS } from './explanations';
+import { describeVerdict, VerdictMark } from './VerdictMark';
 
 interface ParameterSheetProps {
   name: ParameterName;
   value: number;
   /** Says what `value` is: "This shot". */
   valueLabel: string;
+  /** Undefined for a parameter without a target. */
+  isOnTarget?: boolean;
   battingHand: BattingHand;
   onClose: () => void;
 }
@@ -23,6 +26,7 @@ export function ParameterSheet({
   name,
   value,
   valueLabel,
+  isOnTarget,
   battingHand,
   onClose,
 }: ParameterSheetProps): ReactNode {
@@ -41,6 +45,12 @@ export function ParameterSheet({
           {valueLabel}
         </Text>
       </Row>
+      {isOnTarget !== undefined && (
+        <Row gap={SPACING.sm}>
+          <VerdictMark isOnTarget={isOnTarget} />
+          <Text variant="captionStrong">{`Goal: ${describeVerdict(isOnTarget)}`}</Text>
+        </Row>
+      )}
       <Diagram value={value} battingHand={battingHand} />
       <Column gap={SPACING.xs}>
         <Text variant="rowTitle">{definition}</Text>

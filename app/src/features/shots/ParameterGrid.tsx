@@ -54,7 +54,7 @@ export function ParameterGrid(props: ParameterGridProps): ReactNode {
   const hasLargeText = useHasLargeText();
   const bands = hasLargeText ? BANDS.flat().map((phase) => [phase]) : BANDS;
   return (
-    <Column gap={SPACING.sm}>
+    <Column gap={SPACING.sm} style={styles.grid}>
       {bands.map((phases) => (
         <Row key={phases[0].title} align="flex-start">
           {phases.map((phase) => (
@@ -73,6 +73,7 @@ export function ParameterGrid(props: ParameterGridProps): ReactNode {
           name={explainedName}
           value={props.params[explainedName]}
           valueLabel="This shot"
+          isOnTarget={props.verdicts?.[explainedName]}
           battingHand={props.battingHand}
           onClose={() => setExplainedName(null)}
         />
@@ -99,7 +100,7 @@ function PhaseGroup({
   const cells = Object.entries(phase.shortLabels) as [ParameterName, string][];
   return (
     <Column style={{ flexGrow: cells.length, flexShrink: 1 }}>
-      <Row gap={SPACING.xs}>
+      <Row>
         <Text variant="overline" color="secondary" numberOfLines={1} style={styles.title}>
           {phase.title}
         </Text>
@@ -123,6 +124,8 @@ function PhaseGroup({
 }
 
 const styles = StyleSheet.create({
+  // Cancels the padding of each band's last cell.
+  grid: { marginRight: -SPACING.sm },
   title: { flexShrink: 0 },
-  rule: { flex: 1, height: 1, marginHorizontal: SPACING.xs },
+  rule: { flex: 1, height: 1, marginHorizontal: SPACING.sm },
 });

@@ -70,10 +70,20 @@ export function FollowThroughDiagram({ value }: { value: number }): ReactNode {
     <Diagram label="A bat seen from the side, swinging on from impact to its finish">
       <SideViewPitch />
       <AngleSector center={SWING_CENTER} radius={TOE_RADIUS - 2} fromDeg={0} toDeg={finishDeg} />
+      {[-90, -180].map((angleDeg) => (
+        <ReferenceLine
+          key={angleDeg}
+          origin={SWING_CENTER}
+          angleDeg={angleDeg}
+          length={TOE_RADIUS - 2}
+        />
+      ))}
       <SwingingBat angleDeg={0} opacity={0.35} />
       <SwingingBat angleDeg={finishDeg} />
       <Ball {...BALL_AT_IMPACT} />
-      <Label x={150} y={170} anchor="end" text="Impact" />
+      <Label x={150} y={170} anchor="end" text="0° impact" />
+      <Label x={258} y={96} anchor="start" text="90° checked" />
+      <Label x={150} y={28} anchor="end" text="180° full swing" />
     </Diagram>
   );
 }

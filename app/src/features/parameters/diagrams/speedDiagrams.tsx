@@ -19,7 +19,7 @@ function SpeedChart({ highlightedCurve }: { highlightedCurve: string }): ReactNo
   const { colors } = useTheme();
   return (
     <>
-      <Label x={14} y={24} anchor="start" text="Bat speed" />
+      <Label x={14} y={22} anchor="start" text="Bat speed in a typical swing" />
       <Line x1={14} x2={326} y1={BASELINE_Y} y2={BASELINE_Y} stroke={colors.divider} />
       <Path
         d={WHOLE_CURVE}
@@ -74,7 +74,7 @@ export function MaxSpeedDiagram(): ReactNode {
         stroke={colors.textPrimary}
         strokeWidth={3}
       />
-      <Label x={202} y={38} color="accent" text="Fastest point" />
+      <Label x={216} y={48} anchor="start" color="accent" text="Fastest point" />
     </Diagram>
   );
 }
