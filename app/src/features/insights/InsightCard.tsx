@@ -17,12 +17,11 @@ export function InsightCard({ session, shots }: SessionWithShots): ReactNode {
     RECENT_SESSION_COUNT,
   );
   const { regions } = session.summary;
+  const isLoading = !history && !error;
   const insight = useMemo(() => {
+    if (isLoading) return null;
     const recentRegions = (history ?? []).map((summary) => summary.regions);
     return findInsight({ shots, regions, recentRegions });
-  }, [shots, regions, history]);
-
-  const isLoading = !history && !error;
-  if (isLoading) return null;
-  return <Notice icon={Lightbulb} {...describeInsight(insight, speedUnit)} />;
+  }, [isLoading, shots, regions, history]);
+  return insight && <Notice icon={Lightbulb} {...describeInsight(insight, speedUnit)} />;
 }
