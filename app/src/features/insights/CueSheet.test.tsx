@@ -13,14 +13,14 @@ function createSheet(anglesAfter) {
   return <CueSheet text="Higher backlift" sentAt={5500} shots={shots} onClose={jest.fn()} />;
 }
 
-test('cue: a real change is named', () => {
+test('a real change is named', () => {
   renderComponent(createSheet([138, 142, 140, 137, 143, 140]));
 
   expect(screen.getByText('Backlift angle went up')).toBeVisible();
   expect(screen.getByLabelText('Backlift angle: from 120° to 140°')).toBeVisible();
 });
 
-test('cue: too few shots are counted out', () => {
+test('too few shots give the counts on both sides', () => {
   renderComponent(createSheet([140, 141]));
 
   expect(
@@ -28,7 +28,7 @@ test('cue: too few shots are counted out', () => {
   ).toBeVisible();
 });
 
-test('cue: an open sheet gives its verdict once enough shots arrive', () => {
+test('an open sheet gives its verdict once enough shots arrive', () => {
   renderComponent(createSheet([]));
 
   screen.rerender(createSheet([119, 123, 121, 118, 124, 121]));
@@ -36,7 +36,7 @@ test('cue: an open sheet gives its verdict once enough shots arrive', () => {
   expect(screen.getByText('No clear change')).toBeVisible();
 });
 
-test("cue: speeds are in the viewer's unit", () => {
+test("speeds are in the viewer's unit", () => {
   renderComponent(createSheet(ANGLES_BEFORE), { user: { speedUnit: 'mph' } });
 
   expect(screen.getByLabelText('Max bat speed: from 62 to 62 mph')).toBeVisible();

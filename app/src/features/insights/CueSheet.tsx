@@ -10,12 +10,17 @@ import { Notice } from '../../ui/Notice';
 import { Numeral } from '../../ui/Numeral';
 import { Sheet } from '../../ui/Sheet';
 import { Column, Row } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { useUser } from '../profile/useUser';
 import { describeCue } from './describeCue';
 
 export const CUE_TITLE = 'Did that cue work?';
+const VALUE_PROPS = {
+  align: 'right',
+  maxFontSizeMultiplier: MAX_COMPACT_FONT_SCALE,
+  style: { width: '20%' },
+} as const;
 
 interface CueProps {
   text: string;
@@ -66,14 +71,7 @@ function ChangeTable({ title, changes, isReal }: ChangeTableProps): ReactNode {
           {title}
         </Text>
         {['Before', 'After'].map((heading) => (
-          <Text
-            key={heading}
-            variant="overline"
-            color="textSecondary"
-            aria-hidden
-            maxFontSizeMultiplier={1.25}
-            style={styles.value}
-          >
+          <Text key={heading} variant="overline" color="textSecondary" aria-hidden {...VALUE_PROPS}>
             {heading}
           </Text>
         ))}
@@ -104,12 +102,12 @@ function ChangeRow({ name, change }: { name: ParameterName; change: ParameterCha
           {unit}
         </Text>
       </Text>
-      <Numeral size="table" value={before} color="textSecondary" style={styles.value} />
+      <Numeral size="table" value={before} color="textSecondary" {...VALUE_PROPS} />
       <Numeral
         size="table"
         value={after}
         color={change.isReal ? 'accent' : 'textPrimary'}
-        style={styles.value}
+        {...VALUE_PROPS}
       />
     </Row>
   );
@@ -119,5 +117,4 @@ const styles = StyleSheet.create({
   header: { paddingVertical: SPACING.xs },
   row: { minHeight: 36, borderTopWidth: 1 },
   label: { width: '60%' },
-  value: { width: '20%', textAlign: 'right' },
 });
