@@ -25,10 +25,17 @@ export function updateVideo(
 
 /** The video's shots stay, without a link to it. */
 export async function deleteVideoRow(database: Database, videoId: string): Promise<void> {
+  const video = await videosTable.findRow(database, videoId);
+  if (!video) return;
   await database.write(() =>
     commitChanges(database, videosTable.prepareDelete(database, Q.where('id', videoId))),
   );
-  const shots = await shotsTable.getRows(database, Q.where('videoId', videoId));
+  // `sessionId` is indexed, and `videoId` is not.
+  const shots = await shotsTable.getRows(
+    database,
+    Q.where('sessionId', video.sessionId),
+    Q.where('videoId', videoId),
+  );
   await updateShotVideos(
     database,
     shots.map(({ id }) => ({ id, videoId: null, videoOffsetMs: null })),
