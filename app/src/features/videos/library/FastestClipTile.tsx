@@ -29,7 +29,7 @@ export function FastestClipTile(props: ClipTileProps): ReactNode {
               <PictureFade />
             </Thumbnail>
           ) : (
-            <ShotDirectionPicture session={session} shot={clipShot.shot} style={styles.direction} />
+            <ShotDirectionPicture session={session} shot={clipShot.shot} style={styles.picture} />
           )}
           <View>
             <Text
@@ -83,8 +83,8 @@ function PictureFade(): ReactNode {
       <Defs>
         <LinearGradient id={gradientId}>
           <Stop offset={0.02} stopColor={OVERLAY_COLORS.surface} />
-          <Stop offset={0.24} stopColor={OVERLAY_COLORS.surface} stopOpacity={0.8} />
-          <Stop offset={0.5} stopColor={OVERLAY_COLORS.surface} stopOpacity={0} />
+          <Stop offset={0.12} stopColor={OVERLAY_COLORS.surface} stopOpacity={0.8} />
+          <Stop offset={0.36} stopColor={OVERLAY_COLORS.surface} stopOpacity={0} />
         </LinearGradient>
       </Defs>
       <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
@@ -100,8 +100,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: OVERLAY_COLORS.surface,
   },
-  picture: { position: 'absolute', top: 0, right: 0, bottom: 0, left: '28%' },
-  direction: { position: 'absolute', top: 0, right: 0, bottom: 0, left: '38%' },
+  picture: { position: 'absolute', top: 0, right: 0, bottom: 0, left: '38%' },
   fade: { position: 'absolute', top: 0, left: -1 },
   badge: { position: 'absolute', top: 10, right: 10 },
 });
