@@ -49,7 +49,7 @@ export function CameraPreview({
         <Touchable
           label={isExpanded ? 'Shrink camera preview' : 'Enlarge camera preview'}
           onPress={onPress}
-          style={styles.target}
+          style={StyleSheet.absoluteFill}
         >
           <Column flex={1}>
             {!isInBackground && (
@@ -115,7 +115,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: OVERLAY_COLORS.surfaceRaised,
   },
-  target: { flex: 1 },
   hint: { padding: 6 },
   scrim: { pointerEvents: 'none', backgroundColor: OVERLAY_COLORS.scrim },
   badge: { pointerEvents: 'none', position: 'absolute', top: 6, left: 6 },
