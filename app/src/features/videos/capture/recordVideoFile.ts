@@ -23,7 +23,7 @@ import type { CameraRecording } from '../../../services/Camera';
 /** Not a multiple of a frame's duration, so some sample falls just after a frame is written. */
 const SAMPLE_INTERVAL_MS = 97;
 const CHECKPOINT_INTERVAL_MS = 2000;
-/** Android cannot play a file that was open when the app was killed. Short files bound that loss. */
+/** On Android, a file that is open when the app is killed can be lost. Short files bound that loss. */
 const TARGET_FILE_DURATION_MS = 10 * 60_000;
 /** Android's thumbnail module overflows a 32-bit microsecond count at 35.8 minutes. */
 const MAX_FILE_DURATION_MS = 30 * 60_000;
