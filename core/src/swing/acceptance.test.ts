@@ -3,7 +3,7 @@ import { createRandom } from '../../dev/random';
 import { analyzeSimulatedSwing, DEFAULT_SETUP } from '../../test/swings';
 import { clamp } from '../math/scalar';
 import { scaleVector } from '../math/vector';
-import { MAX_SAMPLE_COUNT } from '../sensor/sensorMessage';
+import { MAX_SAMPLE_COUNT, SAMPLE_INTERVAL_MS } from '../sensor/sensorMessage';
 import { analyzeSwing } from './analyzeSwing';
 
 const INT16_MAX = 32_767;
@@ -111,4 +111,17 @@ describe('a drive', () => {
       'incompleteRecording',
     );
   });
+});
+
+test('rejects a 40 km/h shadow swing as practice when the hands shake at 4 g in its backlift', () => {
+  const { samples, events } = analyzeSimulatedSwing({ hasContact: false, shape: { speedKmh: 40 } });
+  const shakePeriodMs = 100;
+  const shakenSamples = samples.map(({ accelerometer, gyroscope }, index) => {
+    const timeMs = index * SAMPLE_INTERVAL_MS;
+    const amplitudeMg = timeMs < events.topMs ? 4000 : 0;
+    const shakeMg = amplitudeMg * Math.cos((2 * Math.PI * timeMs) / shakePeriodMs);
+    return { accelerometer: { ...accelerometer, y: accelerometer.y + shakeMg }, gyroscope };
+  });
+
+  expect(analyzeSwing(shakenSamples, DEFAULT_SETUP).rejectionReason).toBe('practiceMovement');
 });
