@@ -14,11 +14,8 @@ import { FakeConnection, type GattServer } from './FakeConnection';
 import { SensorMemory, type BootOptions } from './SensorMemory';
 import type { TransmissionFault } from './transmissionFaults';
 
-/**
- * Strokes played in one instant are spaced by more than the error of their measured impact, so
- * that they keep their order. A shadow swing is measured at its peak speed, which comes later.
- */
-const IMPACT_SPACING_MS = { contact: 25, shadow: 90 };
+/** More than the error of a measured impact, so that strokes played in one instant keep their order. */
+const IMPACT_SPACING_MS = 25;
 
 export interface PlayedSwing {
   /** The true epoch time of impact. */
@@ -64,10 +61,10 @@ export class FakeSensor implements GattServer {
 
   /** Plays a stroke whose impact is now, and sends it without waiting for the follow-through. */
   playStroke(stroke: StrokeName, options: Partial<SwingOptions> = {}): void {
-    const { battingHand = this.battingHand, hasContact = true } = options;
+    const { battingHand = this.battingHand } = options;
     const swing = simulateSwing({ stroke, seed: ++this.strokeCount, ...options, battingHand });
     const impactAt = Math.max(Date.now(), this.earliestImpactAt);
-    this.earliestImpactAt = impactAt + IMPACT_SPACING_MS[hasContact ? 'contact' : 'shadow'];
+    this.earliestImpactAt = impactAt + IMPACT_SPACING_MS;
     this.recordSwing({ impactAt, swing, battingHand });
   }
 

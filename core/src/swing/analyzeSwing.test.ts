@@ -19,6 +19,12 @@ describe.each(SHOT_STROKE_NAMES)('%s', (stroke) => {
     expectWithin(events.impactMs, 1000 * motion.impactTimeS, 3);
   });
 
+  test('has the simulated impact time within 10 ms as a shadow swing', () => {
+    const shadowSwing = analyzeSimulatedSwing({ stroke, hasContact: false });
+
+    expectWithin(shadowSwing.events.impactMs, 1000 * shadowSwing.motion.impactTimeS, 10);
+  });
+
   test('keeps the hands within 15 cm of the simulated path up to impact', () => {
     const errorsM = path
       .filter(([timeMs]) => timeMs <= events.impactMs)
