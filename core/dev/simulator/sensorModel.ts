@@ -6,7 +6,7 @@ import {
   rotateVector,
   toRotationVector,
 } from '../../src/math/quaternion';
-import { clamp } from '../../src/math/scalar';
+import { clamp, roundToDecimals } from '../../src/math/scalar';
 import {
   addScaledVector,
   addVectors,
@@ -122,7 +122,8 @@ export function toSensorSamples(
   const unmount = fromAxisAngle(Z_AXIS, toRadians(-calibration.mountAngleDeg));
   const quantizeVector = (vector: Vector, unit: number, range: number): Vector => {
     const { x, y, z } = rotateVector(unmount, vector);
-    const toInteger = (value: number): number => Math.round(clamp(value / unit, -range, range)) | 0;
+    const toInteger = (value: number): number =>
+      roundToDecimals(clamp(value / unit, -range, range), 0);
     return { x: toInteger(x), y: toInteger(y), z: toInteger(z) };
   };
   return readings.forces.map((force, index) => ({

@@ -1,6 +1,9 @@
 import { getMessageByteCount, HEADER_BYTE_COUNT } from './sensorMessage';
 
-/** Generous, because a busy JavaScript thread delays the time at which a fragment is received. */
+/**
+ * The caller discards a partial message after the protocol's 500 ms, but its timer stops in the
+ * background. This limit is longer, because a busy JavaScript thread delays `receivedAtMs`.
+ */
 const MAX_FRAGMENT_DELAY_MS = 3000;
 const MIN_FRAGMENT_BYTE_COUNT = 20;
 

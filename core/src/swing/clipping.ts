@@ -1,4 +1,5 @@
 import { toRadians } from '../math/angles';
+import { sumBy } from '../math/sumBy';
 import type { Vector } from '../math/vector';
 import type { Contact } from './contact';
 import type { Readings } from './readings';
@@ -87,7 +88,7 @@ function interpolatePeak(
     knots
       .filter((other) => other !== knot)
       .reduce((product, other) => (product * (index - other)) / (knot - other), 1);
-  return knots.reduce((sum, knot) => sum + getWeight(knot) * values[knot], 0);
+  return sumBy(knots, (knot) => getWeight(knot) * values[knot]);
 }
 
 /**

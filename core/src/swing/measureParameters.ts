@@ -1,8 +1,9 @@
 import type { SwingEvents } from '../contracts/shot';
 import { toDegrees } from '../math/angles';
+import { rotateVector } from '../math/quaternion';
 import { roundToDecimals } from '../math/scalar';
 import { findPeakIndex, sampleSeries } from '../math/series';
-import { rotateVector } from '../math/quaternion';
+import { sumBy } from '../math/sumBy';
 import {
   addVectors,
   getAngleBetween,
@@ -91,9 +92,7 @@ function getPlaneTiltDeg(arc: Vector[]): number {
 }
 
 function getArcLengthDeg(arc: Vector[]): number {
-  return toDegrees(
-    arc.slice(1).reduce((sum, toe, index) => sum + getAngleBetween(arc[index], toe), 0),
-  );
+  return toDegrees(sumBy(arc.slice(1), (toe, index) => getAngleBetween(arc[index], toe)));
 }
 
 function getElevationDeg({ x, y, z }: Vector): number {
