@@ -5,7 +5,6 @@ import type {
   BluetoothConnection,
   BluetoothState,
   ScanFailure,
-  SettingsPage,
 } from '../../src/services/Bluetooth';
 import { FakeSensor } from './FakeSensor';
 
@@ -22,8 +21,9 @@ export class FakeBluetooth implements Bluetooth {
   readonly swings = merge(...this.sensors.map(({ swings }) => swings));
   /** The sensor that was connected last. */
   activeSensor = this.sensors[0];
-  /** Android 11 and older cannot scan while the location switch is off. */
-  isLocationOn = true;
+  /** Reported by each scan that starts while it is set. */
+  scanFailure: ScanFailure | null = null;
+  isScanning = false;
   readonly state = new BehaviorSubject<BluetoothState>('on');
 
   setState(state: BluetoothState): void {
@@ -49,15 +49,19 @@ export class FakeBluetooth implements Bluetooth {
     onAdvertisement: (advertisement: Advertisement) => void,
     onFailure: (failure: ScanFailure) => void,
   ): () => void {
-    if (!this.isLocationOn) {
-      onFailure('locationOff');
+    if (this.scanFailure) {
+      onFailure(this.scanFailure);
       return () => undefined;
     }
+    this.isScanning = true;
     const interval = setInterval(() => {
       for (const sensor of this.sensors)
         if (sensor.isAdvertising()) onAdvertisement(sensor.getAdvertisement());
     }, ADVERTISING_INTERVAL_MS);
-    return () => clearInterval(interval);
+    return () => {
+      this.isScanning = false;
+      clearInterval(interval);
+    };
   }
 
   async openConnection(deviceId: string, onDisconnect: () => void): Promise<BluetoothConnection> {
@@ -68,9 +72,9 @@ export class FakeBluetooth implements Bluetooth {
     return sensor.acceptConnection(onDisconnect);
   }
 
-  /** Acts as a user who corrects the setting on that page. */
-  async openSettings(page: SettingsPage): Promise<void> {
-    if (page === 'location') this.isLocationOn = true;
-    else this.setState('on');
+  /** Acts as a user who corrects the settings. */
+  async openSettings(): Promise<void> {
+    this.scanFailure = null;
+    this.setState('on');
   }
 }

@@ -59,8 +59,8 @@ export function createSensorControls(bluetooth: FakeBluetooth): ControlGroup[] {
         },
         {
           title: 'Location on',
-          getValue: () => bluetooth.isLocationOn,
-          setValue: (isOn) => (bluetooth.isLocationOn = isOn),
+          getValue: () => bluetooth.scanFailure !== 'locationOff',
+          setValue: (isOn) => (bluetooth.scanFailure = isOn ? null : 'locationOff'),
         },
       ],
     },

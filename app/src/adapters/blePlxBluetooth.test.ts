@@ -34,7 +34,7 @@ jest.mock('react-native-ble-plx', () => {
     characteristicsForDevice: jest.fn(),
     readCharacteristicForDevice: jest.fn(),
     writeCharacteristicForDevice: jest.fn(async () => ({})),
-    monitorCharacteristicForDevice: jest.fn(() => new Promise(() => undefined)),
+    monitorCharacteristicForDevice: jest.fn(),
   };
   return jest.requireActual('react-native-ble-plx');
 });
@@ -100,6 +100,12 @@ describe('state', () => {
     expect(states).toEqual(['unauthorized', 'on']);
   });
 
+  test('is on without the location permission on Android 11, because connecting needs none', async () => {
+    mockAndroid({ apiLevel: 30, isGranted: false });
+
+    expect(await collectStates()).toEqual(['on']);
+  });
+
   test.each([
     [30, ['android.permission.ACCESS_FINE_LOCATION']],
     [31, ['android.permission.BLUETOOTH_SCAN', 'android.permission.BLUETOOTH_CONNECT']],
@@ -147,10 +153,11 @@ describe('scan', () => {
   });
 
   test.each([
-    [BleErrorCode.BluetoothUnauthorized, 'unauthorized'],
+    [BleErrorCode.BluetoothUnauthorized, 'locationUnauthorized'],
     [BleErrorCode.LocationServicesDisabled, 'locationOff'],
     [BleErrorCode.ScanStartFailed, 'scanFailed'],
-  ])('reports error %i as %s', (errorCode, expectedFailure) => {
+  ])('on Android 11, reports error %i as %s', (errorCode, expectedFailure) => {
+    mockAndroid({ apiLevel: 30 });
     const { results } = startScan();
 
     DeviceEventEmitter.emit('ScanEvent', [createNativeError(errorCode), null]);
@@ -174,9 +181,19 @@ describe('connection', () => {
   const emitDisconnection = () =>
     DeviceEventEmitter.emit('DisconnectionEvent', [null, { id: DEVICE_ID }]);
 
-  function emitMonitorEvent(error, characteristic) {
+  /** Both platforms end a monitor by rejecting the promise of its native call. */
+  let failMonitor;
+  beforeEach(() => {
+    nativeModule.monitorCharacteristicForDevice.mockReturnValue(
+      new Promise((_, reject) => {
+        failMonitor = (errorCode) => reject(new Error(createNativeError(errorCode)));
+      }),
+    );
+  });
+
+  function emitNotification(value) {
     const transactionId = nativeModule.monitorCharacteristicForDevice.mock.lastCall[3];
-    DeviceEventEmitter.emit('ReadEvent', [error, characteristic, transactionId]);
+    DeviceEventEmitter.emit('ReadEvent', [null, { value }, transactionId]);
   }
 
   test('passes a real options object', async () => {
@@ -234,9 +251,9 @@ describe('connection', () => {
     const values = [];
     connection.monitorCharacteristic('shot', (bytes) => values.push([...bytes]));
 
-    emitMonitorEvent(null, { value: 'AQID' });
+    emitNotification('AQID');
     await connection.closeConnection();
-    emitMonitorEvent(null, { value: 'BAUG' });
+    emitNotification('BAUG');
 
     expect(values).toEqual([[1, 2, 3]]);
   });
@@ -247,7 +264,8 @@ describe('connection', () => {
   ])('when the %s monitor fails, is cancelled %i times', async (name, expectedCount) => {
     (await openConnection()).monitorCharacteristic(name, jest.fn());
 
-    emitMonitorEvent(createNativeError(BleErrorCode.CharacteristicNotifyChangeFailed), null);
+    failMonitor(BleErrorCode.CharacteristicNotifyChangeFailed);
+    await flushPromises();
 
     expect(nativeModule.cancelDeviceConnection).toHaveBeenCalledTimes(expectedCount);
   });
@@ -257,7 +275,7 @@ describe('connection', () => {
     const nativeError = createNativeError(BleErrorCode.BluetoothPoweredOff);
     nativeModule.cancelDeviceConnection.mockRejectedValueOnce(new Error(nativeError));
 
-    emitMonitorEvent(nativeError, null);
+    failMonitor(BleErrorCode.BluetoothPoweredOff);
     await flushPromises();
 
     expect(onDisconnect).toHaveBeenCalledTimes(1);
@@ -277,8 +295,9 @@ describe('connection', () => {
     connection.monitorCharacteristic('shot', jest.fn());
 
     await connection.closeConnection();
-    emitMonitorEvent(createNativeError(BleErrorCode.OperationCancelled), null);
+    failMonitor(BleErrorCode.OperationCancelled);
     emitDisconnection();
+    await flushPromises();
 
     expect(onDisconnect).not.toHaveBeenCalled();
   });

@@ -23,7 +23,8 @@ import {
 import type { Advertisement, Bluetooth, BluetoothState, ScanFailure } from '../services/Bluetooth';
 import { openBlePlxConnection } from './blePlxConnection';
 import {
-  hasRuntimePermissions,
+  hasConnectionPermissions,
+  isLocationRequired,
   openSettings,
   requestRuntimePermissions,
 } from './blePlxPermissions';
@@ -103,15 +104,16 @@ function observeState(
   });
   return combineLatest([adapterStates, permissionChanges.pipe(startWith(undefined))]).pipe(
     switchMap(async ([state]) =>
-      (await hasRuntimePermissions()) ? STATES[state] : 'unauthorized',
+      (await hasConnectionPermissions()) ? STATES[state] : 'unauthorized',
     ),
     distinctUntilChanged(),
   );
 }
 
 function toScanFailure({ errorCode }: BleError): ScanFailure {
-  if (errorCode === BleErrorCode.BluetoothUnauthorized) return 'unauthorized';
-  return errorCode === BleErrorCode.LocationServicesDisabled ? 'locationOff' : 'scanFailed';
+  if (errorCode === BleErrorCode.LocationServicesDisabled) return 'locationOff';
+  const isUnauthorized = errorCode === BleErrorCode.BluetoothUnauthorized;
+  return isUnauthorized && isLocationRequired() ? 'locationUnauthorized' : 'scanFailed';
 }
 
 function toAdvertisement({ id, localName, name, rssi, serviceData }: Device): Advertisement {

@@ -2,7 +2,8 @@ import type { CharacteristicName } from '@cricket/core/sensor/uuids';
 
 /** `unknown` is transient, and does not mean off. */
 export type BluetoothState = 'unknown' | 'on' | 'off' | 'unauthorized' | 'unsupported';
-export type ScanFailure = 'unauthorized' | 'locationOff' | 'scanFailed';
+/** The location failures occur on Android 11 and older. */
+export type ScanFailure = 'locationUnauthorized' | 'locationOff' | 'scanFailed';
 export type SettingsPage = 'app' | 'bluetooth' | 'location';
 
 export interface Advertisement {
@@ -27,7 +28,7 @@ export interface BluetoothConnection {
 }
 
 export interface Bluetooth {
-  /** Resolves when the user has answered. A refusal is reported as the state `unauthorized`. */
+  /** Resolves when the user has answered. A refusal shows in the state, or as a scan failure. */
   requestPermission(): Promise<void>;
   /** Reports the current state, then each change. Returns the function that unsubscribes. */
   subscribeToState(onState: (state: BluetoothState) => void): () => void;

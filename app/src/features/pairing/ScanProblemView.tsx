@@ -1,8 +1,7 @@
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useEffect, type ReactNode } from 'react';
-import { AppState } from 'react-native';
+import type { ReactNode } from 'react';
 import type { SettingsPage } from '../../services/Bluetooth';
 import { useServices } from '../../services/Services';
 import { Button } from '../../ui/Button';
@@ -10,78 +9,80 @@ import { EmptyState } from '../../ui/EmptyState';
 import type { IconSource } from '../../ui/Icon';
 import type { ScanProblem } from './useSensorScan';
 
-const PROBLEMS: Record<
-  ScanProblem,
-  { icon: IconSource; title: string; message: string; settingsPage?: SettingsPage }
-> = {
+interface ProblemContent {
+  icon: IconSource;
+  title: string;
+  message: string;
+  settingsPage?: SettingsPage;
+  /** False when neither a new scan nor a new permission request can change the result. */
+  canRetry: boolean;
+}
+
+const PROBLEMS: Record<ScanProblem, ProblemContent> = {
   off: {
     icon: BluetoothOff,
     title: 'Bluetooth is off',
     message: 'Turn on Bluetooth so this phone can find your bat sensor.',
     settingsPage: 'bluetooth',
+    canRetry: false,
   },
   unauthorized: {
     icon: BluetoothOff,
     title: 'Bluetooth isn’t allowed',
-    message: 'Allow this app to use Bluetooth and find nearby devices in Settings.',
+    message: 'In Settings, allow this app to use Bluetooth. Some phones call it Nearby devices.',
     settingsPage: 'app',
+    canRetry: true,
   },
   locationOff: {
     icon: MapPinOff,
     title: 'Location is off',
-    message:
-      'This phone only finds Bluetooth sensors while Location is on. We never use your position.',
+    message: 'This phone only finds sensors while Location is on. We never use your position.',
     settingsPage: 'location',
+    canRetry: true,
+  },
+  locationUnauthorized: {
+    icon: MapPinOff,
+    title: 'Location isn’t allowed',
+    message: 'This phone only finds sensors if you allow Location. We never use your position.',
+    settingsPage: 'app',
+    canRetry: true,
   },
   unsupported: {
     icon: BluetoothOff,
-    title: 'No Bluetooth here',
-    message: 'The sensor needs a phone with Bluetooth Low Energy.',
+    title: 'This phone can’t pair',
+    message: 'The sensor needs Bluetooth Low Energy. Sign in on a phone that has it.',
+    canRetry: false,
   },
   scanFailed: {
     icon: BluetoothSearching,
     title: 'Couldn’t search',
     message: 'Wait half a minute, then try again.',
+    canRetry: true,
   },
   nothingFound: {
     icon: BluetoothSearching,
     title: 'No sensors found',
     message: 'Tap the bat on the ground to wake the sensor, and hold it next to your phone.',
+    canRetry: true,
   },
 };
 
-export function ScanProblemView({
-  problem,
-  onRetry,
-}: {
+interface ScanProblemViewProps {
   problem: ScanProblem;
   onRetry: () => void;
-}): ReactNode {
+}
+
+export function ScanProblemView({ problem, onRetry }: ScanProblemViewProps): ReactNode {
   const { bluetooth } = useServices();
-  const { icon, title, message, settingsPage } = PROBLEMS[problem];
-
-  // Unlike the Bluetooth state, the location switch reports no change.
-  useEffect(() => {
-    if (problem !== 'locationOff') return undefined;
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') onRetry();
-    });
-    return () => subscription.remove();
-  }, [problem, onRetry]);
-
+  const { settingsPage, canRetry, ...content } = PROBLEMS[problem];
   return (
-    <EmptyState
-      icon={icon}
-      title={title}
-      message={message}
-      action={
-        settingsPage && {
-          title: 'Open settings',
-          onPress: () => bluetooth.openSettings(settingsPage),
-        }
-      }
-    >
-      <Button title="Try again" variant={settingsPage ? 'quiet' : 'primary'} onPress={onRetry} />
+    <EmptyState {...content}>
+      {settingsPage && (
+        <Button title="Open settings" onPress={() => bluetooth.openSettings(settingsPage)} />
+      )}
+      {canRetry && (
+        <Button title="Try again" variant={settingsPage ? 'quiet' : 'primary'} onPress={onRetry} />
+      )}
     </EmptyState>
   );
 }

@@ -10,6 +10,8 @@ import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
 import { useCanShowIllustration } from '../../ui/useCanShowIllustration';
+import { useHasLargeText } from '../../ui/useHasLargeText';
+import { useIsInBackground } from '../videos/useIsInBackground';
 import { findClosestSensor } from './nearbySensors';
 import { ScanIllustration } from './ScanIllustration';
 import { ScanProblemView } from './ScanProblemView';
@@ -28,10 +30,13 @@ interface SensorScannerProps {
 
 export function SensorScanner(props: SensorScannerProps): ReactNode {
   const state = useBluetoothState();
+  const isInBackground = useIsInBackground();
   if (state !== 'on' && state !== 'unknown') {
     return <ScanProblemView problem={state} onRetry={props.onRetry} />;
   }
-  return <ScanResults {...props} isScanEnabled={state === 'on'} />;
+  // A scan keeps the radio busy: it would drain the battery in the background, and slow a connection.
+  const isScanEnabled = state === 'on' && !isInBackground && props.pairingDeviceId === null;
+  return <ScanResults {...props} isScanEnabled={isScanEnabled} />;
 }
 
 function ScanResults({
@@ -84,6 +89,7 @@ function ScanResults({
 
 function Instructions(): ReactNode {
   const { data: pairedSensor } = useDatabaseQuery(observePairedSensor);
+  const separator = useHasLargeText() ? ' ' : '\n';
   const hint = pairedSensor
     ? `The one you choose replaces ${pairedSensor.name}.`
     : 'The closest sensor is highlighted.';
@@ -92,7 +98,7 @@ function Instructions(): ReactNode {
       <Text variant="title" role="heading">
         Choose your sensor
       </Text>
-      <Text color="textSecondary">{`Hold the bat next to your phone.\n${hint}`}</Text>
+      <Text color="textSecondary">{`Hold the bat next to your phone.${separator}${hint}`}</Text>
     </Column>
   );
 }

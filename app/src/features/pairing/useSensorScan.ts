@@ -51,6 +51,7 @@ export function useSensorScan(isEnabled: boolean): SensorScan {
       clearTimeout(timeout);
       clearInterval(interval);
       stopScan();
+      setFailure(null);
     };
   }, [bluetooth, isEnabled]);
 
