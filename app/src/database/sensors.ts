@@ -1,5 +1,6 @@
 import type { Calibration } from '@cricket/core/contracts/session';
 import type { SensorCursor } from '@cricket/core/sensor/sensorEvents';
+import { DEFAULT_CALIBRATION } from '@cricket/core/swing/batFrame';
 import { Q, type Database } from '@nozbe/watermelondb';
 import { map, type Observable } from 'rxjs';
 import { recordingsTable } from './recordings';
@@ -14,8 +15,18 @@ export interface PairedSensor {
   firmware: string;
   lastBattery: number;
   pairedAt: number;
-  /** Null until the player calibrates. */
-  calibration: Calibration | null;
+  /** Only the values that the player chose or measured. Null before any. */
+  calibration: Partial<Calibration> | null;
+}
+
+/** Completes the sensor's calibration with the defaults. */
+export function getCalibration({ calibration }: PairedSensor): Calibration {
+  return { ...DEFAULT_CALIBRATION, ...calibration };
+}
+
+/** True once the drives have measured the angles. A bat size alone does not count. */
+export function isCalibrated({ calibration }: PairedSensor): boolean {
+  return calibration?.mountAngleDeg !== undefined;
 }
 
 /** Holds at most one row. */
@@ -48,7 +59,7 @@ export async function getPairedSensor(database: Database): Promise<PairedSensor 
 export async function findCalibration(
   database: Database,
   sensorId: string,
-): Promise<Calibration | null> {
+): Promise<PairedSensor['calibration']> {
   const sensor =
     (await sensorsTable.findRow(database, sensorId)) ??
     (await formerSensorsTable.findRow(database, sensorId));

@@ -1,7 +1,7 @@
-import type { Calibration } from '@cricket/core/contracts/session';
 import { BAT_SIZES, findNearestBatSize, type BatSize } from '@cricket/core/swing/batSizes';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { getCalibration, type PairedSensor } from '../../database/sensors';
 import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
 import { getErrorMessage } from '../../ui/getErrorMessage';
@@ -9,20 +9,22 @@ import { OptionTile } from '../../ui/OptionTile';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme';
+import { useCanShowIllustration } from '../../ui/useCanShowIllustration';
 import { BatLineup } from './BatLineup';
 import { StepScreen } from './StepScreen';
 import { useCalibrationUpdate } from './useCalibrationUpdate';
 
 interface BatSizeStepProps {
-  calibration: Calibration;
+  sensor: PairedSensor;
   onNext: () => void;
   onSkip: () => void;
 }
 
 /** A size is saved as it is chosen, so it stays however the player leaves. */
-export function BatSizeStep({ calibration, onNext, onSkip }: BatSizeStepProps): ReactNode {
-  const update = useCalibrationUpdate(calibration);
-  const selectedSize = findNearestBatSize(calibration.sweetSpotDistanceM);
+export function BatSizeStep({ sensor, onNext, onSkip }: BatSizeStepProps): ReactNode {
+  const update = useCalibrationUpdate(sensor);
+  const canShowIllustration = useCanShowIllustration();
+  const selectedSize = findNearestBatSize(getCalibration(sensor).sweetSpotDistanceM);
   return (
     <StepScreen
       stepNumber={1}
@@ -38,7 +40,7 @@ export function BatSizeStep({ calibration, onNext, onSkip }: BatSizeStepProps): 
         </>
       }
     >
-      <BatLineup selectedSize={selectedSize} />
+      {canShowIllustration && <BatLineup selectedSize={selectedSize} />}
       <Row role="radiogroup" aria-label="Bat size" isWrapping align="stretch" gap={SPACING.sm}>
         {BAT_SIZES.map((size) => (
           <BatSizeTile

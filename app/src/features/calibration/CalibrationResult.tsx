@@ -7,7 +7,7 @@ import { EmptyState } from '../../ui/EmptyState';
 import { StackHeader } from '../../ui/Header';
 import { StumpsIllustration } from '../../ui/illustrations/StumpsIllustration';
 import { Screen } from '../../ui/Screen';
-import { Row } from '../../ui/Stack';
+import { Column, Row } from '../../ui/Stack';
 import { Statistic } from '../../ui/Statistic';
 import { SPACING } from '../../ui/theme';
 
@@ -18,6 +18,11 @@ interface CalibrationResultProps {
 
 export function CalibrationResult({ calibration, onDone }: CalibrationResultProps): ReactNode {
   const batSize = findNearestBatSize(calibration.sweetSpotDistanceM);
+  const statistics = [
+    { label: batSize.label, value: batSize.lengthCm, unit: 'cm' },
+    { label: 'Sensor angle', value: formatAngle(calibration.mountAngleDeg) },
+    { label: 'Stance angle', value: formatAngle(calibration.stanceAngleDeg) },
+  ];
   return (
     <Screen
       header={<StackHeader title="Calibrate" />}
@@ -28,10 +33,12 @@ export function CalibrationResult({ calibration, onDone }: CalibrationResultProp
         title="Your bat is ready"
         message="If you move the sensor or change your stance, calibrate again from Profile."
       >
-        <Row isWrapping justify="space-evenly" gap={SPACING.md}>
-          <Statistic label={batSize.label} value={batSize.lengthCm} unit="cm" />
-          <Statistic label="Sensor angle" value={formatAngle(calibration.mountAngleDeg)} />
-          <Statistic label="Stance angle" value={formatAngle(calibration.stanceAngleDeg)} />
+        <Row align="flex-start" gap={SPACING.md}>
+          {statistics.map((statistic) => (
+            <Column key={statistic.label} flex={1} align="center">
+              <Statistic {...statistic} />
+            </Column>
+          ))}
         </Row>
       </EmptyState>
     </Screen>

@@ -1,12 +1,14 @@
 import { DEFAULT_CALIBRATION } from '@cricket/core/swing/batFrame';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakeKeepAwake } from '../../../dev/fakeKeepAwake';
 import { FakeBluetooth } from '../../../dev/sensor/FakeBluetooth';
 import { createTestDatabase } from '../../../test/memoryStorage';
 import { mockAppState } from '../../../test/mockAppState';
 import { renderComponent } from '../../../test/renderComponent';
-import { getPairedSensor, replacePairedSensor } from '../../database/sensors';
+import { getCalibration, getPairedSensor, replacePairedSensor } from '../../database/sensors';
 import { RecordingProvider } from '../recording/RecordingProvider';
 import { CalibrationScreen } from './CalibrationScreen';
+import { CalibrationSettingsRow } from './CalibrationSettingsRow';
 
 // Drawing the 3D batter in software would take most of this file's time.
 jest.mock('../swing/SmallSwing', () => ({ SmallSwing: () => null }));
@@ -23,6 +25,7 @@ const TURNED_SENSOR = { ...DEFAULT_CALIBRATION, mountAngleDeg: 120, stanceAngleD
 
 let bluetooth;
 let database;
+let keepAwake;
 let navigation;
 
 beforeEach(() => {
@@ -30,6 +33,7 @@ beforeEach(() => {
   mockAppState();
   bluetooth = new FakeBluetooth();
   database = createTestDatabase();
+  keepAwake = createFakeKeepAwake();
   navigation = { replace: jest.fn() };
 });
 
@@ -46,7 +50,7 @@ async function renderScreen({ calibration = null, user } = {}) {
     <RecordingProvider>
       <CalibrationScreen navigation={navigation} route={{ params: { isAfterPairing: true } }} />
     </RecordingProvider>,
-    { database, user, services: { bluetooth } },
+    { database, user, services: { bluetooth, keepAwake } },
   );
   await screen.findByLabelText('Next');
   await advanceTime();
@@ -81,7 +85,7 @@ async function playDrives(faceAnglesDeg, options) {
 
 function expectSavedCalibration(expected) {
   return waitFor(async () =>
-    expect((await getPairedSensor(database)).calibration).toEqual(expected),
+    expect(getCalibration(await getPairedSensor(database))).toEqual(expected),
   );
 }
 
@@ -104,6 +108,34 @@ test('changes only the bat size when the drives are skipped', async () => {
   await pressControl('Skip');
 
   await expectSavedCalibration({ ...TURNED_SENSOR, sweetSpotDistanceM: 0.664 });
+});
+
+describe('the row in Profile', () => {
+  beforeEach(async () => {
+    await renderScreen();
+    await pressControl('Harrow');
+  });
+
+  test('asks for the drives after a bat size alone', async () => {
+    renderComponent(<CalibrationSettingsRow />, { database });
+
+    expect(await screen.findByText('Harrow · Three drives still to play')).toBeOnTheScreen();
+  });
+
+  test('shows a finished calibration after the drives', async () => {
+    await pressControl('Next');
+    await playDrives([0, 0, 0]);
+
+    renderComponent(<CalibrationSettingsRow />, { database });
+
+    expect(await screen.findByText('Harrow · Repeat if the sensor moves')).toBeOnTheScreen();
+  });
+});
+
+test('keeps the screen awake for the drives', async () => {
+  await openDriveStep();
+
+  expect(keepAwake.isLocked()).toBe(true);
 });
 
 test('continues to a new session when the drives are skipped after pairing', async () => {

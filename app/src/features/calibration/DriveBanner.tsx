@@ -2,9 +2,9 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { useServices } from '../../services/Services';
 import { Banner } from '../../ui/Banner';
 import { DisconnectedBanner } from '../pairing/DisconnectedBanner';
+import { BluetoothBanner } from '../recording/BluetoothBanner';
 import { useSensorLink } from '../recording/RecordingProvider';
 import type { CalibrationProblem } from './useShadowDrives';
 
@@ -29,34 +29,24 @@ const PROBLEM_TEXTS: Record<CalibrationProblem, { title: string; message: string
 
 /** Shows the most urgent obstacle to the next drive, if there is one. */
 export function DriveBanner({ problem }: { problem?: CalibrationProblem }): ReactNode {
-  const { bluetooth } = useServices();
-  const link = useSensorLink();
-  const { status } = useStore(link.store);
-  const bluetoothState = useStore(link.bluetoothStore);
-
+  const { status } = useStore(useSensorLink().store);
   if (status === 'connected') {
     return problem && <Banner icon={TriangleAlert} {...PROBLEM_TEXTS[problem]} />;
   }
-  if (bluetoothState === 'off' || bluetoothState === 'unauthorized') {
-    const isOff = bluetoothState === 'off';
-    const settingsPage = isOff ? 'bluetooth' : 'app';
-    return (
-      <Banner
-        icon={BluetoothOff}
-        title="Calibrating needs Bluetooth"
-        message={isOff ? 'Switch it on to carry on.' : 'Allow it for this app to carry on.'}
-        action={{ title: 'Settings', onPress: () => bluetooth.openSettings(settingsPage) }}
-      />
-    );
-  }
-  if (status === 'reconnecting') {
-    return (
-      <Banner
-        icon={BluetoothOff}
-        title="Sensor disconnected – reconnecting"
-        message="Bring the bat closer before your next drive."
-      />
-    );
-  }
-  return <DisconnectedBanner />;
+  return (
+    <BluetoothBanner
+      message="Calibrating needs it."
+      fallback={status === 'reconnecting' ? <ReconnectingBanner /> : <DisconnectedBanner />}
+    />
+  );
+}
+
+function ReconnectingBanner(): ReactNode {
+  return (
+    <Banner
+      icon={BluetoothOff}
+      title="Sensor disconnected – reconnecting"
+      message="Bring the bat closer before your next drive."
+    />
+  );
 }

@@ -1,10 +1,12 @@
-import type { Calibration } from '@cricket/core/contracts/session';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getCalibration, type PairedSensor } from '../../database/sensors';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { SPACING } from '../../ui/theme';
+import { useCanShowIllustration } from '../../ui/useCanShowIllustration';
+import { useKeepAwake } from '../handsFree/useKeepAwake';
 import { useUser } from '../profile/useUser';
 import { SAMPLE_DRIVE } from '../swing/sampleDrive';
 import { SmallSwing } from '../swing/SmallSwing';
@@ -16,20 +18,23 @@ import { useCalibrationUpdate } from './useCalibrationUpdate';
 import { useShadowDrives } from './useShadowDrives';
 
 interface ShadowDriveStepProps {
-  calibration: Calibration;
+  sensor: PairedSensor;
   onChangeSize: () => void;
   onLeave: () => void;
 }
 
 /** Needs no touch between the drives, because the player stands away from the phone. */
 export function ShadowDriveStep({
-  calibration,
+  sensor,
   onChangeSize,
   onLeave,
 }: ShadowDriveStepProps): ReactNode {
   const { battingHand } = useUser();
-  const update = useCalibrationUpdate(calibration);
+  const canShowIllustration = useCanShowIllustration();
+  const calibration = getCalibration(sensor);
+  const update = useCalibrationUpdate(sensor);
   const { drives, problem } = useShadowDrives(calibration.sweetSpotDistanceM, update.mutate);
+  useKeepAwake();
 
   if (update.isSuccess) {
     return (
@@ -44,28 +49,30 @@ export function ShadowDriveStep({
       onSkip={onLeave}
       footer={
         <>
+          {update.isError ? (
+            <Banner
+              icon={TriangleAlert}
+              title="Couldn’t save the calibration"
+              message="Your three drives are kept."
+              action={{ title: 'Retry', onPress: () => update.mutate(update.variables) }}
+            />
+          ) : (
+            <DriveBanner problem={problem} />
+          )}
           <DriveCounter drives={drives} />
           <Button variant="quiet" title="Change bat size" onPress={onChangeSize} />
         </>
       }
     >
-      {update.isError ? (
-        <Banner
-          icon={TriangleAlert}
-          title="Couldn’t save the calibration"
-          message="Your three drives are kept."
-          action={{ title: 'Retry', onPress: () => update.mutate(update.variables) }}
-        />
-      ) : (
-        <DriveBanner problem={problem} />
+      {canShowIllustration && (
+        <View style={styles.demonstration}>
+          <SmallSwing {...SAMPLE_DRIVE} battingHand={battingHand} hasContact={false} />
+        </View>
       )}
-      <View style={styles.demonstration}>
-        <SmallSwing {...SAMPLE_DRIVE} battingHand={battingHand} hasContact={false} />
-      </View>
     </StepScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  demonstration: { flexGrow: 1, minHeight: 160, marginTop: SPACING.sm },
+  demonstration: { flexGrow: 1, minHeight: 140, marginTop: SPACING.sm },
 });

@@ -1,15 +1,15 @@
 import type { Calibration } from '@cricket/core/contracts/session';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { updatePairedSensor } from '../../database/sensors';
+import { updatePairedSensor, type PairedSensor } from '../../database/sensors';
 import { useDatabase } from '../../database/useDatabaseQuery';
 
-/** Saves changes to `calibration` on the paired sensor. */
+/** Saves changes to the calibration of `sensor`. */
 export function useCalibrationUpdate(
-  calibration: Calibration,
+  sensor: PairedSensor,
 ): UseMutationResult<void, Error, Partial<Calibration>> {
   const database = useDatabase();
   return useMutation({
     mutationFn: (changes) =>
-      updatePairedSensor(database, { calibration: { ...calibration, ...changes } }),
+      updatePairedSensor(database, { calibration: { ...sensor.calibration, ...changes } }),
   });
 }

@@ -42,16 +42,55 @@ test('warns of a low battery in the list', async () => {
 test.each([
   ['Bluetooth is off', () => bluetooth.setState('off')],
   ['Bluetooth isn’t allowed', () => bluetooth.setState('unauthorized')],
-  ['Location is off', () => (bluetooth.isLocationOn = false)],
+  ['Location is off', () => (bluetooth.scanFailure = 'locationOff')],
+  ['Location isn’t allowed', () => (bluetooth.scanFailure = 'locationUnauthorized')],
 ])('recovers from “%s” on return from Settings', async (title, causeProblem) => {
   causeProblem();
   renderScreen();
   await screen.findByText(title);
 
   fireEvent.press(screen.getByLabelText('Open settings'));
+  act(() => setAppState('background'));
   act(() => setAppState('active'));
 
   expect(await screen.findByText('Bat Sensor 4F2A')).toBeOnTheScreen();
+});
+
+test('offers no retry while Bluetooth is off', async () => {
+  bluetooth.setState('off');
+  renderScreen();
+  await screen.findByText('Bluetooth is off');
+
+  expect(screen.queryByLabelText('Try again')).toBeNull();
+});
+
+test('scans again on a retry', async () => {
+  bluetooth.scanFailure = 'scanFailed';
+  renderScreen();
+  await screen.findByText('Couldn’t search');
+  bluetooth.scanFailure = null;
+
+  fireEvent.press(screen.getByLabelText('Try again'));
+
+  expect(await screen.findByText('Bat Sensor 4F2A')).toBeOnTheScreen();
+});
+
+test('stops scanning in the background', async () => {
+  renderScreen();
+  await screen.findByText('Bat Sensor 4F2A');
+
+  act(() => setAppState('background'));
+
+  expect(bluetooth.isScanning).toBe(false);
+});
+
+test('stops scanning while it connects', async () => {
+  jest.spyOn(bluetooth, 'openConnection').mockReturnValue(new Promise(() => undefined));
+  renderScreen();
+
+  await pressPair();
+
+  expect(bluetooth.isScanning).toBe(false);
 });
 
 test('lists a sensor that wakes after “No sensors found”', async () => {
@@ -85,22 +124,24 @@ test.each([
   expect(navigation.replace).toHaveBeenCalledWith('Calibration', { isAfterPairing });
 });
 
-test('skips Calibration for a sensor that was calibrated before', async () => {
-  const sensor = {
-    id: 'CBS-4F2A',
-    deviceId: '4F2A',
-    name: '',
-    firmware: '',
-    lastBattery: 0,
-    pairedAt: 0,
-  };
-  await waitForResult(
-    replacePairedSensor(database, { ...sensor, calibration: DEFAULT_CALIBRATION }),
-  );
-  await waitForResult(deletePairedSensor(database));
-  renderScreen();
+describe('pairing a forgotten sensor again', () => {
+  async function pairForgottenSensor(calibration) {
+    const sensor = { id: 'CBS-4F2A', deviceId: '4F2A', name: '', firmware: '', lastBattery: 0 };
+    await waitForResult(replacePairedSensor(database, { ...sensor, pairedAt: 0, calibration }));
+    await waitForResult(deletePairedSensor(database));
+    renderScreen();
+    await pressPair();
+  }
 
-  await pressPair();
+  test('skips Calibration if it was calibrated', async () => {
+    await pairForgottenSensor(DEFAULT_CALIBRATION);
 
-  expect(navigation.replace).toHaveBeenCalledWith('NewSession', { scheduleItem: undefined });
+    expect(navigation.replace).toHaveBeenCalledWith('NewSession', { scheduleItem: undefined });
+  });
+
+  test('opens Calibration if it has only a bat size', async () => {
+    await pairForgottenSensor({ sweetSpotDistanceM: 0.664 });
+
+    expect(navigation.replace).toHaveBeenCalledWith('Calibration', { isAfterPairing: true });
+  });
 });

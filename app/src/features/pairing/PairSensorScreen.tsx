@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useReducer, type ReactNode } from 'react';
-import type { PairedSensor } from '../../database/sensors';
+import { isCalibrated, type PairedSensor } from '../../database/sensors';
 import type { ScreenProps } from '../../navigation/routes';
 import type { Advertisement } from '../../services/Bluetooth';
 import { StackHeader } from '../../ui/Header';
@@ -15,8 +15,8 @@ export function PairSensorScreen({ navigation, route }: ScreenProps<'PairSensor'
   const pairing = useMutation({ mutationFn: (sensor: Advertisement) => link.pairSensor(sensor) });
   const { isFromProfile, scheduleItem } = route.params ?? {};
 
-  function openNextScreen({ calibration }: PairedSensor): void {
-    if (!calibration)
+  function openNextScreen(sensor: PairedSensor): void {
+    if (!isCalibrated(sensor))
       navigation.replace('Calibration', { isAfterPairing: !isFromProfile, scheduleItem });
     else if (isFromProfile) navigation.goBack();
     else navigation.replace('NewSession', { scheduleItem });

@@ -3,7 +3,6 @@ import type { Session, SessionOptions } from '@cricket/core/contracts/session';
 import type { User } from '@cricket/core/contracts/user';
 import { hasIdleTimeoutElapsed } from '@cricket/core/sensor/sessionWindow';
 import { EMPTY_SUMMARY } from '@cricket/core/sessions/summarizeSession';
-import { DEFAULT_CALIBRATION } from '@cricket/core/swing/batFrame';
 import type { Database } from '@nozbe/watermelondb';
 import { v4 as createUuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
@@ -13,7 +12,7 @@ import {
   insertRecording,
   updateRecording,
 } from '../../database/recordings';
-import { getPairedSensor } from '../../database/sensors';
+import { getCalibration, getPairedSensor } from '../../database/sensors';
 import { endSession, insertSession } from '../../database/sessionWrites';
 import { RetryQueue } from './RetryQueue';
 import type { LinkEvent, SensorLink } from './SensorLink';
@@ -79,7 +78,7 @@ export class SessionRecorder {
       endedAt: null,
       localDate: toLocalDate(startedAt),
       battingHand: user.battingHand,
-      calibration: sensor.calibration ?? DEFAULT_CALIBRATION,
+      calibration: getCalibration(sensor),
       summary: EMPTY_SUMMARY,
     };
     // In this order, a kill between the writes cannot leave a live session that no phone ends.
