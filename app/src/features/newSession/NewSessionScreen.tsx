@@ -64,7 +64,9 @@ export function NewSessionScreen({ navigation, route }: ScreenProps<'NewSession'
     <Screen
       header={
         <StackHeader title="New session" isModal>
-          <SensorStatusPill />
+          <Column style={{ marginRight: SPACING.xs }}>
+            <SensorStatusPill />
+          </Column>
         </StackHeader>
       }
       footer={
