@@ -4,7 +4,6 @@ import { Row } from './Stack';
 import { FONTS, Text, type TextProps } from './Text';
 
 const FONT_SIZES = {
-  hero: 180,
   lead: 88,
   summary: 72,
   card: 60,
