@@ -45,11 +45,7 @@ export function SensorRow({
       ]}
     >
       <Column flex={1} gap={SPACING.xs}>
-        <Text
-          variant="rowTitle"
-          color={sensor.isInRange ? 'textPrimary' : 'textSecondary'}
-          numberOfLines={2}
-        >
+        <Text variant="rowTitle" color={sensor.isInRange ? 'textPrimary' : 'textSecondary'}>
           {sensor.name}
         </Text>
         {hasFailed ? (

@@ -60,7 +60,7 @@ function ScanResults({
         <Row gap={6}>
           <ActivityIndicator aria-hidden color={colors.accent} style={styles.spinner} />
           <Text variant="caption" color="textSecondary">
-            Scanning
+            {pairingDeviceId === null ? 'Scanning' : 'Pairing'}
           </Text>
         </Row>
       </SectionHeader>
