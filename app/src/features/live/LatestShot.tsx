@@ -15,19 +15,14 @@ import { getMinScoreboardHeight, selectScoreboardLayout } from './scoreboardLayo
  */
 export function LatestShot({ session, shots }: SessionWithShots): ReactNode {
   const [size, onLayout] = useLayoutSize();
+  const layout = selectScoreboardLayout(size?.height ?? Infinity);
   const minHeight = getMinScoreboardHeight(useHasLargeText());
   const shot = shots[shots.length - 1];
   const verdicts = useGoalVerdicts(session, shot);
   return (
     <View style={styles.latestShot}>
       <View onLayout={onLayout} style={{ flexGrow: 1, minHeight }}>
-        {size && (
-          <Scoreboard
-            session={session}
-            shots={shots}
-            layout={selectScoreboardLayout(size.height)}
-          />
-        )}
+        <Scoreboard session={session} shots={shots} layout={layout} />
       </View>
       <ParameterGrid params={shot.params} battingHand={session.battingHand} verdicts={verdicts} />
     </View>
