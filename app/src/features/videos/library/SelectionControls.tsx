@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/Button';
+import { Column } from '../../../ui/Stack';
+import { Text } from '../../../ui/Text';
 import type { ShotReference } from '../videoRoutes';
 import type { ClipSelection } from './useClipSelection';
-
-/** Indexed by the number of selected clips. */
-const COMPARE_BUTTON_TITLES = ['Pick 2 clips', 'Pick 1 more clip', 'Compare 2 clips'];
 
 /** Enters or leaves selection mode. */
 export function SelectionToggle(props: ClipSelection): ReactNode {
@@ -27,17 +26,25 @@ export function SelectionToggle(props: ClipSelection): ReactNode {
   );
 }
 
+/** A prompt of the same height until two clips are selected. */
 export function CompareButton({ selection }: { selection: ShotReference[] }): ReactNode {
   const navigation = useStackNavigation();
   const [first, second] = selection;
+  if (!second)
+    return (
+      <Column justify="center" style={styles.prompt}>
+        <Text variant="rowTitle" align="center" aria-live="polite">
+          {first ? 'Pick 1 more clip' : 'Pick 2 clips to compare'}
+        </Text>
+      </Column>
+    );
   return (
     <Button
-      title={COMPARE_BUTTON_TITLES[selection.length]}
+      title="Compare 2 clips"
       icon={Columns2}
-      isDisabled={selection.length < 2}
       onPress={() => navigation.navigate('CompareClips', { first, second })}
     />
   );
 }
 
-const styles = StyleSheet.create({ toggle: { paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ toggle: { paddingHorizontal: 0 }, prompt: { minHeight: 56 } });
