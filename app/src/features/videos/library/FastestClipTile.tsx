@@ -23,7 +23,7 @@ export function FastestClipTile(props: ClipTileProps): ReactNode {
   return (
     <ClipTarget {...props}>
       <OverlayTheme>
-        <Column justify="space-between" gap={SPACING.sm} style={styles.card}>
+        <View style={styles.card}>
           {isLocalVideo(clip.video) ? (
             <Thumbnail video={clip.video} timeMs={clipShot.offsetMs} style={styles.picture}>
               <PictureFade />
@@ -31,45 +31,47 @@ export function FastestClipTile(props: ClipTileProps): ReactNode {
           ) : (
             <ShotDirectionPicture session={session} shot={clipShot.shot} style={styles.picture} />
           )}
-          <View>
-            <Text
-              variant="overline"
-              color="secondary"
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            >
-              Fastest · Shot {clipShot.shotNumber}
-            </Text>
-            <Numeral
-              size="smallCard"
-              value={formatValue('maxBatSpeed', clipShot.shot.params.maxBatSpeed, speedUnit)}
-              unit={SPEED_UNIT_LABELS[speedUnit]}
-            />
-            {clip.shots.length > 1 && (
+          <Column justify="space-between" gap={SPACING.sm} style={styles.content}>
+            <View>
               <Text
-                variant="caption"
-                color="textSecondary"
+                variant="overline"
+                color="secondary"
                 maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
               >
-                {clip.shots.length} shots in this clip
+                Fastest · Shot {clipShot.shotNumber}
               </Text>
-            )}
-          </View>
-          {selectionIndex === null ? (
-            <>
-              <Disc size={MIN_TARGET_SIZE} color="accent">
-                <Icon source={Play} size={20} color="onAccent" isFilled />
-              </Disc>
-              <View style={styles.badge}>
+              <Numeral
+                size="smallCard"
+                value={formatValue('maxBatSpeed', clipShot.shot.params.maxBatSpeed, speedUnit)}
+                unit={SPEED_UNIT_LABELS[speedUnit]}
+              />
+              {clip.shots.length > 1 && (
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                  maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+                >
+                  {clip.shots.length} shots in this clip
+                </Text>
+              )}
+            </View>
+            {selectionIndex === null ? (
+              <>
+                <Disc size={MIN_TARGET_SIZE} color="accent">
+                  <Icon source={Play} size={20} color="onAccent" isFilled />
+                </Disc>
+                <View style={styles.badge}>
+                  {session.scoringOn && <RunsBadge score={clipShot.shot} />}
+                </View>
+              </>
+            ) : (
+              <>
                 {session.scoringOn && <RunsBadge score={clipShot.shot} />}
-              </View>
-            </>
-          ) : (
-            <>
-              {session.scoringOn && <RunsBadge score={clipShot.shot} />}
-              <SelectionMark selectionIndex={selectionIndex} borderRadius={RADII.card} />
-            </>
-          )}
-        </Column>
+                <SelectionMark selectionIndex={selectionIndex} borderRadius={RADII.card} />
+              </>
+            )}
+          </Column>
+        </View>
       </OverlayTheme>
     </ClipTarget>
   );
@@ -79,28 +81,29 @@ export function FastestClipTile(props: ClipTileProps): ReactNode {
 function PictureFade(): ReactNode {
   const gradientId = useId();
   return (
-    <Svg width="100%" height="100%" style={styles.fade}>
-      <Defs>
-        <LinearGradient id={gradientId}>
-          <Stop offset={0.02} stopColor={OVERLAY_COLORS.surface} />
-          <Stop offset={0.12} stopColor={OVERLAY_COLORS.surface} stopOpacity={0.8} />
-          <Stop offset={0.36} stopColor={OVERLAY_COLORS.surface} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-    </Svg>
+    <View style={styles.fade}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId}>
+            <Stop offset={0.02} stopColor={OVERLAY_COLORS.surface} />
+            <Stop offset={0.12} stopColor={OVERLAY_COLORS.surface} stopOpacity={0.8} />
+            <Stop offset={0.36} stopColor={OVERLAY_COLORS.surface} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: {
-    minHeight: 176,
-    padding: 14,
     borderRadius: RADII.card,
     overflow: 'hidden',
     backgroundColor: OVERLAY_COLORS.surface,
   },
+  content: { minHeight: 176, padding: 14 },
   picture: { position: 'absolute', top: 0, right: 0, bottom: 0, left: '38%' },
-  fade: { position: 'absolute', top: 0, left: -1 },
+  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, left: -1 },
   badge: { position: 'absolute', top: 10, right: 10 },
 });
