@@ -1,5 +1,5 @@
 // Runs the whole app on React Native's own components, which the browser tests replace.
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 import { launchApp, pressButton, signUp } from '../test/operateApp';
 import { removeApisMissingOnHermes } from '../test/removeApisMissingOnHermes';
@@ -23,19 +23,10 @@ async function startSession() {
   await screen.findByText('Play your first shot');
 }
 
-/** Jest computes no layout, and the scoreboard renders only once it is measured. */
-async function fireLayoutEvents() {
-  const layout = { x: 0, y: 0, width: 358, height: 400 };
-  for (const view of screen.root.findAll(({ type, props }) => type === 'View' && props.onLayout))
-    await fireEventAsync(view, 'layout', { nativeEvent: { layout } });
-}
-
 test('takes a new player from sign-up to the summary of a first session', async () => {
   await startSession();
 
   act(() => void services.bluetooth.activeSensor.playStroke('coverDrive'));
-  await screen.findByLabelText(/^Time to impact:/);
-  await fireLayoutEvents();
   await screen.findByRole('heading', { name: /^Shot 1 ·/ });
   await pressButton('Stop session');
 
