@@ -1,9 +1,8 @@
 import type { ShotMotion } from '@cricket/core/contracts/shot';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useRef, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../ui/Banner';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -16,15 +15,15 @@ import { useOrbit } from '../swing/useOrbit';
 import { usePlayback } from '../swing/usePlayback';
 import { useScene } from '../swing/useScene';
 import { CompareShotRow } from './CompareShotRow';
-import { CONTROLS_HEIGHT, getSceneHeight } from './getSceneHeight';
 import { OtherFields } from './OtherFields';
 import { ShotHeader } from './ShotHeader';
 import { ShotScene } from './ShotScene';
 import { ShotToolbar } from './ShotToolbar';
 import { TimingRow } from './TimingRow';
 import { useComparison, type ComparisonSource } from './useComparison';
+import { useSceneLayout } from './useSceneLayout';
 
-/** Beyond this offset the toolbar offers the way back. The shortest content scrolls further. */
+/** Beyond this scroll offset, the toolbar's button scrolls to the top. */
 const SCROLLED_OFFSET = 48;
 
 interface ShotDetailProps extends ComparisonSource {
@@ -42,14 +41,7 @@ export function ShotDetail(props: ShotDetailProps): ReactNode {
   const orbitControl = useOrbit(scene);
   const { comparison, compareWith, comparisonQuery } = useComparison(props);
   const verdicts = useGoalVerdicts(session, shot);
-  const { width, height, fontScale } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const sceneHeight = getSceneHeight({
-    safeHeight: height - insets.top - insets.bottom,
-    fontScale,
-    hasComparison: Boolean(comparison),
-  });
-  const gridOffset = sceneHeight + CONTROLS_HEIGHT - SPACING.sm;
+  const { sceneSize, gridOffset, onScrollViewLayout } = useSceneLayout(Boolean(comparison));
   const scrollViewRef = useRef<ScrollView>(null);
   const [isScrolled, setIsScrolled] = useState(false);
   const isMotionReduced = useReducedMotion();
@@ -89,12 +81,12 @@ export function ShotDetail(props: ShotDetailProps): ReactNode {
       )}
       <ScrollView
         ref={scrollViewRef}
+        onLayout={onScrollViewLayout}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > SCROLLED_OFFSET)}
       >
         <ShotScene
-          width={width}
-          height={sceneHeight}
+          {...sceneSize}
           scene={scene}
           params={shot.params}
           comparison={comparison}
