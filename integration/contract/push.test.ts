@@ -47,6 +47,14 @@ describeBackends((backend) => {
     });
   });
 
+  test('an insert-only copy of a stored row makes its client pull that row', async () => {
+    const { changes } = await player.pushSession();
+
+    await player.pushChanges([{ ...editChange(changes[1], VIDEO_LINK), isInsertOnly: true }]);
+
+    expect((await player.pullChanges({ clientId: player.clientId })).changes).toEqual([changes[1]]);
+  });
+
   test('a late copy does not reopen an ended session', async () => {
     const { session, changes } = await player.pushSession();
 

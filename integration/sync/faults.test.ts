@@ -13,7 +13,7 @@ import { deleteShot, insertShot, updateShotVideos } from '../../app/src/database
 import { outboxTable } from '../../app/src/database/syncTables';
 import { getShots, getShotsWithMotions } from '../../server/src/sessions/queries';
 import { sessions as serverSessions } from '../../server/src/sessions/tables';
-import { FAULTS, FaultyServer } from '../test/FaultyServer';
+import { FAULTS, FaultyServer, ROLLBACK_FAULTS } from '../test/FaultyServer';
 import { sortById } from '../test/TestPhone';
 
 const STEP_COUNT = 200;
@@ -146,14 +146,19 @@ function getPhoneRows(phone) {
   );
 }
 
-test.each([1, 2])('two phones converge with the server despite faults, seed %i', async (seed) => {
+test.each([
+  ['faults', 1, FAULTS],
+  ['faults', 2, FAULTS],
+  ['restored backups', 3, ROLLBACK_FAULTS],
+])('two phones converge with the server despite %s, seed %i', async (_, seed, faults) => {
+  server.stopPhones();
   const random = createRandom(seed);
   const { user } = await server.signUpUser();
   const phones = [await server.signInPhone(user), await server.signInPhone(user)];
   const scenario = new Scenario(random);
   let faultCount = 0;
   server.selectFault = () =>
-    random.getUniform(0, 1) < FAULT_PROBABILITY ? FAULTS[faultCount++ % FAULTS.length] : null;
+    random.getUniform(0, 1) < FAULT_PROBABILITY ? faults[faultCount++ % faults.length] : null;
 
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++)
     await scenario.runStep(random.pickItem(phones));
@@ -161,7 +166,7 @@ test.each([1, 2])('two phones converge with the server despite faults, seed %i',
   for (const phone of phones) await scenario.endSessions(phone);
   for (const phone of [...phones, ...phones]) await phone.requestSync();
 
-  expect(faultCount).toBeGreaterThan(2 * FAULTS.length);
+  expect(faultCount).toBeGreaterThan(2 * faults.length);
   expect(await getServerRows(user.id)).toEqual(scenario.getExpectedRows('ended'));
   for (const phone of phones) {
     expect(await getPhoneRows(phone)).toEqual(scenario.getExpectedRows('synced'));

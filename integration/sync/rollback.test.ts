@@ -15,6 +15,7 @@ import { deleteSession, endSession } from '../../app/src/database/sessionWrites'
 import { deleteShot, insertShot, updateShotVideos } from '../../app/src/database/shotWrites';
 import { outboxTable } from '../../app/src/database/syncTables';
 import { updateProfile, usersTable } from '../../app/src/database/users';
+import { createUnavailableError } from '../../app/src/services/ApiTransport';
 import { createApi } from '../../app/src/services/createApi';
 import { findSession } from '../../server/src/sessions/queries';
 import { playerVersions } from '../../server/src/sync/tables';
@@ -181,6 +182,17 @@ describe('a lost edit wins over the earlier copy that another phone pulled', () 
 
   test('when the editing phone recovers first', async () => {
     await syncPhones(phone, otherPhone);
+
+    expect(await otherPhone.getRows(goalsTable)).toEqual([editedGoal]);
+  });
+
+  test('when the push of that copy is delayed', async () => {
+    otherPhone.sendRequest
+      .mockImplementationOnce((...request) => server.sendRequest(...request))
+      .mockImplementationOnce((...request) => server.sendRequest(...request))
+      .mockRejectedValueOnce(createUnavailableError());
+
+    await syncPhones(otherPhone, phone, otherPhone);
 
     expect(await otherPhone.getRows(goalsTable)).toEqual([editedGoal]);
   });

@@ -5,6 +5,7 @@ import { createHttpTransport } from '../../app/src/adapters/httpTransport';
 import { createUnavailableError } from '../../app/src/services/ApiTransport';
 import { createTemporaryDatabase } from '../../server/dev/devDatabase';
 import { startDevServer } from '../../server/dev/startDevServer';
+import { backUpDatabase } from './backUpDatabase';
 import { createSignUpBody } from './createSignUpBody';
 import { TestPhone } from './TestPhone';
 
@@ -15,6 +16,15 @@ export const FAULTS = [
   'expiredToken',
   'serverRestart',
   'lostConnections',
+];
+
+/** Has no `expiredToken`, because a restore signs out a phone that has refreshed its tokens since. */
+export const ROLLBACK_FAULTS = [
+  'backup',
+  'lostResponse',
+  'serverError',
+  'restoredBackup',
+  'droppedRequest',
 ];
 
 /** The real server behind a transport that injects the fault that `selectFault` returns. */
@@ -34,8 +44,13 @@ export class FaultyServer {
     this.database = this.devServer.dependencies.database;
   }
 
+  /** Keeps their timers from sending requests during a later test. */
+  stopPhones() {
+    for (const phone of this.phones.splice(0)) phone.engine.stopSync();
+  }
+
   async destroyServer() {
-    for (const phone of this.phones) phone.engine.stopSync();
+    this.stopPhones();
     await this.devServer.stopServer();
     await this.temporaryDatabase.dropDatabase();
   }
@@ -56,6 +71,8 @@ export class FaultyServer {
     if (fault === 'droppedRequest') throw createUnavailableError();
     if (fault === 'serverError') throw new ApiError('serverError', 'Something went wrong.');
     if (fault === 'expiredToken') this.time += ACCESS_TOKEN_LIFETIME_MS + 1;
+    if (fault === 'backup') this.restoreBackup = await backUpDatabase(this.database);
+    if (fault === 'restoredBackup') await this.restoreBackup();
     if (fault === 'serverRestart') {
       await this.devServer.stopServer();
       await this.startServer();

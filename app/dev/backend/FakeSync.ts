@@ -74,17 +74,15 @@ export class FakeSync {
       this.requireBaseVersion(body.baseVersion);
       return this.pullChanges(userId, body);
     },
-    getRollback: ({ userId, body: { baseVersion } }) => ({
-      retainedVersion: Math.min(baseVersion, this.version),
-      rewrittenIds: [...this.getChangeLog(userId).values()]
-        .filter(({ version }) => version > baseVersion)
-        .map(({ rowId }) => rowId),
-    }),
+    getRollback: ({ body }) => ({ retainedVersion: Math.min(body.baseVersion, this.version) }),
   };
 
   pushChanges(write: FakeWrite, changes: RowChange[]): Rejection[] {
+    const insertIds = changes.filter(({ isInsertOnly }) => isInsertOnly).map(({ id }) => id);
+    const storedIds = this.resendRows(write, insertIds);
+    const remainingChanges = changes.filter(({ id }) => !storedIds.includes(id));
     const results = this.tables.flatMap((table) => {
-      const { rows, deletedIds, rejections } = parseChanges(table, changes);
+      const { rows, deletedIds, rejections } = parseChanges(table, remainingChanges);
       return [
         ...rejections,
         ...deletedIds.map((id) => ({ id, message: this.deleteRow(write, table, id) })),
@@ -117,9 +115,15 @@ export class FakeSync {
 
   private deleteRow(write: FakeWrite, table: FakeSyncedTable, id: string): string | null {
     const rejectionMessage = table.deleteRow(write, id);
-    const entry = this.getChangeLog(write.playerId).get(id);
-    if (rejectionMessage && entry) this.upsertEntry({ ...entry, clientId: undefined });
+    if (rejectionMessage) this.resendRows(write, [id]);
     return rejectionMessage;
+  }
+
+  /** Makes every client pull the rows again. Returns those of `ids` that have an entry. */
+  private resendRows({ playerId }: FakeWrite, ids: string[]): string[] {
+    const entries = ids.flatMap((id) => this.getChangeLog(playerId).get(id) ?? []);
+    for (const entry of entries) this.upsertEntry({ ...entry, clientId: undefined });
+    return entries.map(({ rowId }) => rowId);
   }
 
   /** Versions here are consecutive, so only a later one can be unknown. */

@@ -4,9 +4,16 @@ import { v4 as createUuid } from 'uuid';
 import { outboxTable, tombstonesTable, type OutboxEntry } from './syncTables';
 import { combineChanges, matchIds, type Change, type Table } from './Table';
 
-export type OutboxOptions = Partial<Pick<OutboxEntry, 'sessionId' | 'priority' | 'fieldNames'>>;
+export type OutboxOptions = Partial<
+  Pick<OutboxEntry, 'sessionId' | 'priority' | 'fieldNames' | 'isInsertOnly'>
+>;
 
-const DEFAULT_OPTIONS = { sessionId: null, priority: TOP_PRIORITY, fieldNames: null };
+const DEFAULT_OPTIONS = {
+  sessionId: null,
+  priority: TOP_PRIORITY,
+  fieldNames: null,
+  isInsertOnly: false,
+};
 
 export function prepareOutboxEntries(
   database: Database,

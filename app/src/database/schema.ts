@@ -1,5 +1,10 @@
 import { appSchema } from '@nozbe/watermelondb';
-import { createTable, schemaMigrations, unsafeExecuteSql } from '@nozbe/watermelondb/Schema/migrations';
+import {
+  addColumns,
+  createTable,
+  schemaMigrations,
+  unsafeExecuteSql,
+} from '@nozbe/watermelondb/Schema/migrations';
 import { coachTable } from './coach';
 import { goalsTable } from './goals';
 import { scheduleItemsTable } from './scheduleItems';
@@ -37,11 +42,12 @@ export const ACCOUNT_MIGRATIONS = schemaMigrations({
         createTable({
           name: 'syncLog',
           columns: [
-            { name: 'direction', type: 'string' },
             { name: 'version', type: 'number', isIndexed: true },
-            { name: 'rowIds', type: 'string' },
+            { name: 'editedIds', type: 'string' },
+            { name: 'copiedIds', type: 'string' },
           ],
         }),
+        addColumns({ table: 'outbox', columns: [{ name: 'isInsertOnly', type: 'boolean' }] }),
         unsafeExecuteSql(COMPOUND_INDEXES_V2),
       ],
     },

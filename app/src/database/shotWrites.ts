@@ -65,12 +65,17 @@ export function deleteShot(
 }
 
 /** Prepares stored `shots` with their outbox entries. Summaries do not change. */
-export async function prepareShotUpdates(database: Database, shots: Shot[]): Promise<Change[]> {
+export async function prepareShotUpdates(
+  database: Database,
+  shots: Shot[],
+  options?: OutboxOptions,
+): Promise<Change[]> {
   const sessions = await getSessionsOfShots(database, shots);
   const changes = sessions.flatMap((session) => {
     const sessionShots = shots.filter(({ sessionId }) => sessionId === session.id);
+    const outboxOptions = { ...getOutboxOptions(session), ...options };
     return [
-      prepareSyncedUpsert(database, shotsTable, sessionShots, getOutboxOptions(session)),
+      prepareSyncedUpsert(database, shotsTable, sessionShots, outboxOptions),
       prepareSessionUpdate(database, session, session.summary),
     ];
   });

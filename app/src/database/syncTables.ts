@@ -16,6 +16,8 @@ export interface OutboxEntry {
   priority: number;
   /** The edited fields, if only these are to be sent. Null sends the whole row. */
   fieldNames: string[] | null;
+  /** True for a copy of another author's row, which must not replace the server's. */
+  isInsertOnly: boolean;
   /** Differs after each write of the row, so a change made during a push is not acknowledged. */
   revision: string;
   /** Why the server rejected the row. Such an entry is not sent until it is retried or rewritten. */
@@ -27,6 +29,7 @@ export const outboxTable = new Table<OutboxEntry>('outbox', {
   sessionId: { type: 'string', isOptional: true, isIndexed: true },
   priority: { type: 'number', isIndexed: true },
   fieldNames: { type: 'json' },
+  isInsertOnly: { type: 'boolean' },
   revision: { type: 'string' },
   rejectionMessage: { type: 'string', isOptional: true },
 });
@@ -34,15 +37,17 @@ export const outboxTable = new Table<OutboxEntry>('outbox', {
 /** One push or one pulled page. It tells which rows to send again if the server loses `version`. */
 export interface SyncLogEntry {
   id: string;
-  direction: 'push' | 'pull';
   version: number;
-  rowIds: string[];
+  /** The rows that this phone changed. */
+  editedIds: string[];
+  /** The rows that another phone, a coach or the server changed. */
+  copiedIds: string[];
 }
 
 export const syncLogTable = new LargeRowTable<SyncLogEntry>('syncLog', {
-  direction: { type: 'string' },
   version: { type: 'number', isIndexed: true },
-  rowIds: { type: 'json' },
+  editedIds: { type: 'json' },
+  copiedIds: { type: 'json' },
 });
 
 export const SYNC_TABLES = [tombstonesTable, outboxTable, syncLogTable];

@@ -48,9 +48,9 @@ export class SyncClient {
 
   private async exchangeAfterRollback(signal: AbortSignal): Promise<ExchangeResult> {
     const baseVersion = await readLatestVersion(this.database);
-    const rollback = await this.dataApi.getRollback({ body: { baseVersion } });
+    const { retainedVersion } = await this.dataApi.getRollback({ body: { baseVersion } });
     throwIfAborted(signal);
-    await recoverFromRollback(this.database, rollback);
+    await recoverFromRollback(this.database, retainedVersion);
     return this.exchangeBatch(signal);
   }
 

@@ -29,10 +29,10 @@ export function storePullPage(
   return database.write(async () => {
     for (const table of SYNCED_TABLES) await storeTableChanges(database, table, changes);
     if (changes.length > 0) {
-      const rowIds = changes.map(({ id }) => id);
+      const copiedIds = changes.map(({ id }) => id);
       await commitChanges(
         database,
-        prepareSyncLogEntry(database, { direction: 'pull', version, rowIds }),
+        prepareSyncLogEntry(database, { version, editedIds: [], copiedIds }),
       );
     }
     await database.localStorage.set(CURSOR_KEY, cursor);

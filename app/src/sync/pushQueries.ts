@@ -4,7 +4,7 @@ import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import { sessionsTable } from '../database/sessionTables';
 import { outboxTable, tombstonesTable, type OutboxEntry } from '../database/syncTables';
-import { commitChanges, matchIds } from '../database/Table';
+import { commitChanges, matchIds, type Change } from '../database/Table';
 import { SYNCED_TABLES } from './syncedTables';
 import { prepareSyncLogEntry } from './syncLog';
 
@@ -31,7 +31,7 @@ export function readPushBatch(database: Database, maxRowCount: number): Promise<
       Q.sortBy('priority', Q.desc),
       Q.take(maxRowCount),
     );
-    const fieldNamesById = new Map(entries.map(({ id, fieldNames }) => [id, fieldNames]));
+    const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
     const changes: RowChange[] = [];
     for (const table of SYNCED_TABLES) {
       const ids = entries.filter(({ tableName }) => tableName === table.name).map(({ id }) => id);
@@ -43,7 +43,8 @@ export function readPushBatch(database: Database, maxRowCount: number): Promise<
         ...rows.map((row) => ({
           tableName: table.name,
           id: row.id,
-          row: pickFields(row, fieldNamesById.get(row.id)),
+          row: pickFields(row, entriesById.get(row.id)?.fieldNames),
+          isInsertOnly: entriesById.get(row.id)?.isInsertOnly,
         })),
       );
     }
@@ -80,9 +81,21 @@ export function acknowledgePush(
       outboxTable.prepareUpsert(database, rejected),
       outboxTable.prepareDelete(database, matchIds(rowIds)),
       tombstonesTable.prepareDelete(database, matchIds(rowIds.filter(isKeptByServer))),
-      prepareSyncLogEntry(database, { direction: 'push', version, rowIds }),
+      preparePushLogEntry(database, acknowledged, version),
       sessionsTable.prepareUpsert(database, syncedSessions),
     );
+  });
+}
+
+function preparePushLogEntry(
+  database: Database,
+  entries: OutboxEntry[],
+  version: number,
+): Promise<Change[]> {
+  return prepareSyncLogEntry(database, {
+    version,
+    editedIds: entries.filter(({ isInsertOnly }) => !isInsertOnly).map(({ id }) => id),
+    copiedIds: entries.filter(({ isInsertOnly }) => isInsertOnly).map(({ id }) => id),
   });
 }
 

@@ -1,8 +1,12 @@
-import type { Rollback } from '@cricket/core/contracts/sync';
 import { Q, type Database } from '@nozbe/watermelondb';
-import { prepareOutboxEntries } from '../database/outbox';
-import { outboxTable, syncLogTable, tombstonesTable } from '../database/syncTables';
-import { combineChanges, commitChanges, matchIds, type Change } from '../database/Table';
+import { prepareOutboxEntries, type OutboxOptions } from '../database/outbox';
+import {
+  outboxTable,
+  syncLogTable,
+  tombstonesTable,
+  type SyncLogEntry,
+} from '../database/syncTables';
+import { commitChanges, matchIds } from '../database/Table';
 import { rewindPullCursor } from './pullQueries';
 import { SYNCED_TABLES } from './syncedTables';
 import { readLatestVersion } from './syncLog';
@@ -13,32 +17,41 @@ import { readLatestVersion } from './syncLog';
  */
 export async function recoverFromRollback(
   database: Database,
-  { retainedVersion, rewrittenIds }: Rollback,
+  retainedVersion: number,
 ): Promise<void> {
   const isRetained = Q.where('version', Q.lte(retainedVersion));
   await rewindPullCursor(database, await readLatestVersion(database, isRetained));
 
-  const rewrittenIdSet = new Set(rewrittenIds);
   const isLost = Q.where('version', Q.gt(retainedVersion));
-  for (const { id, direction, rowIds } of await syncLogTable.getRows(database, isLost)) {
-    // A pulled row is not this phone's edit, so it gives way to the server's newer one.
-    const requeuedIds =
-      direction === 'push' ? rowIds : rowIds.filter((rowId) => !rewrittenIdSet.has(rowId));
-    await database.write(async () => {
-      await commitChanges(database, prepareRequeuedDeletions(database, rowIds));
-      for (const table of SYNCED_TABLES)
-        await commitChanges(database, table.prepareRequeuedRows(database, requeuedIds));
-      await commitChanges(database, syncLogTable.prepareDeleteByIds(database, [id]));
-    });
-  }
+  for (const logEntry of await syncLogTable.getRows(database, isLost))
+    await database.write(() => requeueLogEntry(database, logEntry));
 }
 
-async function prepareRequeuedDeletions(database: Database, ids: string[]): Promise<Change[]> {
-  const queuedIds = (await outboxTable.getRows(database, matchIds(ids))).map(({ id }) => id);
-  const tombstones = await tombstonesTable.getRows(database, matchIds(ids));
-  return combineChanges(
-    ...tombstones
-      .filter(({ id }) => !queuedIds.includes(id))
-      .map(({ id, tableName }) => prepareOutboxEntries(database, tableName, [id])),
-  );
+async function requeueLogEntry(
+  database: Database,
+  { id, editedIds, copiedIds }: SyncLogEntry,
+): Promise<void> {
+  await requeueDeletions(database, await omitQueuedIds(database, [...editedIds, ...copiedIds]));
+  await requeueRows(database, editedIds, { isInsertOnly: false });
+  await requeueRows(database, await omitQueuedIds(database, copiedIds), { isInsertOnly: true });
+  await commitChanges(database, syncLogTable.prepareDeleteByIds(database, [id]));
+}
+
+async function omitQueuedIds(database: Database, ids: string[]): Promise<string[]> {
+  const entries = await outboxTable.getRows(database, matchIds(ids));
+  return ids.filter((id) => !entries.some((entry) => entry.id === id));
+}
+
+async function requeueDeletions(database: Database, ids: string[]): Promise<void> {
+  for (const { id, tableName } of await tombstonesTable.getRows(database, matchIds(ids)))
+    await commitChanges(database, prepareOutboxEntries(database, tableName, [id]));
+}
+
+async function requeueRows(
+  database: Database,
+  ids: string[],
+  options: OutboxOptions,
+): Promise<void> {
+  for (const table of SYNCED_TABLES)
+    await commitChanges(database, table.prepareRequeuedRows(database, ids, options));
 }

@@ -48,6 +48,7 @@ export const syncedSessions: SyncedTable<SyncedSession> = {
       prepareSessionCascade(database, ids),
     ),
 
+  /** Never insert-only, because the server's merge lets a copy only advance a session. */
   async prepareRequeuedRows(database, ids) {
     const sessions = await sessionsTable.getRows(database, matchIds(ids));
     return combineChanges(...sessions.map((session) => prepareSessionUpsert(database, session)));

@@ -78,7 +78,7 @@ export const syncedShots: SyncedTable<SyncedShot> = {
     );
   },
 
-  async prepareRequeuedRows(database, ids) {
-    return prepareShotUpdates(database, await shotsTable.getRows(database, matchIds(ids)));
+  async prepareRequeuedRows(database, ids, options) {
+    return prepareShotUpdates(database, await shotsTable.getRows(database, matchIds(ids)), options);
   },
 };

@@ -58,6 +58,10 @@ const rowChangeSchema = z.object({
   row: z
     .unknown()
     .describe('Null for a deletion. Validated by the schema of its table, one row at a time.'),
+  isInsertOnly: z
+    .boolean()
+    .optional()
+    .describe('In a push: keep a stored row, and return it in the next pull.'),
 });
 
 const rejectionSchema = z.object({ id: idSchema, message: z.string() });
@@ -98,7 +102,6 @@ const pullPageSchema = z.object({
 
 const rollbackSchema = z.object({
   retainedVersion: versionSchema.describe('The latest version up to baseVersion that is not lost.'),
-  rewrittenIds: z.array(idSchema).describe('The rows that the server has written since then.'),
 });
 
 export type RowChange = z.infer<typeof rowChangeSchema>;
@@ -107,7 +110,6 @@ export type PushResult = z.infer<typeof pushResultSchema>;
 export type PullCursor = z.infer<typeof pullCursorSchema>;
 export type PullRequest = z.infer<typeof pullRequestSchema>;
 export type PullPage = z.infer<typeof pullPageSchema>;
-export type Rollback = z.infer<typeof rollbackSchema>;
 
 export const INITIAL_PULL_CURSOR: PullCursor = { version: 0, scan: null };
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { createTemporaryDatabase } from '../../dev/devDatabase';
-import { getRollback } from '../sync/rollback';
+import { getRetainedVersion } from '../sync/rollback';
 import { connectDatabase } from './database';
 
 const [firstMigration, ...laterMigrations] = readMigrationFiles({
@@ -36,5 +36,5 @@ afterAll(async () => {
 });
 
 test.each([1000, 2000])('version %i of the first schema is not taken for lost', async (version) => {
-  expect((await getRollback(database, DEMO_PLAYER.id, version)).retainedVersion).toBe(version);
+  expect(await getRetainedVersion(database, DEMO_PLAYER.id, version)).toBe(version);
 });

@@ -36,7 +36,8 @@ const updateVersions = defineQuery('update_change_log_versions', (database) =>
       version: createPlaceholder('version', changeLog.version),
       clientId: createPlaceholder('clientId', changeLog.clientId),
     })
-    .where(IS_REQUESTED_ENTRY),
+    .where(IS_REQUESTED_ENTRY)
+    .returning({ rowId: changeLog.rowId }),
 );
 
 const selectTombstones = defineQuery('select_tombstones', (database) =>
@@ -84,13 +85,17 @@ export function recordDeletions(
   );
 }
 
-/** For rows that a push left unchanged: records the write, and notifies no coach. */
+/**
+ * Records the write for rows that a push left unchanged, and notifies no coach. Returns those of `ids`
+ * that have an entry.
+ */
 export async function raiseVersions(
   { transaction, playerId, version, clientId }: PlayerWrite,
   ids: string[],
-): Promise<void> {
-  if (ids.length === 0) return;
-  await updateVersions(transaction, { playerId, rowIds: ids, version, clientId });
+): Promise<string[]> {
+  if (ids.length === 0) return [];
+  const entries = await updateVersions(transaction, { playerId, rowIds: ids, version, clientId });
+  return entries.map(({ rowId }) => rowId);
 }
 
 /** Returns those of `ids` that have a tombstone. */

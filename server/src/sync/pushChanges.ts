@@ -17,11 +17,19 @@ async function deleteRows(
   return rejections;
 }
 
+/** Omits each insert-only change of a stored row, and makes the phone pull that row instead. */
+async function omitStoredInserts(write: PlayerWrite, changes: RowChange[]): Promise<RowChange[]> {
+  const insertIds = changes.filter(({ isInsertOnly }) => isInsertOnly).map(({ id }) => id);
+  const storedIds = await raiseVersions({ ...write, clientId: null }, insertIds);
+  return changes.filter(({ id }) => !storedIds.includes(id));
+}
+
 /** A late copy of a deleted row is acknowledged without being stored. */
 export async function pushChanges(write: PlayerWrite, changes: RowChange[]): Promise<Rejection[]> {
   const rejections = rejectUnknownTables(SYNCED_TABLES, changes);
+  const remainingChanges = await omitStoredInserts(write, changes);
   for (const table of SYNCED_TABLES) {
-    const parsed = parseChanges(table, changes);
+    const parsed = parseChanges(table, remainingChanges);
     rejections.push(...parsed.rejections);
     if (parsed.deletedIds.length > 0) {
       rejections.push(...(await deleteRows(write, table, parsed.deletedIds)));

@@ -1,8 +1,8 @@
-import { createRollbackError, type Rollback } from '@cricket/core/contracts/sync';
-import { and, eq, gt, lte, max, sql } from 'drizzle-orm';
+import { createRollbackError } from '@cricket/core/contracts/sync';
+import { and, eq, lte, max, sql } from 'drizzle-orm';
 import type { QueryExecutor } from '../database/database';
 import { defineQuery } from '../database/defineQuery';
-import { changeLog, versionHistory } from './tables';
+import { versionHistory } from './tables';
 
 const selectRetainedVersion = defineQuery('select_retained_version', (database) =>
   database
@@ -16,7 +16,8 @@ const selectRetainedVersion = defineQuery('select_retained_version', (database) 
     ),
 );
 
-async function getRetainedVersion(
+/** Returns the latest version up to `baseVersion` that the database holds, or 0. */
+export async function getRetainedVersion(
   database: QueryExecutor,
   playerId: string,
   baseVersion: number,
@@ -33,17 +34,4 @@ export async function requireBaseVersion(
 ): Promise<void> {
   const retainedVersion = await getRetainedVersion(database, playerId, baseVersion);
   if (retainedVersion !== baseVersion) throw createRollbackError();
-}
-
-export async function getRollback(
-  database: QueryExecutor,
-  playerId: string,
-  baseVersion: number,
-): Promise<Rollback> {
-  const retainedVersion = await getRetainedVersion(database, playerId, baseVersion);
-  const laterEntries = await database
-    .select({ rowId: changeLog.rowId })
-    .from(changeLog)
-    .where(and(eq(changeLog.playerId, playerId), gt(changeLog.version, retainedVersion)));
-  return { retainedVersion, rewrittenIds: laterEntries.map(({ rowId }) => rowId) };
 }

@@ -5,7 +5,7 @@ import { registerEndpoints } from '../http/registerEndpoints';
 import { getStaleIds } from './getStaleIds';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
-import { getRollback, requireBaseVersion } from './rollback';
+import { getRetainedVersion, requireBaseVersion } from './rollback';
 import { writePlayerData } from './writePlayerData';
 
 export async function registerSyncRoutes(
@@ -35,7 +35,9 @@ export async function registerSyncRoutes(
         return pullChanges(database, userId, body);
       },
 
-      getRollback: ({ userId, body }) => getRollback(database, userId, body.baseVersion),
+      getRollback: async ({ userId, body }) => ({
+        retainedVersion: await getRetainedVersion(database, userId, body.baseVersion),
+      }),
     });
   });
 }
