@@ -19,6 +19,14 @@
       * {
         scrollbar-width: none;
       }
+      /*
+       * A phone keeps the layout of a covered screen. The browser's stack sets `display: none`,
+       * under which a virtualised list measures its rows as empty and mounts all of them.
+       */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
