@@ -1,4 +1,5 @@
 import { DEMO_PASSWORD } from '@cricket/core/dev/demo/demoUsers';
+import { playShadowDrives } from '../support/calibration';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
 
@@ -12,6 +13,12 @@ function exposeDatabaseAdapter(phone) {
       window.databaseAdapter = createDatabaseAdapter(options);
       return window.databaseAdapter;
     };
+  });
+}
+
+function failDatabaseWrites(phone) {
+  return phone.page.evaluate(() => {
+    window.databaseAdapter.batch = (_, callback) => callback({ error: new Error('Disk full') });
   });
 }
 
@@ -33,13 +40,37 @@ test('a render error', async ({ phone }) => {
   await captureScreen(phone, 'recovery');
 });
 
-test('a database write that fails', async ({ phone }) => {
-  await phone.page.evaluate(() => {
-    window.databaseAdapter.batch = (_, callback) => callback({ error: new Error('Disk full') });
-  });
+test('a session that cannot be stored', async ({ phone }) => {
+  await failDatabaseWrites(phone);
   await phone.pressButton('Start session');
   await expect(phone.getByText('The session couldn’t be started. Try again.')).toBeVisible();
   await captureScreen(phone, 'new-session-failed');
+});
+
+test('a shot that cannot be stored', async ({ phone }) => {
+  await phone.startSession();
+  await phone.playStrokes('coverDrive');
+  await phone.waitForShot(1);
+  await failDatabaseWrites(phone);
+  await phone.playStrokes('pull');
+  await expect(phone.getByText('Shots are waiting to be saved')).toBeVisible();
+  await captureScreen(phone, 'live-storage-failed');
+  await phone.pressButton('Stop session');
+  await captureScreen(phone, 'live-stop-failed');
+});
+
+test('a calibration that cannot be stored', async ({ phone }) => {
+  await phone.pressButton('Close');
+  await phone.openTab('Profile');
+  await phone.pressButton(/^Calibrate/);
+  await failDatabaseWrites(phone);
+  await phone.selectOption('Size 5');
+  await captureScreen(phone, 'calibration-size-failed');
+  await phone.pressButton('Next');
+  await phone.getByLabel('0 of 3 drives played').waitFor();
+  await playShadowDrives(phone, [0, 0, 0]);
+  await expect(phone.getByText('Couldn’t save the calibration')).toBeVisible();
+  await captureScreen(phone, 'calibration-failed');
 });
 
 test('an erasure that fails', async ({ phone }) => {

@@ -1,6 +1,9 @@
+import { simulateSwing } from '@cricket/core/dev/simulator/simulateSwing';
 import { SHOT_STROKE_NAMES } from '@cricket/core/dev/simulator/strokes';
 import { expect, test } from '../support/fixtures';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
+
+const MAX_MESSAGE_DURATION_MS = 2550;
 
 test.beforeEach(async ({ phone }) => {
   await phone.signUp();
@@ -69,6 +72,23 @@ test('a shadow swing before the sensor restarts', async ({ phone }) => {
   await captureScreen(phone, 'live-restarted');
   await phone.stopSession();
   await captureScreen(phone, 'summary-restarted');
+});
+
+test('an unreadable swing', async ({ phone }) => {
+  await phone.pairSensor();
+  await phone.startSession();
+  const { samples, motion } = simulateSwing({ stroke: 'coverDrive', seed: 1 });
+  const weightlessSwing = {
+    samples: samples.map((sample) => ({ ...sample, accelerometer: { x: 0, y: 0, z: 0 } })),
+    motion: { impactTimeS: motion.impactTimeS },
+  };
+  await phone.page.waitForTimeout(MAX_MESSAGE_DURATION_MS);
+  await phone.operateServices(
+    ({ bluetooth }, swing) => bluetooth.activeSensor.finishSwing(swing),
+    weightlessSwing,
+  );
+  await expect(phone.getByText('That swing couldn’t be read')).toBeVisible();
+  await captureScreen(phone, 'live-unreadable');
 });
 
 test('a session without shots', async ({ phone }) => {
