@@ -37,41 +37,43 @@ export function LiveNowCard(props: LivePlayer): ReactNode {
           )}
         </View>
       )}
-      <Column gap={SPACING.sm} style={canShowSwing && styles.besideSwing}>
-        <View style={styles.atStart}>
-          <LiveBadge text="Live now" />
-        </View>
-        <Column>
-          <Text variant="rowTitle" numberOfLines={2}>
-            {displayName}
-          </Text>
-          {session.scoringOn ? (
-            <Numeral
-              size="card"
-              fitLength={5}
-              value={formatScore(summary)}
-              aria-label={describeTotal(summary)}
-            />
-          ) : (
-            <Numeral
-              size="card"
-              value={formatAverage(summary, 'maxBatSpeed', speedUnit)}
-              unit="avg"
-            />
-          )}
-          <Text variant="caption" color="textSecondary">
-            {describeProgress(props, speedUnit)}
-          </Text>
+      <Column gap={SPACING.md} style={styles.content}>
+        <Column gap={SPACING.sm} style={canShowSwing && styles.besideSwing}>
+          <View style={styles.atStart}>
+            <LiveBadge text="Live now" />
+          </View>
+          <Column>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {displayName}
+            </Text>
+            {session.scoringOn ? (
+              <Numeral
+                size="card"
+                fitLength={5}
+                value={formatScore(summary)}
+                aria-label={describeTotal(summary)}
+              />
+            ) : (
+              <Numeral
+                size="card"
+                value={formatAverage(summary, 'maxBatSpeed', speedUnit)}
+                unit="avg"
+              />
+            )}
+            <Text variant="caption" color="textSecondary">
+              {describeProgress(props, speedUnit)}
+            </Text>
+          </Column>
         </Column>
+        <Button
+          isCompact
+          title="Watch live"
+          label={`Watch ${displayName} live`}
+          icon={Eye}
+          onPress={() => navigation.navigate('WatchLive', toSessionTarget(session))}
+          style={styles.atStart}
+        />
       </Column>
-      <Button
-        isCompact
-        title="Watch live"
-        label={`Watch ${displayName} live`}
-        icon={Eye}
-        onPress={() => navigation.navigate('WatchLive', toSessionTarget(session))}
-        style={styles.atStart}
-      />
     </View>
   );
 }
@@ -82,13 +84,9 @@ function LatestSwing({ session, shot }: { session: Session; shot: Shot }): React
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: SPACING.md,
-    marginBottom: SPACING.md,
-    padding: SPACING.lg,
-    borderRadius: RADII.card,
-    overflow: 'hidden',
-  },
+  card: { marginBottom: SPACING.md, borderRadius: RADII.card, overflow: 'hidden' },
+  // On the card, Yoga would subtract this padding before it resolves the swing's percentage width.
+  content: { padding: SPACING.lg },
   swing: { position: 'absolute', top: SPACING.lg, bottom: 0, right: 0, width: '52%' },
   besideSwing: { width: '48%' },
   atStart: { alignSelf: 'flex-start' },

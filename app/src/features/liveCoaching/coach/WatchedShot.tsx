@@ -97,7 +97,12 @@ function ShotSpeed({ session, shot, shotNumber }: ShotSpeedProps): ReactNode {
     : `Session best ${formatBest(session.summary, 'maxBatSpeed', speedUnit)}`;
   return (
     <Column>
-      <Text variant="overline" color="textSecondary" role="heading">
+      <Text
+        variant="overline"
+        color="textSecondary"
+        role="heading"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      >
         {`Shot ${shotNumber} · ${SPEED_UNIT_LABELS[speedUnit]}`}
       </Text>
       <Numeral size="lead" color="accent" value={speed} style={styles.speed} />
