@@ -1,6 +1,5 @@
 import type { LiveStore } from '@cricket/core/coaching/LiveStore';
 import { sql } from 'drizzle-orm';
-import createLimit from 'p-limit';
 import { signIns } from '../auth/tables';
 import { authenticateSignIn } from '../auth/tokens';
 import type { Dependencies } from '../dependencies';
@@ -11,18 +10,11 @@ import { getMessages, insertMessage } from './messageQueries';
 import { deletePresence, getPresence, renewPresence, upsertPresence } from './presenceQueries';
 import { findSessionState, getShotChanges } from './sessionQueries';
 
-/**
- * When a process stops, all its clients rejoin at once. Authenticating them a few at a time keeps
- * the pool's queue short, so the shots of those who have joined do not wait for the rest.
- */
-const MAX_CONCURRENT_JOIN_COUNT = 2;
-
 export function createLiveStore(dependencies: Dependencies, listener: ChangeListener): LiveStore {
   const { database, getTime } = dependencies;
-  const queueJoin = createLimit(MAX_CONCURRENT_JOIN_COUNT);
   return {
     startListening: () => listener.startListening(),
-    authenticateCaller: (accessToken) => queueJoin(authenticateSignIn, dependencies, accessToken),
+    authenticateCaller: (accessToken) => authenticateSignIn(dependencies, accessToken),
 
     async getActiveSignInIds(signInIds) {
       const rows = await database
