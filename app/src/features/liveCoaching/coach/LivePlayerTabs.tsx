@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useRef, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { TAB_ROLE } from '../../../ui/accessibilityProps';
 import { Icon } from '../../../ui/Icon';
 import { Numeral } from '../../../ui/Numeral';
@@ -14,27 +13,40 @@ import { formatAverage, formatScore } from '../../sessions/sessionText';
 import { toSessionTarget, useLivePlayers, type LivePlayer } from '../liveQueries';
 import type { FollowedSessions } from './useFollowedSessions';
 
-/** Leaves the end of the previous tab in view. */
-const INITIAL_SCROLL_PARAMS = { viewOffset: -3 * GUTTER };
+/** Fixed, so that the list can scroll by offset. A scroll to an index throws if that player has just left. */
+const TAB_WIDTH = 184;
+const LIST_PADDING = GUTTER - SPACING.xs;
+
+function getTabOffset(index: number): number {
+  return LIST_PADDING + index * TAB_WIDTH;
+}
 
 /** One tab for each live player. Renders nothing when there is nobody to switch to. */
 export function LivePlayerTabs(props: FollowedSessions): ReactNode {
   const { selected, unreadSessionIds, selectSession } = props;
-  const listRef = useRef<FlashListRef<LivePlayer>>(null);
+  const listRef = useRef<FlatList<LivePlayer>>(null);
+  const { width: windowWidth } = useWindowDimensions();
   const livePlayers = useLivePlayers();
   const isSelected = ({ session }: LivePlayer): boolean => session.id === selected.sessionId;
   if (livePlayers.every(isSelected)) return null;
+
+  function centerTab(index: number, { animated }: { animated: boolean }): void {
+    const offset = Math.max(0, getTabOffset(index) - (windowWidth - TAB_WIDTH) / 2);
+    listRef.current?.scrollToOffset({ offset, animated });
+  }
+
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       horizontal
       role="tablist"
       data={livePlayers}
       keyExtractor={({ session }) => session.id}
-      initialScrollIndex={Math.max(0, livePlayers.findIndex(isSelected))}
-      initialScrollIndexParams={INITIAL_SCROLL_PARAMS}
+      getItemLayout={(_, index) => ({ index, length: TAB_WIDTH, offset: getTabOffset(index) })}
+      onLayout={() => centerTab(livePlayers.findIndex(isSelected), { animated: false })}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.list}
       contentContainerStyle={styles.content}
       renderItem={({ item, index }) => (
         <LivePlayerTab
@@ -43,7 +55,7 @@ export function LivePlayerTabs(props: FollowedSessions): ReactNode {
           hasUnreadMessage={unreadSessionIds.includes(item.session.id)}
           onPress={() => {
             selectSession(toSessionTarget(item.session));
-            void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: true });
+            centerTab(index, { animated: true });
           }}
         />
       )}
@@ -75,8 +87,9 @@ function LivePlayerTab(props: LivePlayerTabProps): ReactNode {
       label={hasUnreadMessage ? `${displayName}, new message` : displayName}
       aria-selected={isSelected}
       onPress={onPress}
+      style={styles.tab}
     >
-      <Row gap={SPACING.sm} style={[styles.tab, { backgroundColor }]}>
+      <Row gap={SPACING.sm} justify="space-between" style={[styles.pill, { backgroundColor }]}>
         {hasUnreadMessage && <Icon source={MessageCircle} size={16} color="accent" isFilled />}
         <Text variant="bodyStrong" numberOfLines={1} {...textProps}>
           {displayName}
@@ -88,12 +101,8 @@ function LivePlayerTab(props: LivePlayerTabProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: GUTTER - SPACING.xs },
-  tab: {
-    maxWidth: 220,
-    minHeight: 36,
-    marginHorizontal: SPACING.xs,
-    paddingHorizontal: 14,
-    borderRadius: RADII.full,
-  },
+  list: { flexGrow: 0, flexShrink: 0 },
+  content: { paddingHorizontal: LIST_PADDING },
+  tab: { width: TAB_WIDTH, paddingHorizontal: SPACING.xs },
+  pill: { minHeight: 36, paddingHorizontal: 14, borderRadius: RADII.full },
 });
