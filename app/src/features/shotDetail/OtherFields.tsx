@@ -37,9 +37,11 @@ function FieldResult({
   shot,
   setup,
 }: OtherFieldsProps & { setup: FieldSetup }): ReactNode {
-  const score = scoreShot(shot.params, setup);
+  const isPlayedSetup = setup.id === fieldSetupId;
+  // The stored score stands, because a setup can have changed since the shot was played.
+  const score = isPlayedSetup ? shot : scoreShot(shot.params, setup);
   const result = describeScore(score, setup);
-  const subtitle = setup.id === fieldSetupId ? `${result} · as played` : result;
+  const subtitle = isPlayedSetup ? `${result} · as played` : result;
   return (
     <View accessible aria-label={`${setup.name}: ${subtitle}`}>
       <ListRow
