@@ -10,6 +10,7 @@ import { createFakeNetwork } from '../../../dev/fakeNetwork';
 import { createMemorySecureStore, createTestDatabase } from '../../../test/memoryStorage';
 import { renderComponent } from '../../../test/renderComponent';
 import { insertSession } from '../../database/sessionWrites';
+import { FIRST_RESULT_TIMEOUT_MS } from '../../database/useDatabaseQuery';
 import { DeviceContext } from '../../lifecycle/Device';
 import { SyncProvider } from '../../sync/SyncProvider';
 import { AuthManager } from '../auth/AuthManager';
@@ -69,6 +70,21 @@ test('does not claim an empty history before a first pull is possible', async ()
   renderScreen();
 
   expect(await screen.findByText('Waiting to restore your sessions')).toBeOnTheScreen();
+});
+
+test('offers a retry when the paired sensor cannot be read', async () => {
+  const adapter = database.adapter.underlyingAdapter;
+  const runQuery = adapter.query.bind(adapter);
+  const querySpy = jest.spyOn(adapter, 'query').mockImplementation((query, callback) => {
+    if (query.table !== 'sensors') runQuery(query, callback);
+  });
+  renderScreen();
+  await act(() => jest.advanceTimersByTimeAsync(FIRST_RESULT_TIMEOUT_MS));
+  querySpy.mockRestore();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+
+  expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
 });
 
 test('does not call a partly restored session synced', async () => {

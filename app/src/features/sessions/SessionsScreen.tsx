@@ -27,10 +27,11 @@ export function SessionsScreen(): ReactNode {
   const navigation = useStackNavigation();
   const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const sessionsQuery = useDatabaseQuery(observeNewestSessions, rowCount);
-  const { data: sensor } = useDatabaseQuery(observePairedSensor);
+  const sensorQuery = useDatabaseQuery(observePairedSensor);
   const syncStatus = useSyncStatus();
   const refreshControl = useSyncRefreshControl();
   const sessions = sessionsQuery.data;
+  const sensor = sensorQuery.data;
   const { isOnline, isRestoring, failureMessage } = syncStatus;
 
   const header = (
@@ -45,7 +46,7 @@ export function SessionsScreen(): ReactNode {
   if (!sessions || sensor === undefined || isRestoring === null)
     return (
       <Screen header={header}>
-        <QueryFallback query={sessionsQuery} />
+        <QueryFallback query={sessions ? sensorQuery : sessionsQuery} />
       </Screen>
     );
 
