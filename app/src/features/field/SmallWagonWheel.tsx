@@ -5,7 +5,7 @@ import { getCenteredViewBox } from './fieldGeometry';
 import { Outfield } from './Outfield';
 import { ShotLines } from './ShotLines';
 
-/** Memoized, because the Sessions tab renders its rows again after each shot of a live session. */
+/** Memoized, because each change of the sync status renders the rows of the Sessions tab again. */
 export const SmallWagonWheel = memo(function SmallWagonWheel({
   session,
   size = 72,

@@ -1,10 +1,5 @@
 import { firstValueFrom } from 'rxjs';
-import {
-  advanceTime,
-  awaitWithTimers,
-  createVideoFixture,
-} from '../../../../test/video/videoFixtures';
-import { endSession } from '../../../database/sessionWrites';
+import { awaitWithTimers, createVideoFixture } from '../../../../test/video/videoFixtures';
 import { observeVideoLibrary } from './observeVideoLibrary';
 
 let fixture;
@@ -38,33 +33,4 @@ test.each([
   [3, false],
 ])('with %i of 3 videos, hasNextPage is %s', async (videoCount, expected) => {
   expect((await readLibrary(videoCount)).hasNextPage).toBe(expected);
-});
-
-describe('a live session', () => {
-  let liveSession;
-  let libraries;
-  let subscription;
-
-  beforeEach(async () => {
-    ({ session: liveSession } = await fixture.addFilmedSession([10_000], {
-      session: { state: 'live' },
-    }));
-    libraries = [];
-    subscription = observeVideoLibrary(fixture.database, 1).subscribe((library) =>
-      libraries.push(library),
-    );
-    await advanceTime(100);
-  });
-  afterEach(() => subscription.unsubscribe());
-
-  test('causes no emission for a new shot', async () => {
-    await fixture.addShot(liveSession, Date.now());
-    expect(libraries).toHaveLength(1);
-  });
-
-  test('is listed once it ends', async () => {
-    await awaitWithTimers(endSession(fixture.database, liveSession.id, Date.now()));
-    await advanceTime(100);
-    expect(libraries.at(-1).sessions).toMatchObject([{ session: { id: liveSession.id } }]);
-  });
 });

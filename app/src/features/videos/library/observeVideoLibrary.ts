@@ -1,14 +1,5 @@
-import type { Session } from '@cricket/core/contracts/session';
 import type { Database } from '@nozbe/watermelondb';
-import {
-  combineLatest,
-  defaultIfEmpty,
-  distinctUntilChanged,
-  map,
-  of,
-  switchMap,
-  type Observable,
-} from 'rxjs';
+import { combineLatest, defaultIfEmpty, map, switchMap, type Observable } from 'rxjs';
 import { observeSession, observeShots } from '../../../database/sessionReads';
 import {
   getSessionIds,
@@ -24,27 +15,15 @@ interface VideoLibrary {
   hasNextPage: boolean;
 }
 
-function observeFootage(database: Database, session: Session): Observable<Footage<Video> | null> {
+function observeFootage(database: Database, sessionId: string): Observable<Footage<Video> | null> {
   return combineLatest([
-    observeShots(database, session.id),
-    observeSessionVideos(database, session.id),
+    observeSession(database, sessionId),
+    observeShots(database, sessionId),
+    observeSessionVideos(database, sessionId),
   ]).pipe(
-    map(([shots, videos]) => (videos.length > 0 ? createFootage(session, shots, videos) : null)),
-  );
-}
-
-/**
- * Emits null while the session is live. The library is then hidden under the live screen, where it
- * would render for each shot and decode thumbnails while the camera records.
- */
-function observeEndedFootage(
-  database: Database,
-  sessionId: string,
-): Observable<Footage<Video> | null> {
-  return observeSession(database, sessionId).pipe(
-    map((session) => (session?.state === 'live' ? null : session)),
-    distinctUntilChanged(),
-    switchMap((session) => (session ? observeFootage(database, session) : of(null))),
+    map(([session, shots, videos]) =>
+      session && videos.length > 0 ? createFootage(session, shots, videos) : null,
+    ),
   );
 }
 
@@ -57,7 +36,7 @@ export function observeVideoLibrary(
   return observeNewestVideos(database, videoCount + 1).pipe(
     switchMap((videos) => {
       const sessionIds = getSessionIds(videos.slice(-videoCount)).reverse();
-      return combineLatest(sessionIds.map((id) => observeEndedFootage(database, id))).pipe(
+      return combineLatest(sessionIds.map((id) => observeFootage(database, id))).pipe(
         defaultIfEmpty([]),
         map((sessions) => ({
           sessions: sessions.flatMap((session) => session ?? []),
