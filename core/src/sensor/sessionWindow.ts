@@ -1,6 +1,6 @@
 import type { Session } from '../contracts/session';
 
-export const IDLE_TIMEOUT_MS = 10 * 60_000;
+const IDLE_TIMEOUT_MS = 10 * 60_000;
 /** Covers the uncertainty of a shot's time at either end of a session. */
 const BOUNDARY_TOLERANCE_MS = 100;
 

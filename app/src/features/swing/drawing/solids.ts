@@ -79,7 +79,7 @@ export function createSphereGradient(
 }
 
 /** Returns the unit vector at a right angle to the line from `from` to `to`. */
-export function getNormal(from: Point, to: Point): Point {
+function getNormal(from: Point, to: Point): Point {
   'worklet';
   const headingRad = Math.atan2(to.y - from.y, to.x - from.x);
   return { x: -Math.sin(headingRad), y: Math.cos(headingRad) };
