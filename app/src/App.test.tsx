@@ -1,8 +1,9 @@
 // Runs the whole app on React Native's own components, which the browser tests replace.
 import { act, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
-import { launchApp, pressButton, signUp } from '../test/operateApp';
+import { launchApp, signUp } from '../test/operateApp';
 import { removeApisMissingOnHermes } from '../test/removeApisMissingOnHermes';
+import { pressControl } from '../test/userActions';
 
 removeApisMissingOnHermes();
 
@@ -13,13 +14,13 @@ let services;
 beforeEach(async () => {
   services = launchApp();
   await signUp();
-  await pressButton('Pair your bat');
-  await pressButton('Pair Bat Sensor 4F2A');
-  await pressButton('Skip');
+  await pressControl('Pair your bat');
+  await pressControl('Pair Bat Sensor 4F2A');
+  await pressControl('Skip');
 });
 
 async function startSession() {
-  await pressButton('Start session');
+  await pressControl('Start session');
   await screen.findByText('Play your first shot');
 }
 
@@ -28,7 +29,7 @@ test('takes a new player from sign-up to the summary of a first session', async 
 
   act(() => void services.bluetooth.activeSensor.playStroke('coverDrive'));
   await screen.findByRole('heading', { name: /^Shot 1 ·/ });
-  await pressButton('Stop session');
+  await pressControl('Stop session');
 
   expect(await screen.findByRole('button', { name: 'Delete session' })).toBeOnTheScreen();
 });
@@ -55,10 +56,10 @@ test('stops a session whose live screen cannot render', async () => {
   jest.spyOn(services.keepAwake, 'acquireLock').mockImplementation(() => {
     throw new Error('acquireLock failed');
   });
-  await pressButton('Start session');
+  await pressControl('Start session');
   await screen.findByText('Something went wrong');
 
-  await pressButton('Stop session');
+  await pressControl('Stop session');
 
   expect(await screen.findByRole('heading', { name: 'Sessions' })).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ import {
 } from '@cricket/core/dev/demo/demoUsers';
 import { createGoal } from '@cricket/core/test/goalFactories';
 import { useQueryClient } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
 import { createFakes } from '../dev/backend/createFakeBackend';
 import { createFakeNetwork } from '../dev/fakeNetwork';
@@ -23,14 +23,6 @@ import { Stack } from '../src/navigation/StackNavigator';
 import { SyncProvider } from '../src/sync/SyncProvider';
 import { createMemorySecureStore, createTestDatabase } from './memoryStorage';
 import { renderComponent } from './renderComponent';
-
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-}
-
-export async function typeText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 /** The Goals tab and its screens, on a fake backend that has the demo accounts and their links. */
 export class PlanFixture {

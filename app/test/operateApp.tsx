@@ -1,7 +1,8 @@
 import { DEMO_PASSWORD } from '@cricket/core/dev/demo/demoUsers';
-import { fireEventAsync, render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { createMemoryServices } from './createMemoryServices';
+import { fillField, pressControl } from './userActions';
 
 /** Renders a fresh install, and returns its services. */
 export function launchApp() {
@@ -11,18 +12,10 @@ export function launchApp() {
   return services;
 }
 
-export async function pressButton(name) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillField(label, text) {
-  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
-}
-
 export async function signUp(email = 'arjun@example.com') {
-  await pressButton('Create an account');
+  await pressControl('Create an account');
   await fillField('Name', 'Arjun Rao');
   await fillField('E-mail', email);
   await fillField('Password', DEMO_PASSWORD);
-  await pressButton('Create account');
+  await pressControl('Create account');
 }

@@ -2,8 +2,8 @@ import { DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAccountsBackend } from '../../../test/createAccountsBackend';
 import { createMemorySecureStore } from '../../../test/memoryStorage';
-import { fillField, pressButton } from '../../../test/operateApp';
 import { renderComponent } from '../../../test/renderComponent';
+import { fillField, pressControl } from '../../../test/userActions';
 import { DeviceContext } from '../../lifecycle/Device';
 import { Stack } from '../../navigation/StackNavigator';
 import { createUnavailableError } from '../../services/ApiTransport';
@@ -33,7 +33,7 @@ beforeEach(async () => {
     </DeviceContext>,
   );
   await fillField('E-mail', DEMO_PLAYER.email);
-  await pressButton('Forgot password?');
+  await pressControl('Forgot password?');
 });
 
 afterEach(() => jest.useRealTimers());
@@ -41,14 +41,14 @@ afterEach(() => jest.useRealTimers());
 test('explains why no code can be requested offline', async () => {
   jest.spyOn(backend, 'sendRequest').mockRejectedValue(createUnavailableError());
 
-  await pressButton('Send code');
+  await pressControl('Send code');
 
   expect(await screen.findByText(/Can’t reach the server/)).toBeOnTheScreen();
 });
 
 describe('after a code was requested', () => {
   beforeEach(async () => {
-    await pressButton('Send code');
+    await pressControl('Send code');
     await screen.findByText('Check your e-mail');
   });
 
@@ -56,7 +56,7 @@ describe('after a code was requested', () => {
     await fillField(CODE_LABEL, sentCodes[0]);
     await fillField('New password', 'new password');
 
-    await pressButton('Save and sign in');
+    await pressControl('Save and sign in');
 
     await waitFor(() => expect(auth.store.getState().credentials?.user).toEqual(DEMO_PLAYER));
   });
@@ -71,7 +71,7 @@ describe('after a code was requested', () => {
     await fillField(CODE_LABEL, sentCodes[0] === '000000' ? '000001' : '000000');
     await fillField('New password', 'new password');
 
-    await pressButton('Save and sign in');
+    await pressControl('Save and sign in');
 
     expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
   });
@@ -80,7 +80,7 @@ describe('after a code was requested', () => {
     jest.spyOn(backend, 'sendRequest').mockRejectedValueOnce(createUnavailableError());
     await fillField(CODE_LABEL, sentCodes[0]);
     await fillField('New password', 'new password');
-    await pressButton('Save and sign in');
+    await pressControl('Save and sign in');
     await screen.findByText(/Can’t reach the server/);
 
     fireEvent.press(await screen.findByRole('button', { name: 'Save and sign in', busy: false }));
@@ -105,7 +105,7 @@ describe('after a code was requested', () => {
   test('asks before discarding a typed code', async () => {
     await fillField(CODE_LABEL, '042');
 
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(screen.getByText('Discard this reset?')).toBeOnTheScreen();
   });
@@ -119,14 +119,14 @@ describe('after a code was requested', () => {
   test('sends a new code after 30 s', async () => {
     await act(() => jest.advanceTimersByTimeAsync(30_000));
 
-    await pressButton('Send a new code');
+    await pressControl('Send a new code');
     await screen.findByText('You can ask for another code in 30 s');
 
     expect(sentCodes).toHaveLength(2);
   });
 
   test('lets the user correct the address', async () => {
-    await pressButton('Use another e-mail');
+    await pressControl('Use another e-mail');
 
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue(DEMO_PLAYER.email);
   });

@@ -1,15 +1,16 @@
 import { authEndpoints } from '@cricket/core/contracts/auth';
 import { DEMO_PASSWORD, DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
 import { screen } from '@testing-library/react-native';
-import { fillField, launchApp, pressButton, signUp } from '../../../test/operateApp';
+import { launchApp, signUp } from '../../../test/operateApp';
+import { fillField, pressControl } from '../../../test/userActions';
 import { createUnavailableError } from '../../services/ApiTransport';
 
 test('asks before discarding typed details', async () => {
   launchApp();
-  await pressButton('Create an account');
+  await pressControl('Create an account');
   await fillField('Name', 'Arjun Rao');
 
-  await pressButton('Back');
+  await pressControl('Back');
 
   expect(screen.getByText('Discard your details?')).toBeOnTheScreen();
 });
@@ -34,7 +35,7 @@ test('can retry after a network failure', async () => {
   await screen.findByText(/Can’t reach the server/);
   await screen.findByRole('button', { name: 'Create account', busy: false });
 
-  await pressButton('Create account');
+  await pressControl('Create account');
 
   expect(await screen.findByRole('button', { name: 'Pair your bat' })).toBeOnTheScreen();
 });

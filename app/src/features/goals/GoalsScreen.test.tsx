@@ -2,7 +2,8 @@ import { ApiError } from '@cricket/core/contracts/ApiError';
 import { goalEndpoints } from '@cricket/core/contracts/goal';
 import { DEMO_COACH, DEMO_PLAYER, DEMO_PLAYERS } from '@cricket/core/dev/demo/demoUsers';
 import { screen } from '@testing-library/react-native';
-import { PlanFixture, pressControl, typeText } from '../../../test/PlanFixture';
+import { PlanFixture } from '../../../test/PlanFixture';
+import { fillField, pressControl } from '../../../test/userActions';
 
 let fixture;
 beforeEach(() => {
@@ -13,7 +14,7 @@ test('a player sets a goal offline in their speed unit', async () => {
   fixture.network.setState({ isOnline: false });
   await fixture.renderTab({ ...DEMO_PLAYER, speedUnit: 'mph' });
   await pressControl('New goal');
-  await typeText('Target', '62,5');
+  await fillField('Target', '62,5');
   await pressControl('Save goal');
   expect(await screen.findByText('At least 62.5 mph · session')).toBeOnTheScreen();
 });
@@ -39,7 +40,7 @@ test('an archived goal is listed under Past goals', async () => {
 test('typed input stays when discarding is cancelled', async () => {
   await fixture.renderTab(DEMO_PLAYER);
   await pressControl('New goal');
-  await typeText('Target', '95');
+  await fillField('Target', '95');
   await pressControl('Close');
   await pressControl('Cancel');
   expect(screen.getByLabelText('Target')).toHaveDisplayValue('95');
@@ -65,7 +66,7 @@ test('saving again after a lost response gives each player one goal', async () =
   backend.registerEndpoints(goalEndpoints, { ...goals.handlers, assignGoal });
   await fixture.renderTab(DEMO_COACH);
   await pressControl('New goal');
-  await typeText('Target', '100');
+  await fillField('Target', '100');
   await pressControl('Save goal');
   await screen.findByText('No response.');
   await pressControl('Save goal');
@@ -86,7 +87,7 @@ describe('when a player unlinks', () => {
   test('the coach’s open form saves for the other players', async () => {
     await fixture.renderTab(DEMO_COACH);
     await pressControl('New goal');
-    await typeText('Target', '100');
+    await fillField('Target', '100');
     await fixture.unlinkPlayer(DEMO_PLAYER.id);
     await screen.findByText('All 5 players');
     await pressControl('Save goal');

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import { renderComponent } from '../../../test/renderComponent';
+import { fillField, pressControl } from '../../../test/userActions';
 import { NewSessionScreen } from './NewSessionScreen';
 
 const mockLink = { reconnectSensor: jest.fn(), bluetoothStore: createStore(() => 'on') };
@@ -25,10 +26,6 @@ function LiveSessionScreen({ route }) {
   return <Text>Live {route.params.sessionId}</Text>;
 }
 
-function pressControl(role, name) {
-  return fireEvent.press(screen.getByRole(role, { name }));
-}
-
 beforeEach(async () => {
   renderComponent(
     <Stack.Navigator>
@@ -38,26 +35,26 @@ beforeEach(async () => {
     </Stack.Navigator>,
   );
   fireEvent.press(screen.getByText('Home'));
-  fireEvent.changeText(await screen.findByLabelText('Session name'), 'Nets');
+  await fillField('Session name', 'Nets');
 });
 
 test('closing asks before it discards the name', async () => {
-  pressControl('button', 'Close');
+  await pressControl('Close');
 
   expect(await screen.findByText('Discard this session?')).toBeOnTheScreen();
 });
 
 test('starting opens Live session', async () => {
-  pressControl('button', 'Start session');
+  await pressControl('Start session');
 
   expect(await screen.findByText('Live session-1')).toBeOnTheScreen();
 });
 
 test('a session without the score game has no chase', async () => {
-  pressControl('switch', 'Chase a target');
-  pressControl('switch', 'Score game');
+  await pressControl('Chase a target', 'switch');
+  await pressControl('Score game', 'switch');
 
-  pressControl('button', 'Start session');
+  await pressControl('Start session');
   await screen.findByText('Live session-1');
 
   expect(mockRecorder.startSession.mock.lastCall[1]).toMatchObject({

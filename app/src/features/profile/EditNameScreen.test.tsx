@@ -1,22 +1,23 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, launchApp, pressButton, signUp } from '../../../test/operateApp';
+import { launchApp, signUp } from '../../../test/operateApp';
+import { fillField, pressControl } from '../../../test/userActions';
 
 beforeEach(async () => {
   launchApp();
   await signUp();
-  await pressButton('Profile');
-  await pressButton('Edit name');
+  await pressControl('Profile');
+  await pressControl('Edit name');
   await fillField('Name', 'Zara Khan');
 });
 
 test('a saved name shows in Profile', async () => {
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(await screen.findByText('Zara Khan')).toBeOnTheScreen();
 });
 
 test('asks before discarding a typed name', async () => {
-  await pressButton('Close');
+  await pressControl('Close');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { DEMO_COACH, DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
 import { screen } from '@testing-library/react-native';
-import { PlanFixture, pressControl, typeText } from '../../../test/PlanFixture';
+import { PlanFixture } from '../../../test/PlanFixture';
+import { fillField, pressControl } from '../../../test/userActions';
 
 let fixture;
 beforeEach(() => {
@@ -9,9 +10,9 @@ beforeEach(() => {
 
 async function planWeeklyDrill() {
   await pressControl('Plan a drill');
-  await typeText('Drill', 'Nets');
+  await fillField('Drill', 'Nets');
   await pressControl('Repeat weekly', 'switch');
-  await typeText('Number of weeks', '3');
+  await fillField('Number of weeks', '3');
   await pressControl('Save drill');
   await screen.findByText('Nets');
 }
@@ -33,7 +34,7 @@ test('a player marks an item done offline', async () => {
 test('a target that is not a whole number is refused with its range', async () => {
   await fixture.renderTab(DEMO_PLAYER);
   await pressControl('Plan a drill');
-  await typeText('Target shots', '2,5');
+  await fillField('Target shots', '2,5');
   await pressControl('Save drill');
   expect(await screen.findByText('Enter a whole number from 1 to 5000.')).toBeOnTheScreen();
 });
@@ -41,7 +42,7 @@ test('a target that is not a whole number is refused with its range', async () =
 test('closing a form with typed notes asks first', async () => {
   await fixture.renderTab(DEMO_PLAYER);
   await pressControl('Plan a drill');
-  await typeText('Notes', 'Head still.');
+  await fillField('Notes', 'Head still.');
   await pressControl('Close');
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });
@@ -56,7 +57,7 @@ describe('from the second week of a series, a coach', () => {
 
   test('edits only that week', async () => {
     await pressControl('Edit');
-    await typeText('Target shots', '12');
+    await fillField('Target shots', '12');
     await pressControl('Save drill');
     await screen.findByText(/12 shots/);
     expect(getStoredTargets()).toEqual([30, 12, 30]);

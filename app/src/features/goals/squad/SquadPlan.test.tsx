@@ -5,7 +5,8 @@ import { MAX_PLAYERS_PER_COACH } from '@cricket/core/limits';
 import { createScheduleItem } from '@cricket/core/test/goalFactories';
 import { screen } from '@testing-library/react-native';
 import { v4 as createUuid } from 'uuid';
-import { PlanFixture, pressControl } from '../../../../test/PlanFixture';
+import { PlanFixture } from '../../../../test/PlanFixture';
+import { pressControl } from '../../../../test/userActions';
 
 /** FlashList's Jest setup makes a list nine rows high. */
 const MAX_RENDERED_ROW_COUNT = 20;
