@@ -2,8 +2,8 @@ import { endOfMonth } from 'date-fns/endOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 import { getMonthStart, toLocalDate, type LocalDate } from '../calendar/localDate';
 import type { Goal, GoalState, JudgedGoal, PeriodResult } from '../contracts/goal';
+import { groupItems } from '../groupItems';
 import { sumBy } from '../math/sumBy';
-import { groupItems } from './groupItems';
 import type { SessionSum } from './sessionSum';
 
 /** Absorbs floating-point error, so that an average exactly on target meets it. */

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../ui/theme';
 import { useHasLargeText } from '../../ui/useHasLargeText';
+import { useLayoutSize } from '../../ui/useLayoutSize';
 import { useGoalVerdicts } from '../goals/useGoalVerdicts';
 import type { SessionWithShots } from '../sessions/useSessionWithShots';
 import { ParameterGrid } from '../shots/ParameterGrid';
-import { useLayoutSize } from '../swing/useLayoutSize';
 import { Scoreboard } from './Scoreboard';
 import { getMinScoreboardHeight, selectScoreboardLayout } from './scoreboardLayout';
 

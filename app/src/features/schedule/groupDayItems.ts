@@ -1,6 +1,6 @@
 import type { LocalDate } from '@cricket/core/calendar/localDate';
 import type { WeekItem } from '@cricket/core/contracts/schedule';
-import { groupItems } from '@cricket/core/goals/groupItems';
+import { groupItems } from '@cricket/core/groupItems';
 
 /** Is equal for the items that players share. An item that was edited for one player has its own key. */
 export function getGroupKey({

@@ -1,6 +1,6 @@
 import { getWeekStart, type LocalDate } from '@cricket/core/calendar/localDate';
 import type { Session } from '@cricket/core/contracts/session';
-import { groupItems } from '@cricket/core/goals/groupItems';
+import { groupItems } from '@cricket/core/groupItems';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import type { RefreshControlProps } from 'react-native';
 import type { SessionSyncState } from '../../sync/useSyncStatus';

@@ -1,8 +1,8 @@
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../ui/theme';
+import { useLayoutSize } from '../../ui/useLayoutSize';
 import type { Size } from '../swing/drawing/camera';
-import { useLayoutSize } from '../swing/useLayoutSize';
 
 /** The header and the toolbar, until the scroll view between them is measured. */
 const ESTIMATED_BARS_HEIGHT = 105;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { DerivedValue, SharedValue } from 'react-native-reanimated';
+import { useLayoutSize } from '../../ui/useLayoutSize';
 import type { Orbit, Size, Viewport } from './drawing/camera';
 import type { Scene } from './model/scene';
 import { SwingCanvas } from './SwingCanvas';
-import { useLayoutSize } from './useLayoutSize';
 import { useSceneView } from './useSceneView';
 
 interface FittedSwingProps extends Pick<Viewport, 'padding'> {

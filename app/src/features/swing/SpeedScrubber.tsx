@@ -12,8 +12,8 @@ import { SLIDER_PROPS } from '../../ui/accessibilityProps';
 import { Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { RADII, useTheme } from '../../ui/theme';
+import { useLayoutSize } from '../../ui/useLayoutSize';
 import { SpeedCurve, type SpeedCurveProps } from './SpeedCurve';
-import { useLayoutSize } from './useLayoutSize';
 
 const CURVE_HEIGHT = 44;
 const THUMB_SIZE = 16;

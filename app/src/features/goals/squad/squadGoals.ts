@@ -1,8 +1,8 @@
 import type { LocalDate } from '@cricket/core/calendar/localDate';
 import type { JudgedGoal } from '@cricket/core/contracts/goal';
 import { isOnTarget } from '@cricket/core/goals/goalProgress';
-import { groupItems } from '@cricket/core/goals/groupItems';
 import { getTargetMargin } from '@cricket/core/goals/judgeGoal';
+import { groupItems } from '@cricket/core/groupItems';
 import { describeEmptyResult, type ResultText } from '../goalText';
 
 /** Groups the goals of each assignment. A goal that was edited for one player leaves its group, so a group's edit never overwrites it. */

@@ -11,7 +11,7 @@ import {
 import { useStore } from 'zustand';
 import { SLIDER_PROPS } from '../../../ui/accessibilityProps';
 import { MIN_TARGET_SIZE, RADII, useTheme } from '../../../ui/theme';
-import { useLayoutSize } from '../../swing/useLayoutSize';
+import { useLayoutSize } from '../../../ui/useLayoutSize';
 import type { PlaybackController } from './PlaybackController';
 import { ScrubberTrack, TRACK_BASELINE, type ScrubberTrackProps } from './ScrubberTrack';
 

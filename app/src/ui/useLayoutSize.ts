@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from './drawing/camera';
+import type { LayoutChangeEvent, LayoutRectangle } from 'react-native';
+
+type Size = Pick<LayoutRectangle, 'width' | 'height'>;
 
 /** The size is null until the first layout. A hidden view, which reports no area, keeps its last size. */
 export function useLayoutSize(): [size: Size | null, onLayout: (event: LayoutChangeEvent) => void] {
