@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
+import { useIsInBackground } from '../../lifecycle/useIsInBackground';
 import { useServices } from '../../services/Services';
 import { useSquadSubscription } from '../liveCoaching/coach/useSquadSubscription';
-import { useIsInBackground } from '../videos/useIsInBackground';
 import { useCoachRefresh } from './coachQueries';
 import { usePlayers } from './playerQueries';
 

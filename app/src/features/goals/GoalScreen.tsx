@@ -10,6 +10,7 @@ import { Text } from '../../ui/Text';
 import { usePlayers } from '../coaching/playerQueries';
 import { StaleDataBanner } from '../coaching/StaleDataBanner';
 import { UnlinkedPlayerScreen } from '../coaching/UnlinkedPlayerScreen';
+import { usePlayersTitle } from '../coaching/usePlayerNames';
 import { useUser } from '../profile/useUser';
 import { GoalActions } from './GoalActions';
 import { GoalBar } from './GoalBar';
@@ -18,7 +19,6 @@ import { usePlayerGoals } from './goalQueries';
 import { GoalSummary } from './GoalSummary';
 import { describeLatestResult, describeRecord } from './goalText';
 import { PeriodRow } from './PeriodRow';
-import { usePlayersTitle } from './players/usePlayerNames';
 import { usePeriodicSync } from './usePeriodicSync';
 
 export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {

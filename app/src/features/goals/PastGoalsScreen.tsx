@@ -9,11 +9,11 @@ import { QueryView } from '../../ui/QueryView';
 import { Screen } from '../../ui/Screen';
 import { usePlayers } from '../coaching/playerQueries';
 import { UnlinkedPlayerScreen } from '../coaching/UnlinkedPlayerScreen';
+import { usePlayersTitle } from '../coaching/usePlayerNames';
 import { useUser } from '../profile/useUser';
 import { usePlayerGoals } from './goalQueries';
 import { GoalRow } from './GoalRow';
 import { describeGoalDates, describeGoalRule } from './goalText';
-import { usePlayersTitle } from './players/usePlayerNames';
 
 export function PastGoalsScreen({ route }: ScreenProps<'PastGoals'>): ReactNode {
   const { playerId } = route.params;

@@ -8,6 +8,7 @@ import { List } from '../../ui/List';
 import { QueryFallback, type QueryState } from '../../ui/QueryView';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { GUTTER, SPACING } from '../../ui/theme';
+import { usePlayerNames } from '../coaching/usePlayerNames';
 import { getGroupKey } from '../schedule/groupDayItems';
 import { ScheduleItemSheet } from '../schedule/ScheduleItemSheet';
 import { ScheduleRow } from '../schedule/ScheduleRow';
@@ -15,7 +16,6 @@ import { ScheduleWeek } from '../schedule/ScheduleWeek';
 import { useScheduleDay } from '../schedule/useScheduleDay';
 import { GoalRow } from './GoalRow';
 import { createPlanEntries, type PlanEntry } from './planEntries';
-import { usePlayerNames } from './players/usePlayerNames';
 import { sortSharedFirst } from './sortSharedFirst';
 import { SquadGoalRow } from './squad/SquadGoalRow';
 

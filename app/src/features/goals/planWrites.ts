@@ -9,8 +9,8 @@ import { v4 as createUuid } from 'uuid';
 import { saveOwnGoal } from '../../database/goals';
 import { changeOwnSeries } from '../../database/scheduleItems';
 import { useDatabase } from '../../database/useDatabaseQuery';
+import { usePlayerNames } from '../coaching/usePlayerNames';
 import { useUser } from '../profile/useUser';
-import { usePlayerNames } from './players/usePlayerNames';
 import { usePlanApi } from './usePlanApi';
 
 function invalidatePlans(queryClient: QueryClient): Promise<void> {

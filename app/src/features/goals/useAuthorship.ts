@@ -1,8 +1,8 @@
 import type { Goal } from '@cricket/core/contracts/goal';
 import { getEditorId } from '@cricket/core/goals/getEditorId';
 import { useCoach } from '../coaching/coachQueries';
+import { usePlayerNames } from '../coaching/usePlayerNames';
 import { useUser } from '../profile/useUser';
-import { usePlayerNames } from './players/usePlayerNames';
 
 interface Authorship {
   isEditable: boolean;

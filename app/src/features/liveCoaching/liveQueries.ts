@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useServices } from '../../services/Services';
 import { getPlayerQueryKey } from '../coaching/playerQueries';
 import { useCoachingApi } from '../coaching/useCoachingApi';
-import { usePlayerNames } from '../goals/players/usePlayerNames';
+import { usePlayerNames } from '../coaching/usePlayerNames';
 import { useUser } from '../profile/useUser';
 
 export const LIVE_SESSIONS_QUERY_KEY = ['liveSessions'];

@@ -5,8 +5,8 @@ import { Button } from '../../ui/Button';
 import { ErrorText } from '../../ui/ErrorText';
 import { getErrorMessage } from '../../ui/getErrorMessage';
 import { Text } from '../../ui/Text';
+import { usePlayersTitle } from '../coaching/usePlayerNames';
 import { useChangeSeries } from '../goals/planWrites';
-import { usePlayersTitle } from '../goals/players/usePlayerNames';
 import { SeriesScopeControl } from './SeriesScopeControl';
 
 interface DeleteItemPromptProps {

@@ -7,7 +7,7 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { SPACING, useTheme } from '../../ui/theme';
-import { usePlayerNames } from '../goals/players/usePlayerNames';
+import { usePlayerNames } from '../coaching/usePlayerNames';
 import { describeItemStatus } from './scheduleText';
 
 interface DrillPlayerListProps {

@@ -15,7 +15,7 @@ import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useHasLargeText } from '../../ui/useHasLargeText';
-import { usePlayerNames } from '../goals/players/usePlayerNames';
+import { usePlayerNames } from '../coaching/usePlayerNames';
 import { useUser } from '../profile/useUser';
 import { describeDrill, describeItemStatus } from './scheduleText';
 import { useStartDrill } from './useStartDrill';

@@ -10,9 +10,9 @@ import type { QueryState } from '../../../ui/QueryView';
 import { Column } from '../../../ui/Stack';
 import { Text } from '../../../ui/Text';
 import { GUTTER, RADII, SPACING, useTheme } from '../../../ui/theme';
+import { usePlayerNames } from '../../coaching/usePlayerNames';
 import { useUser } from '../../profile/useUser';
 import { formatOptionalValue } from '../../reports/reportText';
-import { usePlayerNames } from '../players/usePlayerNames';
 import type { Averages } from './useCurrentAverages';
 
 const AVERAGE_LABEL = `${CURRENT_AVERAGE_WEEK_COUNT}-week average`;

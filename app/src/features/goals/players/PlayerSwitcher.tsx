@@ -6,11 +6,11 @@ import { Icon } from '../../../ui/Icon';
 import { Text } from '../../../ui/Text';
 import { GUTTER, SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
+import { usePlayerNames } from '../../coaching/usePlayerNames';
 import { useUser } from '../../profile/useUser';
 import { PlayerOption } from './PlayerOption';
 import { PlayerSheet } from './PlayerSheet';
 import { SquadAvatar } from './SquadAvatar';
-import { usePlayerNames } from './usePlayerNames';
 
 interface PlayerSwitcherProps {
   /** Null selects the whole squad. */

@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import { Avatar } from '../../../ui/Avatar';
 import { Button } from '../../../ui/Button';
 import { FieldButton } from '../../../ui/FieldButton';
+import { usePlayerNames, usePlayersTitle } from '../../coaching/usePlayerNames';
 import { PlayerOption } from './PlayerOption';
 import { PlayerSheet } from './PlayerSheet';
 import { SquadAvatar } from './SquadAvatar';
-import { usePlayerNames, usePlayersTitle } from './usePlayerNames';
 
 interface PlayersFieldProps {
   playerIds: string[];

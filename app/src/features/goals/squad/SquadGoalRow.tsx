@@ -4,10 +4,10 @@ import { PARAMETERS } from '@cricket/core/swing/parameters';
 import type { ReactNode } from 'react';
 import { useStackNavigation } from '../../../navigation/routes';
 import { ProgressBar } from '../../../ui/ProgressBar';
+import { usePlayersTitle } from '../../coaching/usePlayerNames';
 import { useUser } from '../../profile/useUser';
 import { GoalRow } from '../GoalRow';
 import { describeGoalRule } from '../goalText';
-import { usePlayersTitle } from '../players/usePlayerNames';
 import { ProgressRow } from '../ProgressRow';
 import { describeSquadResult, getOnTargetFraction } from './squadGoals';
 

@@ -9,13 +9,13 @@ import { Screen } from '../../../ui/Screen';
 import { SectionHeader } from '../../../ui/SectionHeader';
 import { useToday } from '../../../ui/useToday';
 import { StaleDataBanner } from '../../coaching/StaleDataBanner';
+import { usePlayerNames } from '../../coaching/usePlayerNames';
 import { GoalActions } from '../GoalActions';
 import { GoalFallbackScreen } from '../GoalFallbackScreen';
 import { useSquadGoals } from '../goalQueries';
 import { GoalRow } from '../GoalRow';
 import { GoalSummary } from '../GoalSummary';
 import { formatPeriod } from '../goalText';
-import { usePlayerNames } from '../players/usePlayerNames';
 import {
   describeSquadResult,
   getOnTargetFraction,

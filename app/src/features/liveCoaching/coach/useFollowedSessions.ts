@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useIsInBackground } from '../../videos/useIsInBackground';
+import { useIsInBackground } from '../../../lifecycle/useIsInBackground';
 import { useFeedFactory } from '../channel/useFeedFactory';
 import type { SessionTarget } from '../liveQueries';
 import { SessionFollower, type FollowerState } from './SessionFollower';

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { useIsInBackground } from '../../../lifecycle/useIsInBackground';
 import { useUser } from '../../profile/useUser';
-import { useIsInBackground } from '../../videos/useIsInBackground';
 import { useChannelDependencies } from '../channel/useChannelDependencies';
 import { SquadSubscription } from './SquadSubscription';
 

@@ -3,6 +3,7 @@ import VideoOff from 'lucide-react-native/icons/video-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useIsInBackground } from '../../../lifecycle/useIsInBackground';
 import type { CameraPosition } from '../../../services/Camera';
 import { Icon } from '../../../ui/Icon';
 import { IconButton } from '../../../ui/IconButton';
@@ -13,7 +14,6 @@ import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
 import { RADII, SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/Touchable';
 import { OVERLAY_COLORS, OverlayTheme } from '../OverlayTheme';
-import { useIsInBackground } from '../useIsInBackground';
 import { useVideoRecorder } from '../VideoProvider';
 import { RecordingCamera } from './RecordingCamera';
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useIsInBackground } from '../useIsInBackground';
+import { useIsInBackground } from '../../../lifecycle/useIsInBackground';
 import { PlaybackController, type PlaybackOptions } from './PlaybackController';
 
 /** `getOptions` is called once. Playback pauses when the screen or the app is hidden. */

@@ -6,7 +6,7 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** False in iOS's `inactive` state, as under Control Centre, where the camera keeps running. */
+/** False in iOS's `inactive` state, as under Control Centre, where the app is still running and visible. */
 export function useIsInBackground(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'background');
 }

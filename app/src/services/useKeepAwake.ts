@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useServices } from '../../services/Services';
+import { useServices } from './Services';
 
 /** Keeps the screen on while the calling component is mounted. */
 export function useKeepAwake(): void {

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
-import { formatCount } from '../../../ui/format';
-import { usePlayers } from '../../coaching/playerQueries';
+import { formatCount } from '../../ui/format';
+import { usePlayers } from './playerQueries';
 
 /** The names of the user's linked players by id, in alphabetical order. */
 export function usePlayerNames(): Map<string, string> {
