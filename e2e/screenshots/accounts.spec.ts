@@ -71,6 +71,8 @@ test('password reset screens', async ({ phone, request }) => {
   await phone.fillField('New password', 'new password');
   await phone.pressButton('Save and sign in');
   await captureScreen(phone, 'reset-code-refused');
+  await phone.pressButton('Back');
+  await captureScreen(phone, 'reset-discard');
 });
 
 test('account deletion screens', async ({ phone }) => {

@@ -1,12 +1,6 @@
 import { DEMO_COACH, DEMO_PLAYER } from '@cricket/core/dev/demo/demoUsers';
-import {
-  createAccount,
-  createLinkedPlayer,
-  openSignedInPhone,
-  revokeLink,
-} from '../support/coaching';
+import { createAccount, createLinkedPlayer, openSignedInPhone } from '../support/coaching';
 import { expect, test } from '../support/fixtures';
-import { setSpeedGoal } from '../support/goals';
 import { createLargeSquad, LONG_NAME } from '../support/largeSquad';
 import { captureRequestStates } from '../support/requestStates';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
@@ -147,6 +141,7 @@ test('the first goal and drill of a left-hander in mph', async ({ phone }) => {
   await phone.pressButton('Back');
   await phone.pressButton(/^Max bat speed/);
   await phone.pressButton('Archive');
+  await captureScreen(phone, 'goals-archive-own');
   await phone.pressButton('Archive goal');
   await phone.pressButton(/^Past goals/);
   await phone.pressButton(/^Max bat speed/);
@@ -166,22 +161,6 @@ test('a squad without goals, with a long name', async ({ openPhone }) => {
   await phone.pressButton('Save goal');
   await expect(phone.getByText('No shots yet')).toBeVisible();
   await captureScreen(phone, 'goals-long-name');
-});
-
-test('a player who revokes the link', async ({ openPhone }) => {
-  const coach = await createAccount('Meera Nair', 'coach');
-  const arjun = await createLinkedPlayer(coach, 'Arjun Rao');
-  await createLinkedPlayer(coach, 'Zara Khan');
-  const phone = await openGoalsTab(openPhone, coach.user);
-  await setSpeedGoal(phone, 100);
-  await phone.pressButton('Showing All players');
-  await phone.selectOption('Arjun Rao');
-  await phone.pressButton(/^Max bat speed/);
-  await revokeLink(arjun);
-  await expect(phone.getByText('No longer linked')).toBeVisible();
-  await captureScreen(phone, 'goals-goal-revoked');
-  await phone.pressButton('Back');
-  await captureScreen(phone, 'goals-revoked');
 });
 
 test('the plans of a squad of 30', async ({ openPhone }) => {

@@ -1,10 +1,5 @@
 import { test } from '../support/fixtures';
-import { captureScreen, followSystemTheme } from '../support/screenshots';
-
-async function captureWhenShown(phone, text, name) {
-  await phone.getByText(text).waitFor({ timeout: 40_000 });
-  await captureScreen(phone, name);
-}
+import { captureScreen, captureWhenShown, followSystemTheme } from '../support/screenshots';
 
 function setScanFailure(phone, failure) {
   return phone.operateServices(({ bluetooth }, value) => (bluetooth.scanFailure = value), failure);

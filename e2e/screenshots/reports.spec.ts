@@ -1,7 +1,7 @@
 import { DEMO_COACH, DEMO_PLAYERS } from '@cricket/core/dev/demo/demoUsers';
 import { expect, test } from '../support/fixtures';
 import { captureRequestStates } from '../support/requestStates';
-import { captureScreen, followSystemTheme } from '../support/screenshots';
+import { captureScreen, captureWhenShown, followSystemTheme } from '../support/screenshots';
 
 async function chooseOption(phone, fieldName, option) {
   await phone.pressButton(new RegExp(`^${fieldName}`));
@@ -42,6 +42,8 @@ test('the squad table', async ({ phone }) => {
   );
   await phone.pressButton('Sort by trend');
   await captureScreen(phone, 'squad-five-players');
+  await phone.pressButton('Untick all');
+  await captureWhenShown(phone, /^Tick up to five/, 'squad-none-charted');
 });
 
 test('a player’s own report, in mph', async ({ phone }) => {
@@ -59,4 +61,22 @@ test('a player’s own report, in mph', async ({ phone }) => {
   await captureScreen(phone, 'report-months');
   await phone.pressButton('Earlier dates');
   await captureScreen(phone, 'report-empty');
+});
+
+test('the report of a player without goals', async ({ phone }) => {
+  await phone.signUp();
+  await followSystemTheme(phone);
+  await phone.openTab('Goals');
+  await phone.pressButton('Reports');
+  await captureWhenShown(phone, 'No shots in these dates', 'report-no-shots');
+  await phone.pressButton('Back');
+  await phone.openTab('Sessions');
+  await phone.pairSensor();
+  await phone.startSession();
+  await phone.playStrokes('coverDrive', 'pull');
+  await phone.waitForShot(2);
+  await phone.stopSession();
+  await phone.pressButton('Back');
+  await phone.pressButton('Report');
+  await captureScreen(phone, 'report-no-goals', { scrollTarget: phone.getByText('Goals met') });
 });

@@ -1,11 +1,13 @@
 import { simulateSwing } from '@cricket/core/dev/simulator/simulateSwing';
 import { SHOT_STROKE_NAMES } from '@cricket/core/dev/simulator/strokes';
+import { exposeNavigationContainers, pressAndroidBack } from '../support/androidBack';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, followSystemTheme } from '../support/screenshots';
+import { captureScreen, captureWhenShown, followSystemTheme } from '../support/screenshots';
 
 const MAX_MESSAGE_DURATION_MS = 2550;
 
 test.beforeEach(async ({ phone }) => {
+  await exposeNavigationContainers(phone);
   await phone.signUp();
   await followSystemTheme(phone);
 });
@@ -99,4 +101,13 @@ test('a session without shots', async ({ phone }) => {
   await captureScreen(phone, 'live-not-allowed');
   await phone.stopSession();
   await captureScreen(phone, 'summary-empty');
+});
+
+test('Android’s back button in a live session', async ({ phone }) => {
+  await phone.pairSensor();
+  await phone.startSession();
+  await phone.playStrokes('coverDrive');
+  await phone.waitForShot(1);
+  await pressAndroidBack(phone);
+  await captureWhenShown(phone, 'Stop this session?', 'live-stop');
 });

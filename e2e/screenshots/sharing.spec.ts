@@ -5,7 +5,7 @@ import {
   openSignedInPhone,
 } from '../support/coaching';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, followSystemTheme } from '../support/screenshots';
+import { captureScreen, captureWhenShown, followSystemTheme } from '../support/screenshots';
 import { openPlayerPage, recordShortClip, setWifi, shareRecording } from '../support/sharing';
 import {
   playFilmedStrokes,
@@ -39,6 +39,9 @@ test('sharing a recording with a coach', async ({ openPhone }) => {
   const { playerPhone, coachPhone } = await openLinkedPhones(openPhone);
   await Promise.all([playerPhone, coachPhone].map(followSystemTheme));
   await playerPhone.pairSensor();
+  await captureScreen(playerPhone, 'new-session-coached', {
+    scrollTarget: playerPhone.getByText('Meera Nair can watch and chat'),
+  });
   await startFilmedSession(playerPhone);
   await playFilmedStrokes(playerPhone, 'coverDrive', 'pull', 'loftedDrive');
   await stopAndOpenVideos(playerPhone);
@@ -55,6 +58,10 @@ test('sharing a recording with a coach', async ({ openPhone }) => {
   await playerPhone.pressButton(/^Share recording of/);
   await captureScreen(playerPhone, 'sharing-sheet');
   await setWifi(playerPhone, false);
+  await playerPhone.toggleSwitch('Use mobile data');
+  await captureScreen(playerPhone, 'sharing-sheet-mobile-data');
+  await playerPhone.toggleSwitch('Use mobile data');
+  await captureScreen(playerPhone, 'sharing-sheet-no-wifi');
   await playerPhone.pressButton(/^Share [\d.]+ MB$/);
   await captureScreen(playerPhone, 'sharing-waiting');
   await playerPhone.setOnline(false);
@@ -157,5 +164,5 @@ test('a recording that another phone shared', async ({ openPhone }) => {
   await phone.pressButton('Unshare');
   await captureScreen(phone, 'sharing-unshare');
   await phone.pressButton('Stop sharing');
-  await expect(phone.getByRole('heading', 'No videos shared')).toBeVisible();
+  await captureWhenShown(phone, 'No videos shared', 'sharing-own-videos-empty');
 });

@@ -1,9 +1,10 @@
 import { openLinkedPhones } from '../support/coaching';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { setSpeedGoal } from '../support/goals';
 import { startSharedSession, watchPlayer } from '../support/liveCoaching';
 import { captureRequestStates } from '../support/requestStates';
 import { captureScreen, followSystemTheme } from '../support/screenshots';
+import { playFilmedStrokes, startFilmedSession } from '../support/video';
 
 async function startBatting(phone, account) {
   await phone.signUp(account);
@@ -47,6 +48,22 @@ test('a left-hander’s shadow swing', async ({ phone }) => {
   );
   await phone.pressButton('Open the 3D swing of shot 1');
   await captureScreen(phone, 'shot-left-handed');
+});
+
+test('a filmed shot that misses a goal', async ({ phone }) => {
+  await phone.signUp();
+  await setSpeedGoal(phone, 130);
+  await followSystemTheme(phone);
+  await phone.pairSensor();
+  await startFilmedSession(phone);
+  await playFilmedStrokes(phone, 'coverDrive', 'pull');
+  await phone.stopSession();
+  await phone.selectOption('2 shots');
+  await phone.pressButton(/^Shot 1,/);
+  await expect(phone.getByRole('button', 'Watch clip')).toBeVisible();
+  await captureScreen(phone, 'shot-filmed-off-target');
+  await phone.pressButton(/^Max bat speed.* off target$/);
+  await captureScreen(phone, 'parameter-goal-missed');
 });
 
 test('a coach’s view of a shot', async ({ openPhone }) => {

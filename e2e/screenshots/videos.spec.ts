@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import { captureScreen, followSystemTheme } from '../support/screenshots';
+import { captureScreen, captureWhenShown, followSystemTheme } from '../support/screenshots';
 import {
   playFilmedStrokes,
   selectClips,
@@ -82,6 +82,8 @@ test('merged clips without the score game', async ({ phone }) => {
   await phone.pressButton('Back');
   await selectClips(phone);
   await captureScreen(phone, 'videos-selection-empty');
+  await phone.getByRole('checkbox', /^Shot 1 clip/).click();
+  await captureWhenShown(phone, 'Pick 1 more clip', 'videos-selection-one');
 });
 
 test('a camera that fails while recording', async ({ phone }) => {
@@ -105,6 +107,27 @@ test('a camera that fails while recording', async ({ phone }) => {
   });
   await expect(phone.getByText('Camera stopped – restarting')).toBeVisible();
   await captureScreen(phone, 'video-camera-error');
+});
+
+test('a camera that resumes after an interruption', async ({ phone }) => {
+  await phone.pairSensor();
+  await startFilmedSession(phone);
+  await playFilmedStrokes(phone, 'coverDrive');
+  await phone.operateServices(({ video }) => video.camera.setInterrupted(true));
+  await expect(phone.getByText('Video paused')).toBeVisible();
+  await phone.operateServices(({ video }) => video.camera.setInterrupted(false));
+  await captureWhenShown(phone, 'Video is recording again', 'video-resumed');
+});
+
+test('a camera that is slow to start', async ({ phone }) => {
+  await phone.pairSensor();
+  await phone.operateServices(({ video }) => {
+    video.camera.startRecording = () => new Promise(() => undefined);
+  });
+  await phone.toggleSwitch('Record video');
+  await phone.startSession();
+  await expect(phone.getByLabel('Starting camera')).toBeVisible();
+  await captureScreen(phone, 'video-starting');
 });
 
 test('a camera that cannot record', async ({ phone }) => {

@@ -3,6 +3,8 @@ import { findControlViolations } from './findControlViolations';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const LAYOUT_DELAY_MS = 350;
+/** Longer than the sensor's reconnection timeout. */
+const TEXT_TIMEOUT_MS = 40_000;
 const SMALL_DISPLAY = { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } };
 const TALL_DISPLAY = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
 
@@ -39,4 +41,9 @@ export async function captureScreen({ page }, name, { scrollTarget } = {}) {
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}.${suffix}.png` });
     expect.soft(await findControlViolations(page), `controls of ${name}.${suffix}`).toEqual([]);
   }
+}
+
+export async function captureWhenShown(phone, text, name) {
+  await phone.getByText(text).waitFor({ timeout: TEXT_TIMEOUT_MS });
+  await captureScreen(phone, name);
 }
