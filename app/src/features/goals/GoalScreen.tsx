@@ -1,6 +1,7 @@
 import { isCurrentGoal } from '@cricket/core/goals/goalProgress';
 import { PARAMETERS } from '@cricket/core/swing/parameters';
 import type { ReactNode } from 'react';
+import { FallbackScreen } from '../../navigation/FallbackScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { StackHeader } from '../../ui/Header';
 import { List } from '../../ui/List';
@@ -14,7 +15,6 @@ import { usePlayersTitle } from '../coaching/usePlayerNames';
 import { useUser } from '../profile/useUser';
 import { GoalActions } from './GoalActions';
 import { GoalBar } from './GoalBar';
-import { GoalFallbackScreen } from './GoalFallbackScreen';
 import { usePlayerGoals } from './goalQueries';
 import { GoalSummary } from './GoalSummary';
 import { describeLatestResult, describeRecord } from './goalText';
@@ -31,7 +31,7 @@ export function GoalScreen({ route }: ScreenProps<'Goal'>): ReactNode {
   usePeriodicSync();
   const judged = query.data?.goals.find(({ goal }) => goal.id === goalId);
   if (!isOwn && !playerName) return <UnlinkedPlayerScreen playersQuery={playersQuery} />;
-  if (!query.data || !judged) return <GoalFallbackScreen query={query} />;
+  if (!query.data || !judged) return <FallbackScreen title="Goal" query={query} />;
 
   const { today } = query.data;
   const { goal, periods } = judged;

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import Square from 'lucide-react-native/icons/square';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { FallbackScreen } from '../../navigation/FallbackScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
@@ -16,7 +17,6 @@ import { HandsFree } from '../handsFree/HandsFree';
 import { LiveSharing } from '../liveCoaching/player/LiveSharing';
 import { useRecorder } from '../recording/RecordingProvider';
 import { DrillProgress } from '../schedule/DrillProgress';
-import { SessionFallbackScreen } from '../sessions/SessionFallbackScreen';
 import { useSessionWithShots } from '../sessions/useSessionWithShots';
 import { LiveCamera } from '../videos/capture/LiveCamera';
 import { LatestShot } from './LatestShot';
@@ -38,7 +38,7 @@ export function LiveSessionScreen({ navigation, route }: ScreenProps<'LiveSessio
     if (!isLive && isFocused) navigation.replace('SessionSummary', { sessionId });
   }, [isLive, isFocused, navigation, sessionId]);
 
-  if (!query.data) return <SessionFallbackScreen title="Session" query={query} />;
+  if (!query.data) return <FallbackScreen title="Session" query={query} />;
 
   const { session, shots } = query.data;
   return (

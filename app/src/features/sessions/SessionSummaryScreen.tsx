@@ -2,6 +2,7 @@ import type { LocalDate } from '@cricket/core/calendar/localDate';
 import type { Session } from '@cricket/core/contracts/session';
 import { getFieldSetup } from '@cricket/core/scoring/fieldSetups';
 import { useState, type ReactNode } from 'react';
+import { FallbackScreen } from '../../navigation/FallbackScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatCount, formatDay, formatMinutes } from '../../ui/format';
@@ -23,7 +24,6 @@ import { SharedVideosRow } from '../sharing/viewing/SharedVideosRow';
 import { ShotRow } from '../shots/ShotRow';
 import { AveragesTable } from './AveragesTable';
 import { DeleteSessionButton } from './DeleteSessionButton';
-import { SessionFallbackScreen } from './SessionFallbackScreen';
 import { getSessionTitle } from './sessionText';
 import { SessionTotals } from './SessionTotals';
 import { useSessionWithShots } from './useSessionWithShots';
@@ -45,7 +45,7 @@ export function SessionSummaryScreen({
   const today = useToday();
   const query = useSessionWithShots(route.params);
   const [section, setSection] = useState<'averages' | 'shots'>('averages');
-  if (!query.data) return <SessionFallbackScreen title="Session" query={query} />;
+  if (!query.data) return <FallbackScreen title="Session" query={query} />;
 
   const { session, shots } = query.data;
   const header = (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { FallbackScreen } from '../../navigation/FallbackScreen';
 import type { ScreenProps } from '../../navigation/routes';
-import { SessionFallbackScreen } from '../sessions/SessionFallbackScreen';
 import { useSessionWithShots } from '../sessions/useSessionWithShots';
 import { DeleteShotButton } from './DeleteShotButton';
 import { ShotDetail } from './ShotDetail';
@@ -12,11 +12,10 @@ export function ShotDetailScreen({ navigation, route }: ScreenProps<'ShotDetail'
   const sessionQuery = useSessionWithShots(route.params);
   const shotQuery = useShotWithMotion(route.params);
   const personalBest = usePersonalBest();
-  if (!sessionQuery.data) return <SessionFallbackScreen title="Shot" query={sessionQuery} />;
+  if (!sessionQuery.data) return <FallbackScreen title="Shot" query={sessionQuery} />;
 
   const shotIndex = sessionQuery.data.shots.findIndex(({ id }) => id === shotQuery.data?.shot.id);
-  if (!shotQuery.data || shotIndex === -1)
-    return <SessionFallbackScreen title="Shot" query={shotQuery} />;
+  if (!shotQuery.data || shotIndex === -1) return <FallbackScreen title="Shot" query={shotQuery} />;
 
   return (
     <ShotDetail

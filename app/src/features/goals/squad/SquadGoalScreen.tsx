@@ -1,5 +1,6 @@
 import { PARAMETERS } from '@cricket/core/swing/parameters';
 import type { ReactNode } from 'react';
+import { FallbackScreen } from '../../../navigation/FallbackScreen';
 import type { ScreenProps } from '../../../navigation/routes';
 import { formatCount } from '../../../ui/format';
 import { StackHeader } from '../../../ui/Header';
@@ -11,7 +12,6 @@ import { useToday } from '../../../ui/useToday';
 import { StaleDataBanner } from '../../coaching/StaleDataBanner';
 import { usePlayerNames } from '../../coaching/usePlayerNames';
 import { GoalActions } from '../GoalActions';
-import { GoalFallbackScreen } from '../GoalFallbackScreen';
 import { useSquadGoals } from '../goalQueries';
 import { GoalRow } from '../GoalRow';
 import { GoalSummary } from '../GoalSummary';
@@ -32,7 +32,7 @@ export function SquadGoalScreen({ route }: ScreenProps<'SquadGoal'>): ReactNode 
   const group = groupSquadGoals(goals)
     .sort((a, b) => b.length - a.length)
     .at(0);
-  if (!group) return <GoalFallbackScreen query={query} />;
+  if (!group) return <FallbackScreen title="Goal" query={query} />;
 
   const [{ goal }] = group;
   return (

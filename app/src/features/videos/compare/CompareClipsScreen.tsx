@@ -1,10 +1,10 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
+import { FallbackScreen } from '../../../navigation/FallbackScreen';
 import type { ScreenProps } from '../../../navigation/routes';
 import { StackHeader } from '../../../ui/Header';
 import { IconButton } from '../../../ui/IconButton';
 import { Screen } from '../../../ui/Screen';
-import { SessionFallbackScreen } from '../../sessions/SessionFallbackScreen';
 import { getSessionTitle } from '../../sessions/sessionText';
 import { useSessionFootage } from '../useSessionFootage';
 import { findComparedShot } from './comparedShots';
@@ -17,8 +17,8 @@ export function CompareClipsScreen({ route }: ScreenProps<'CompareClips'>): Reac
   const first = firstQuery.data && findComparedShot(firstQuery.data, params.first.shotId);
   const second = secondQuery.data && findComparedShot(secondQuery.data, params.second.shotId);
   const [isSwapped, setIsSwapped] = useState(false);
-  if (!first) return <SessionFallbackScreen title="Video" query={firstQuery} />;
-  if (!second) return <SessionFallbackScreen title="Video" query={secondQuery} />;
+  if (!first) return <FallbackScreen title="Video" query={firstQuery} />;
+  if (!second) return <FallbackScreen title="Video" query={secondQuery} />;
 
   const isOneSession = first.session.id === second.session.id;
   return (

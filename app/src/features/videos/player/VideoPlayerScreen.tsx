@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
+import { FallbackScreen } from '../../../navigation/FallbackScreen';
 import type { ScreenProps } from '../../../navigation/routes';
-import { SessionFallbackScreen } from '../../sessions/SessionFallbackScreen';
 import { NotUploadedScreen } from '../../sharing/viewing/NotUploadedScreen';
 import { useSessionFootage } from '../useSessionFootage';
 import { ClipPlayer } from './ClipPlayer';
@@ -10,7 +10,7 @@ export function VideoPlayerScreen({ route }: ScreenProps<'VideoPlayer'>): ReactN
   const query = useSessionFootage(route.params);
   const playlist = query.data && createPlaylist(query.data, route.params);
   if (query.data && !playlist && route.params.playerId) return <NotUploadedScreen />;
-  if (!playlist) return <SessionFallbackScreen title="Video" query={query} />;
+  if (!playlist) return <FallbackScreen title="Video" query={query} />;
 
   // A shot that arrives late or is deleted changes the clips, and the player then starts again.
   const rangesKey = playlist.clips.map(({ startMs, endMs }) => `${startMs}-${endMs}`).join();
