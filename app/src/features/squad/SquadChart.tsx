@@ -1,8 +1,10 @@
 import type { SpeedUnit } from '@cricket/core/contracts/user';
 import { PARAMETERS } from '@cricket/core/swing/parameters';
 import { toDisplayValue } from '@cricket/core/swing/units';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useMemo, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon } from '../../ui/Icon';
 import { Numeral } from '../../ui/Numeral';
 import { Column, Row } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
@@ -42,6 +44,15 @@ function toChartData(
   };
 }
 
+function describeEmptyChart({ rows, query }: LoadedSquadReport, chartedCount: number): string {
+  if (chartedCount === 0) return 'Tick up to five players to compare them here.';
+  if (rows.some(({ shotCount }) => shotCount > 0))
+    return 'No shots to show for the ticked players. Tick others below.';
+  return query.region === 'all'
+    ? 'No shots in these dates. The chart fills in as your players bat.'
+    : 'Nobody played a shot to this region in these dates. Try another region.';
+}
+
 export function SquadChart({ report, players, children }: SquadChartProps): ReactNode {
   const { speedUnit } = useUser();
   const today = useToday();
@@ -77,13 +88,7 @@ export function SquadChart({ report, players, children }: SquadChartProps): Reac
           />
         </>
       ) : (
-        <EmptyChart
-          message={
-            players.length === 0
-              ? 'Tick up to five players to compare them here.'
-              : 'No shots to show for the ticked players. Try other players or another region.'
-          }
-        />
+        <EmptyChart message={describeEmptyChart(report, players.length)} />
       )}
     </View>
   );
@@ -114,7 +119,13 @@ function Legend({
 function EmptyChart({ message }: { message: string }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Column justify="center" style={[styles.empty, { backgroundColor: colors.surface }]}>
+    <Column
+      align="center"
+      justify="center"
+      gap={SPACING.md}
+      style={[styles.empty, { backgroundColor: colors.surface }]}
+    >
+      <Icon source={ChartLine} size={32} color="accent" />
       <Text color="textSecondary" align="center">
         {message}
       </Text>

@@ -1,8 +1,10 @@
 import type { SquadQuery } from '@cricket/core/contracts/report';
 import { ATTENTION_QUERY } from '@cricket/core/reports/attention';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStackNavigation } from '../../navigation/routes';
 import { EmptyState } from '../../ui/EmptyState';
 import { StackHeader } from '../../ui/Header';
 import { QueryFallback } from '../../ui/QueryView';
@@ -20,6 +22,7 @@ import { SquadTable } from './SquadTable';
 import { useSquadTable } from './useSquadTable';
 
 export function SquadScreen(): ReactNode {
+  const navigation = useStackNavigation();
   const [query, setQuery] = useState(ATTENTION_QUERY);
   const playersQuery = usePlayers();
   const result = useSquadReport(query);
@@ -56,7 +59,12 @@ export function SquadScreen(): ReactNode {
         <EmptyState
           icon={Users}
           title="No players to compare"
-          message="Invite players from the Players tab."
+          message="Players who link to you are ranked and charted here, on any parameter."
+          action={{
+            title: 'Invite a player',
+            icon: UserPlus,
+            onPress: () => navigation.navigate('Invites'),
+          }}
         />
       </Screen>
     );

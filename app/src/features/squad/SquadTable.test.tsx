@@ -123,3 +123,14 @@ describe('the chart', () => {
     expect(screen.getByText(/^No shots to show/)).toBeOnTheScreen();
   });
 });
+
+test.each([
+  ['all', /fills in as your players bat\.$/],
+  ['straight', /Try another region\.$/],
+])('a squad without shots in region %s gets the advice %s', async (region, expectedAdvice) => {
+  const rows = REPORT.rows.map((row) => ({ ...row, averages: [null, null], shotCount: 0 }));
+
+  renderComponent(<Squad report={{ ...REPORT, rows, query: { ...REPORT.query, region } }} />);
+
+  expect(await screen.findByText(expectedAdvice)).toBeOnTheScreen();
+});
