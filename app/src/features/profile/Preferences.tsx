@@ -1,4 +1,4 @@
-import { SPEED_UNITS, type Profile } from '@cricket/core/contracts/user';
+import { SPEED_UNITS } from '@cricket/core/contracts/user';
 import { SPEED_UNIT_LABELS } from '@cricket/core/swing/units';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -27,38 +27,52 @@ export function Preferences(): ReactNode {
   const user = useUser();
   const { themeSetting } = useDevice();
   const themePreference = useStore(themeSetting.store);
-  const profileUpdate = useMutation({
-    mutationFn: (changes: Partial<Profile>) => updateProfile(database, changes),
-  });
-  const themeUpdate = useMutation({ mutationFn: themeSetting.saveValue });
   return (
     <Column gap={SPACING.md}>
-      <SegmentedControl
+      <PreferenceControl
         label="Batting hand"
-        isLabelVisible
         options={BATTING_HAND_OPTIONS}
         value={user.battingHand}
-        onChange={(battingHand) => profileUpdate.mutate({ battingHand })}
+        onSave={(battingHand) => updateProfile(database, { battingHand })}
       />
-      <SegmentedControl
+      <PreferenceControl
         label="Speed unit"
-        isLabelVisible
         options={SPEED_UNIT_OPTIONS}
         value={user.speedUnit}
-        onChange={(speedUnit) => profileUpdate.mutate({ speedUnit })}
+        onSave={(speedUnit) => updateProfile(database, { speedUnit })}
       />
-      <SegmentedControl
+      <PreferenceControl
         label="Theme (light is easier in sunshine)"
-        isLabelVisible
         options={THEME_OPTIONS}
         value={themePreference}
-        onChange={(theme) => themeUpdate.mutate(theme)}
+        onSave={(theme) => themeSetting.saveValue(theme)}
+      />
+    </Column>
+  );
+}
+
+interface PreferenceControlProps<Value extends string> {
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value;
+  /** A rejection is shown under the control. */
+  onSave: (value: Value) => Promise<unknown>;
+}
+
+function PreferenceControl<Value extends string>({
+  onSave,
+  ...controlProps
+}: PreferenceControlProps<Value>): ReactNode {
+  const update = useMutation({ mutationFn: onSave });
+  return (
+    <Column gap={SPACING.xs}>
+      <SegmentedControl
+        {...controlProps}
+        isLabelVisible
+        onChange={(value) => update.mutate(value)}
       />
       <ErrorText
-        message={getErrorMessage(
-          profileUpdate.error ?? themeUpdate.error,
-          'That change couldn’t be saved. Try again.',
-        )}
+        message={getErrorMessage(update.error, 'That change couldn’t be saved. Try again.')}
       />
     </Column>
   );
