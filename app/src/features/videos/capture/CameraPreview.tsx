@@ -46,12 +46,12 @@ export function CameraPreview({
   return (
     <View style={[styles.frame, isExpanded && { width: '100%', height: expandedHeight }]}>
       <OverlayTheme>
-        <Touchable
-          label={isExpanded ? 'Shrink camera preview' : 'Enlarge camera preview'}
-          onPress={onPress}
-          style={StyleSheet.absoluteFill}
-        >
-          <Column flex={1}>
+        <Column flex={1}>
+          <Touchable
+            label={isExpanded ? 'Shrink camera preview' : 'Enlarge camera preview'}
+            onPress={onPress}
+            style={StyleSheet.absoluteFill}
+          >
             {!isInBackground && (
               <RecordingCamera
                 key={`${position}-${hasAudio}`}
@@ -61,19 +61,19 @@ export function CameraPreview({
                 resizeMode={isExpanded ? 'contain' : 'cover'}
               />
             )}
-          </Column>
-          {isExpanded && (
-            <Text
-              variant="captionStrong"
-              align="center"
-              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-              style={styles.hint}
-            >
-              Keep the feet and a raised bat in view
-            </Text>
-          )}
-        </Touchable>
-        <RecordingStatus />
+          </Touchable>
+          <RecordingStatus />
+        </Column>
+        {isExpanded && (
+          <Text
+            variant="captionStrong"
+            align="center"
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            style={styles.hint}
+          >
+            Keep the feet and a raised bat in view
+          </Text>
+        )}
         {isExpanded && (
           <View style={styles.switchButton}>
             <IconButton
