@@ -10,6 +10,8 @@ interface ConfirmSheetProps {
   title: string;
   message: string;
   confirmTitle: string;
+  /** Shows the confirm button as primary instead of destructive. */
+  isReversible?: boolean;
   /** The sheet closes when this resolves, and shows the error when it rejects. */
   onConfirm: () => Promise<unknown>;
   onClose: () => void;
@@ -19,6 +21,7 @@ export function ConfirmSheet({
   title,
   message,
   confirmTitle,
+  isReversible,
   onConfirm,
   onClose,
 }: ConfirmSheetProps): ReactNode {
@@ -28,7 +31,7 @@ export function ConfirmSheet({
       <Text color="textSecondary">{message}</Text>
       <ErrorText message={getErrorMessage(confirmation.error)} />
       <Button
-        variant="destructive"
+        variant={isReversible ? 'primary' : 'destructive'}
         title={confirmTitle}
         isBusy={confirmation.isPending}
         onPress={confirmation.mutate}

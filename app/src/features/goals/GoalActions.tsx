@@ -68,6 +68,7 @@ export function GoalActions({ goals }: { goals: Goal[] }): ReactNode {
           title={goals.length > 1 ? `Archive for ${goals.length} players?` : 'Archive this goal?'}
           message={`It stops collecting results and moves to ${destination}, where you can restore it.`}
           confirmTitle="Archive goal"
+          isReversible
           onConfirm={archiveGoals}
           onClose={() => setIsConfirmingArchive(false)}
         />

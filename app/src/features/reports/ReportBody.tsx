@@ -17,8 +17,8 @@ export function ReportBody({ report }: { report: LoadedReport }): ReactNode {
     return (
       <EmptyState
         icon={ChartLine}
-        title={isFiltered ? 'No shots to this region' : 'No shots in these dates'}
-        message={`Try other dates${isFiltered ? ' or another region' : ''}. Each new session adds to the report.`}
+        title={isFiltered ? 'No shots to this\u00A0region' : 'No shots in these\u00A0dates'}
+        message={`Try other dates${isFiltered ? ' or another region' : ''}. The report fills in as new sessions are recorded.`}
       />
     );
   return (

@@ -52,7 +52,7 @@ export function ShareForm({ video, coach, onClose }: ShareFormProps): ReactNode 
   const duration = formatClock(sumBy(videos, ({ durationMs }) => durationMs));
   const size = formatByteCount(sumBy(videos, ({ byteCount }) => byteCount));
   const [sizeValue, sizeUnit] = size.split(' ');
-  const wifiNote = isOnWifi ? 'Uploads on Wi-Fi only' : 'Waits until you’re on Wi-Fi';
+  const wifiNote = isOnWifi ? 'Uploads on Wi-Fi only' : 'Waits for Wi-Fi to upload';
 
   return (
     <>

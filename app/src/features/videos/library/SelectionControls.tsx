@@ -3,8 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStackNavigation } from '../../../navigation/routes';
 import { Button } from '../../../ui/Button';
-import { Column } from '../../../ui/Stack';
-import { Text } from '../../../ui/Text';
+import { Icon } from '../../../ui/Icon';
+import { Row } from '../../../ui/Stack';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../../../ui/Text';
+import { RADII, SPACING, useTheme } from '../../../ui/theme';
 import type { ShotReference } from '../videoRoutes';
 import type { ClipSelection } from './useClipSelection';
 
@@ -26,17 +28,23 @@ export function SelectionToggle(props: ClipSelection): ReactNode {
   );
 }
 
-/** A prompt of the same height until two clips are selected. */
+/** Shows a prompt in the button's outline until two clips are selected. */
 export function CompareButton({ selection }: { selection: ShotReference[] }): ReactNode {
   const navigation = useStackNavigation();
+  const { colors } = useTheme();
   const [first, second] = selection;
   if (!second)
     return (
-      <Column justify="center" style={styles.prompt}>
-        <Text variant="rowTitle" align="center" aria-live="polite">
+      <Row
+        justify="center"
+        gap={SPACING.sm}
+        style={[styles.prompt, { borderColor: colors.border }]}
+      >
+        <Icon source={Columns2} size={20} color="textSecondary" />
+        <Text variant="rowTitle" aria-live="polite" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {first ? 'Pick 1 more clip' : 'Pick 2 clips to compare'}
         </Text>
-      </Column>
+      </Row>
     );
   return (
     <Button
@@ -47,4 +55,7 @@ export function CompareButton({ selection }: { selection: ShotReference[] }): Re
   );
 }
 
-const styles = StyleSheet.create({ toggle: { paddingHorizontal: 0 }, prompt: { minHeight: 56 } });
+const styles = StyleSheet.create({
+  toggle: { paddingHorizontal: 0 },
+  prompt: { minHeight: 56, borderWidth: 1, borderStyle: 'dashed', borderRadius: RADII.control },
+});
