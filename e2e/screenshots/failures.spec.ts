@@ -1,7 +1,7 @@
 import { DEMO_PASSWORD } from '@cricket/core/dev/demo/demoUsers';
 import { playShadowDrives } from '../support/calibration';
 import { expect, test } from '../support/fixtures';
-import { captureScreen, followSystemTheme } from '../support/screenshots';
+import { captureScreen, captureWhenShown, followSystemTheme } from '../support/screenshots';
 
 const QUERY_FAILURE_TIMEOUT_MS = 45_000;
 
@@ -71,6 +71,19 @@ test('a calibration that cannot be stored', async ({ phone }) => {
   await playShadowDrives(phone, [0, 0, 0]);
   await expect(phone.getByText('Couldn’t save the calibration')).toBeVisible();
   await captureScreen(phone, 'calibration-failed');
+});
+
+test('a profile that cannot be stored', async ({ phone }) => {
+  await phone.pressButton('Close');
+  await phone.openTab('Profile');
+  await failDatabaseWrites(phone);
+  await phone.selectOption('Left-handed');
+  await expect(phone.getByText(/^That change couldn’t be saved/)).toBeVisible();
+  await captureScreen(phone, 'profile-failed', { scrollTarget: phone.getByText('Preferences') });
+  await phone.pressButton('Edit name');
+  await phone.fillField('Name', 'Arjun K. Rao');
+  await phone.pressButton('Save');
+  await captureWhenShown(phone, /^This couldn’t be saved/, 'profile-name-failed');
 });
 
 test('an erasure that fails', async ({ phone }) => {

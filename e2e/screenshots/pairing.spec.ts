@@ -1,5 +1,12 @@
 import { test } from '../support/fixtures';
-import { captureScreen, captureWhenShown, followSystemTheme } from '../support/screenshots';
+import {
+  captureScreen,
+  captureWhenShown,
+  followSystemTheme,
+  waitForText,
+} from '../support/screenshots';
+
+const IDLE_TIMEOUT_MS = 10 * 60_000;
 
 function setScanFailure(phone, failure) {
   return phone.operateServices(({ bluetooth }, value) => (bluetooth.scanFailure = value), failure);
@@ -78,6 +85,17 @@ test('link problems', async ({ phone }) => {
   await captureWhenShown(phone, 'Sensor disconnected', 'link-disconnected');
   await phone.stopSession();
   await captureScreen(phone, 'link-summary');
+});
+
+test('a session that times out without the sensor', async ({ phone }) => {
+  await phone.pairSensor();
+  await phone.startSession();
+  await phone.playStrokes('coverDrive', 'pull');
+  await phone.waitForShot(2);
+  await phone.operateServices(({ bluetooth }) => bluetooth.setSensorsInRange(false));
+  await waitForText(phone, 'Sensor disconnected');
+  await phone.page.clock.setSystemTime(Date.now() + IDLE_TIMEOUT_MS);
+  await captureWhenShown(phone, 'Ended without the sensor', 'link-timed-out');
 });
 
 test('changing the sensor', async ({ phone }) => {

@@ -39,14 +39,14 @@ test('a revocation while a squad goal is open', async ({ openPhone }) => {
   await phone.pressButton(/^Max bat speed/);
   await captureScreen(phone, 'goals-squad-goal-empty');
   await Promise.all(players.map(revokeLink));
-  await captureWhenShown(phone, 'This goal is no longer here', 'goals-goal-missing');
+  await captureWhenShown(phone, 'No longer here', 'goals-goal-missing');
 });
 
 test('a revocation while the squad table is open', async ({ openPhone }) => {
   const { phone, players } = await openCoachPhone(openPhone);
   await phone.openTab('Players');
   await phone.pressButton('Compare squad');
-  await captureWhenShown(phone, /^No shots to show/, 'squad-no-shots');
+  await captureWhenShown(phone, /^No shots in these dates/, 'squad-no-shots');
   await Promise.all(players.map(revokeLink));
   await captureWhenShown(phone, 'No players to compare', 'squad-empty');
 });

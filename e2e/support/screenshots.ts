@@ -43,7 +43,11 @@ export async function captureScreen({ page }, name, { scrollTarget } = {}) {
   }
 }
 
+export function waitForText(phone, text) {
+  return phone.getByText(text).waitFor({ timeout: TEXT_TIMEOUT_MS });
+}
+
 export async function captureWhenShown(phone, text, name) {
-  await phone.getByText(text).waitFor({ timeout: TEXT_TIMEOUT_MS });
+  await waitForText(phone, text);
   await captureScreen(phone, name);
 }
