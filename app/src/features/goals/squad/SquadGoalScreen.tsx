@@ -47,7 +47,7 @@ export function SquadGoalScreen({ route }: ScreenProps<'SquadGoal'>): ReactNode 
       footer={<GoalActions goals={group.map((judged) => judged.goal)} />}
     >
       <List
-        data={sortBestFirst(group)}
+        data={sortBestFirst(group, [...playerNames.keys()])}
         keyExtractor={(judged) => judged.goal.id}
         ListHeaderComponent={
           <>

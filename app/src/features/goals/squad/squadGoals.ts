@@ -34,6 +34,8 @@ function getMargin({ goal, periods }: JudgedGoal): number {
   return period ? getTargetMargin(goal, period.average) : -Number.MAX_VALUE;
 }
 
-export function sortBestFirst(group: JudgedGoal[]): JudgedGoal[] {
-  return [...group].sort((a, b) => getMargin(b) - getMargin(a));
+/** Goals with equal results are in the order of `playerIds`. */
+export function sortBestFirst(group: JudgedGoal[], playerIds: string[]): JudgedGoal[] {
+  const getIndex = ({ goal }: JudgedGoal): number => playerIds.indexOf(goal.playerId);
+  return [...group].sort((a, b) => getMargin(b) - getMargin(a) || getIndex(a) - getIndex(b));
 }
