@@ -46,34 +46,36 @@ export function CameraPreview({
   return (
     <View style={[styles.frame, isExpanded && { width: '100%', height: expandedHeight }]}>
       <OverlayTheme>
-        <Column flex={1}>
-          <Touchable
-            label={isExpanded ? 'Shrink camera preview' : 'Enlarge camera preview'}
-            onPress={onPress}
-            style={StyleSheet.absoluteFill}
-          >
-            {!isInBackground && (
-              <RecordingCamera
-                key={`${position}-${hasAudio}`}
-                sessionId={sessionId}
-                position={position}
-                hasAudio={hasAudio}
-                resizeMode={isExpanded ? 'contain' : 'cover'}
-              />
-            )}
-          </Touchable>
-          <RecordingStatus />
-        </Column>
-        {isExpanded && (
-          <Text
-            variant="captionStrong"
-            align="center"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
-            style={styles.hint}
-          >
-            Keep the feet and a raised bat in view
-          </Text>
-        )}
+        <View style={StyleSheet.absoluteFill}>
+          <Column flex={1}>
+            <Touchable
+              label={isExpanded ? 'Shrink camera preview' : 'Enlarge camera preview'}
+              onPress={onPress}
+              style={StyleSheet.absoluteFill}
+            >
+              {!isInBackground && (
+                <RecordingCamera
+                  key={`${position}-${hasAudio}`}
+                  sessionId={sessionId}
+                  position={position}
+                  hasAudio={hasAudio}
+                  resizeMode={isExpanded ? 'contain' : 'cover'}
+                />
+              )}
+            </Touchable>
+            <RecordingStatus />
+          </Column>
+          {isExpanded && (
+            <Text
+              variant="captionStrong"
+              align="center"
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+              style={styles.hint}
+            >
+              Keep the feet and a raised bat in view
+            </Text>
+          )}
+        </View>
         {isExpanded && (
           <View style={styles.switchButton}>
             <IconButton
