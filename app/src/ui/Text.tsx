@@ -75,6 +75,11 @@ export interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
+function scaleFont(variant: Variant, style: TextProps['style'], scale: number): TextStyle {
+  const { fontSize, lineHeight } = { ...variants[variant], ...StyleSheet.flatten(style) };
+  return { fontSize: scale * fontSize, lineHeight: scale * lineHeight };
+}
+
 /**
  * Applies the system font scale itself, because Android limits `fontSize` to
  * `maxFontSizeMultiplier` but not `lineHeight`.
@@ -92,7 +97,6 @@ export function Text({
   const { fontScale } = useWindowDimensions();
   const maxScale = maxFontSizeMultiplier ?? MAX_VARIANT_FONT_SCALES[variant] ?? MAX_FONT_SCALE;
   const scale = allowFontScaling ? Math.min(fontScale, maxScale) : 1;
-  const { fontSize, lineHeight } = { ...variants[variant], ...StyleSheet.flatten(style) };
   return (
     <NativeText
       allowFontScaling={false}
@@ -100,7 +104,7 @@ export function Text({
         variants[variant],
         { color: colors[color], textAlign: align, flexShrink: 1 },
         style,
-        { fontSize: scale * fontSize, lineHeight: scale * lineHeight },
+        scale !== 1 && scaleFont(variant, style, scale),
       ]}
       {...props}
     />
